@@ -1,0 +1,31 @@
+import common from './common.json';
+import coreErrors from './errors.core.json';
+import envelopeErrors from './errors.envelope.json';
+import etErrors from './errors.et.json';
+import keyErrors from './errors.keys.json';
+import moshErrors from './errors.mosh.json';
+import sessionErrors from './errors.sessions.json';
+import sshErrors from './errors.ssh.json';
+import tunnelErrors from './errors.tunnel.json';
+import hosts from './hosts.json';
+import keys from './keys.json';
+import sessions from './sessions.json';
+import terminal from './terminal.json';
+
+export const englishResources = {
+  common,
+  errors: {
+    ...coreErrors,
+    ...envelopeErrors,
+    ...etErrors,
+    ...keyErrors,
+    ...moshErrors,
+    ...sessionErrors,
+    ...sshErrors,
+    ...tunnelErrors,
+  },
+  hosts,
+  keys,
+  sessions,
+  terminal,
+};

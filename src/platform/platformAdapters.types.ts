@@ -1,0 +1,30 @@
+import type { CryptoProvider } from '../protocols/cryptoProvider.types';
+import type { ConnectTcp, ConnectWebSocket, OpenDatagramSocket } from '../protocols/socket.types';
+import type {
+  AppStateMonitor,
+  Clipboard,
+  DeviceInfo,
+  ExternalApps,
+  Haptics,
+  NetworkMonitor,
+} from './device.types';
+import type { FilePicker, FileStore } from './files.types';
+import type { KeyValueStorage, SecureStore } from './storage.types';
+
+/** Everything that services know about the device. An entry point supplies it. */
+export interface PlatformAdapters {
+  connectTcp: ConnectTcp;
+  connectWebSocket: ConnectWebSocket;
+  openDatagramSocket: OpenDatagramSocket;
+  crypto: CryptoProvider;
+  storage: KeyValueStorage;
+  secureStore: SecureStore;
+  network: NetworkMonitor;
+  appState: AppStateMonitor;
+  device: DeviceInfo;
+  haptics: Haptics;
+  clipboard: Clipboard;
+  externalApps: ExternalApps;
+  filePicker: FilePicker;
+  fileStore: FileStore;
+}

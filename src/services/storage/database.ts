@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import type { KeyValueStorage } from '../../platform/storage.types';
+import { toAppError } from '../../utils/appError';
+import { createId } from '../../utils/createId';
+import type { Repository, RepositoryOptions, StorageEntry, StoredRecord } from './repository';
+import { createRepository } from './repository';
+
+const quarantinedRecordSchema = z.object({
+  id: z.uuid(),
+  originalKey: z.string(),
+  quarantinedAt: z.iso.datetime(),
+  isAcknowledged: z.boolean(),
+});
+
+/** Describes an unreadable value, which is kept unchanged under the key `quarantine/<id>`. */
+export type QuarantinedRecord = z.infer<typeof quarantinedRecordSchema>;
+
+export interface Database {
+  /** Call while the runtime is being built; `loadRecords` fills the repository. */
+  openRepository: <Item extends StoredRecord>(options: RepositoryOptions<Item>) => Repository<Item>;
+  loadRecords: () => Promise<void>;
+  quarantineRepository: Repository<QuarantinedRecord>;
+}
+
+export function createDatabase(storage: KeyValueStorage): Database {
+  const loaders: ((entries: readonly StorageEntry[]) => StorageEntry[])[] = [];
+
+  function openRepository<Item extends StoredRecord>(options: RepositoryOptions<Item>) {
+    const { repository, loadEntries } = createRepository(storage, options);
+    loaders.push(loadEntries);
+    return repository;
+  }
+
+  const quarantineRepository = openRepository({
+    collection: 'quarantinedRecords',
+    version: 1,
+    schema: quarantinedRecordSchema,
+  });
+
+  async function quarantineEntry([originalKey, value]: StorageEntry): Promise<void> {
+    const id = createId();
+    await storage.setItem(`quarantine/${id}`, value);
+    await quarantineRepository.saveRecord({
+      id,
+      originalKey,
+      quarantinedAt: new Date().toISOString(),
+      isAcknowledged: false,
+    });
+    await storage.removeItem(originalKey);
+  }
+
+  async function loadRecords(): Promise<void> {
+    try {
+      const entries = await storage.readAllEntries();
+      for (const unreadableEntry of loaders.flatMap((loadEntries) => loadEntries(entries))) {
+        await quarantineEntry(unreadableEntry);
+      }
+    } catch (error) {
+      throw toAppError(error, 'storageReadFailed');
+    }
+  }
+
+  return { openRepository, loadRecords, quarantineRepository };
+}

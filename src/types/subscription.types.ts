@@ -1,0 +1,2 @@
+/** Removes the listener whose registration returned this function. */
+export type Unsubscribe = () => void;

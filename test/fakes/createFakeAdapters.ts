@@ -1,0 +1,48 @@
+import type { PlatformAdapters } from '../../src/platform/platformAdapters.types';
+import { AppError } from '../../src/utils/appError';
+import { nodeCryptoProvider } from '../support/nodeCryptoProvider';
+import {
+  createFakeAppState,
+  createFakeClipboard,
+  createFakeDeviceInfo,
+  createFakeExternalApps,
+  createFakeHaptics,
+  createFakeNetwork,
+} from './fakeDevice';
+import { createFakeFilePicker, createFakeFileStore } from './fakeFiles';
+import { createFakeSecureStore, createFakeStorage } from './fakeStorage';
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
+
+type SocketAdapters = Pick<
+  PlatformAdapters,
+  'connectTcp' | 'connectWebSocket' | 'openDatagramSocket'
+>;
+
+function rejectConnection(): Promise<never> {
+  return Promise.reject(new AppError('hostUnreachable', 'the fake adapters have no sockets'));
+}
+
+const unreachableSockets: SocketAdapters = {
+  connectTcp: rejectConnection,
+  connectWebSocket: rejectConnection,
+  openDatagramSocket: rejectConnection,
+};
+
+/** An in-memory phone that reaches no host. Spread `nodeSockets` over it for real connections. */
+export function createFakeAdapters() {
+  return {
+    ...unreachableSockets,
+    crypto: nodeCryptoProvider,
+    storage: createFakeStorage(),
+    secureStore: createFakeSecureStore(),
+    network: createFakeNetwork(),
+    appState: createFakeAppState(),
+    device: createFakeDeviceInfo(),
+    haptics: createFakeHaptics(),
+    clipboard: createFakeClipboard(),
+    externalApps: createFakeExternalApps(),
+    filePicker: createFakeFilePicker(),
+    fileStore: createFakeFileStore(),
+  } satisfies PlatformAdapters;
+}

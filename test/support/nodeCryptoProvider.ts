@@ -1,0 +1,6 @@
+import crypto from 'node:crypto';
+import { createCryptoProvider } from '../../src/platform/createCryptoProvider';
+
+export const nodeCryptoProvider = createCryptoProvider(crypto, (bytes) =>
+  Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength),
+);
