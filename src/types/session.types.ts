@@ -18,6 +18,9 @@ export const sessionSchema = z.object({
 export type Session = z.infer<typeof sessionSchema>;
 export type SessionTarget = Pick<Session, 'hostId' | 'multiplexerKind' | 'multiplexerName'>;
 
+/** `ended`: the shell or the multiplexer session no longer exists on the host. */
+export type DetachReason = 'disconnected' | 'detached' | 'ended';
+
 /** A session with a tab, and what is known about it in this process only. */
 export interface OpenSession extends Session {
   /** Differs from the host's protocol after a fallback to SSH, which `fallbackReason` explains. */
@@ -28,7 +31,11 @@ export interface OpenSession extends Session {
   /** Why the session is reconnecting or has failed. */
   error?: AppError;
   /** Why the session is `detached`. */
-  detachReason?: 'disconnected' | 'detached' | 'ended';
+  detachReason?: DetachReason;
+  /** When a reconnecting session dials again; absent while an attempt is running. */
+  nextRetryAtMs?: number;
+  /** `scrollSession` has left the pane showing its history. */
+  isScrolledBack?: boolean;
 }
 
 /** One row of a multiplexer's session list on a host. */
@@ -42,6 +49,8 @@ export const remoteSessionSchema = z.object({
   /** Of the active pane, with the home directory shortened to `~`. */
   directory: z.string().optional(),
   lastActivityAt: z.iso.datetime().optional(),
+  /** The input that the session's configured prefix key sends. */
+  prefixSequence: z.string().optional(),
 });
 
 export type RemoteSession = z.infer<typeof remoteSessionSchema>;
