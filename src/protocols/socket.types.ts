@@ -11,6 +11,8 @@ export interface TcpConnectOptions {
 export interface TcpStream extends ByteStream {
   /** The IP address that `host` resolved to. */
   readonly remoteAddress: string;
+  /** This device's IP address. A new one shows that older connections cannot recover. */
+  readonly localAddress?: string;
 }
 
 /**

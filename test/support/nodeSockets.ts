@@ -36,7 +36,8 @@ const connectTcp: ConnectTcp = async ({ host, port, ...limits }) => {
     socket.once('connect', resolve).once('error', (error) => reject(toConnectError(error)));
   });
   await waitForConnect(connecting, limits, stream.close);
-  return { ...stream, remoteAddress: socket.remoteAddress ?? host };
+  const { remoteAddress = host, localAddress } = socket;
+  return { ...stream, remoteAddress, localAddress };
 };
 
 const connectWebSocket: ConnectWebSocket = async ({ url, headers, ...limits }) => {

@@ -1,3 +1,4 @@
+import type { Unsubscribe } from '../../types/subscription.types';
 import type { AppError } from '../../utils/appError';
 import type { ByteStream } from '../byteStream';
 import type { CryptoProvider } from '../cryptoProvider.types';
@@ -30,15 +31,31 @@ export interface SshSessionOptions {
   windowBytes?: number;
 }
 
-/** An authenticated connection. A refused channel rejects with the code `channelRefused`. */
-export interface SshConnection {
-  /** Pass it as `knownKeyExchange` next time, which saves a round trip. */
-  readonly keyExchangeName: string;
+export interface SshTerminalOptions {
+  commandLine?: string;
+  size: TerminalSize;
+}
+
+/**
+ * A refused channel rejects with the code `channelRefused`, a refused PTY, command or subsystem
+ * with `channelRequestRefused`, and a forward whose target does not answer with `forwardFailed`.
+ */
+export interface SshChannelOpener {
+  /** `onData` and `onClose` can be called before the returned promise's continuation runs. */
   openSession: (options: SshSessionOptions, handlers: SshChannelHandlers) => Promise<SshChannel>;
   openSubsystem: (name: string, options?: { windowBytes?: number }) => Promise<ByteStream>;
   openForward: (target: { host: string; port: number }) => Promise<ByteStream>;
+}
+
+/** An authenticated connection. */
+export interface SshConnection extends SshChannelOpener {
+  /** Pass it as `knownKeyExchange` next time, which saves a round trip. */
+  readonly keyExchangeName: string;
   /** Sends a keepalive now, and fails the connection if nothing arrives within `timeoutMs`. */
   probeConnection: (timeoutMs: number) => Promise<void>;
+  /** Calls `listener` with the latest measurement, and then with each keepalive's. */
+  onRoundTrip: (listener: (roundTripMs: number) => void) => Unsubscribe;
+  /** Channels that are still open end with the code `connectionLost`. */
   close: () => void;
 }
 
@@ -71,8 +88,10 @@ export interface SshConnectOptions {
   knownHostKeyType?: string;
   /** Offers only this method. If the server lacks it, rejects with the code `noCommonAlgorithm`. */
   knownKeyExchange?: string;
-  onBanner?: (text: string) => void;
+  /** After a banner with a `url`, the server may take minutes to answer, and that is no timeout. */
+  onBanner?: (text: string, url?: string) => void;
   onRoundTrip?: (roundTripMs: number) => void;
+  onChannelCountChange?: (channelCount: number) => void;
   /** Called once if an established connection ends for any reason other than `close()`. */
   onClose?: (error: AppError) => void;
   signal?: AbortSignal;

@@ -1,7 +1,16 @@
 import type { ByteStream } from '../../protocols/byteStream';
 import type { RunCommand } from '../../protocols/remoteCommand.types';
-import type { KeyboardInteractiveChallenge } from '../../protocols/ssh/ssh.types';
+import type {
+  KeyboardInteractiveChallenge,
+  SshChannelOpener,
+  SshTerminalOptions,
+} from '../../protocols/ssh/ssh.types';
+import type {
+  TerminalTransport,
+  TerminalTransportHandlers,
+} from '../../protocols/terminalTransport.types';
 import type { Host } from '../../types/host.types';
+import type { Unsubscribe } from '../../types/subscription.types';
 import type { AppError } from '../../utils/appError';
 
 export type ConnectionRoute = 'direct' | 'tunnel';
@@ -16,6 +25,24 @@ export interface RemoteHost {
 export interface RemoteHostOptions {
   /** With `false`, a connection that needs the user rejects with the code `promptRequired`. */
   canPrompt?: boolean;
+}
+
+export interface GetConnectionOptions extends RemoteHostOptions {
+  /** Rejects with the code `cancelled`. The attempt itself ends when its last caller has left. */
+  signal?: AbortSignal;
+}
+
+export interface HostConnection {
+  /** An open channel holds the connection open, so there is nothing to release. */
+  connection: SshChannelOpener;
+  openTerminal: (
+    options: SshTerminalOptions,
+    handlers: TerminalTransportHandlers,
+  ) => Promise<TerminalTransport>;
+  runCommand: RunCommand;
+  route: ConnectionRoute;
+  /** The computer's IP address. Absent on the tunnel route. */
+  remoteAddress?: string;
 }
 
 export type HostConnectionStatus =
@@ -60,4 +87,24 @@ export interface HostDraft {
   host: Host;
   password?: string;
   tunnelSecret?: string;
+}
+
+export interface ConnectionService {
+  getRemoteHost: (hostId: string, options?: RemoteHostOptions) => RemoteHost;
+  /** Resolves with the shared connection. Concurrent callers share one attempt and its prompts. */
+  getConnection: (hostId: string, options?: GetConnectionOptions) => Promise<HostConnection>;
+  /** Resolves when the last step has finished. A failed step is in the report, not a rejection. */
+  testConnection: (
+    draft: HostDraft,
+    onProgress: (report: ConnectionTestReport) => void,
+    signal?: AbortSignal,
+  ) => Promise<void>;
+  /** Logs in by password, and adds `publicKeyLine` to authorized_keys unless it is there. */
+  installPublicKey: (draft: HostDraft, publicKeyLine: string) => Promise<void>;
+  /** Closes the host's connections and removes its pinned key. */
+  forgetHost: (hostId: string) => Promise<void>;
+  /** Oldest first. */
+  getPrompts: () => readonly ConnectionPrompt[];
+  getStatusByHostId: () => ReadonlyMap<string, HostConnectionStatus>;
+  onChange: (listener: () => void) => Unsubscribe;
 }

@@ -1,0 +1,92 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readlinkSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import net from 'node:net';
+import { attempt } from 'es-toolkit';
+import type { LoginSandbox } from './loginSandbox';
+import { hasPrivateAccounts } from './loginSandbox';
+import { waitUntil } from './waitUntil';
+
+export async function findFreePort(): Promise<number> {
+  const server = net.createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as net.AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Returns the ids of the processes that satisfy `isRoot`, and of all their descendants. */
+function findProcessTrees(isRoot: (pid: number, parentPid: number) => boolean): number[] {
+  const rows = execFileSync('ps', ['-A', '-o', 'pid=,ppid='], { encoding: 'utf8' })
+    .trim()
+    .split('\n')
+    .map((line) => line.trim().split(/\s+/).map(Number))
+    .map(([pid = 0, parentPid = 0]) => ({ pid, parentPid }));
+  const pids = new Set(rows.filter((row) => isRoot(row.pid, row.parentPid)).map(({ pid }) => pid));
+  for (const pid of pids) {
+    rows.filter((row) => row.parentPid === pid).forEach((row) => pids.add(row.pid));
+  }
+  return [...pids];
+}
+
+function readProcessLink(pid: number | undefined, name: string): string {
+  return attempt(() => readlinkSync(`/proc/${pid}/${name}`))[1] ?? '';
+}
+
+/** A process may exit between being listed and being signalled. */
+function killProcesses(pids: number[]): void {
+  pids.forEach((pid) => attempt(() => process.kill(pid, 'SIGKILL')));
+}
+
+/** Runs the SSH server `command` for `sandbox`, and waits until its log matches `readyPattern`. */
+export async function startLoginServer(
+  sandbox: LoginSandbox,
+  [program = '', ...args]: string[],
+  readyPattern: RegExp,
+) {
+  const child = spawn(program, args, {
+    env: { PATH: process.env.PATH } as NodeJS.ProcessEnv,
+    stdio: ['ignore', 'ignore', 'pipe'],
+  });
+  const exited = once(child, 'exit');
+  let log = '';
+  child.stderr.on('data', (chunk) => (log += chunk));
+  await waitUntil(() => readyPattern.test(log) || child.stderr.readableEnded);
+  const mountNamespace = hasPrivateAccounts ? readProcessLink(child.pid, 'ns/mnt') : '';
+  let isStopped = false;
+
+  /** Daemons such as tmux and mosh-server leave the server's process tree. */
+  function belongsToServer(pid: number): boolean {
+    return (
+      pid === child.pid ||
+      (mountNamespace !== '' && readProcessLink(pid, 'ns/mnt') === mountNamespace) ||
+      readProcessLink(pid, 'cwd').startsWith(sandbox.directory)
+    );
+  }
+
+  async function removeSandbox(): Promise<void> {
+    await exited;
+    child.stderr.destroy();
+    await rm(sandbox.directory, { recursive: true, force: true, maxRetries: 5 });
+  }
+
+  if (!readyPattern.test(log)) {
+    await removeSandbox();
+    throw new Error(`the SSH server exited before listening: ${log}`);
+  }
+  return {
+    readLog: () => log,
+    /** Kills every open connection. The listener and detached daemons keep running. */
+    dropConnections: () =>
+      killProcesses(findProcessTrees((_pid, parentPid) => parentPid === child.pid)),
+    /** Kills the server and everything that its logins started, and removes `sandbox`. */
+    async stop() {
+      if (!isStopped) {
+        isStopped = true;
+        killProcesses(findProcessTrees(belongsToServer));
+        await removeSandbox();
+      }
+    },
+  };
+}
