@@ -1,4 +1,5 @@
-import { z } from 'zod';
+// A namespace import lets esbuild drop the unused parts of zod from the host helper.
+import * as z from 'zod';
 
 /** Parses JSON text. Pipe it into a schema, so that bad syntax and a bad shape fail alike. */
 export const jsonTextSchema = z.string().transform((text, context): unknown => {
