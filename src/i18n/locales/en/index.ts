@@ -5,6 +5,7 @@ import etErrors from './errors.et.json';
 import keyErrors from './errors.keys.json';
 import moshErrors from './errors.mosh.json';
 import sessionErrors from './errors.sessions.json';
+import sftpErrors from './errors.sftp.json';
 import sshErrors from './errors.ssh.json';
 import tunnelErrors from './errors.tunnel.json';
 import hosts from './hosts.json';
@@ -21,6 +22,7 @@ export const englishResources = {
     ...keyErrors,
     ...moshErrors,
     ...sessionErrors,
+    ...sftpErrors,
     ...sshErrors,
     ...tunnelErrors,
   },
