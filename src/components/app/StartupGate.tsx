@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import { loadAsync as loadFonts } from 'expo-font';
+import type { ReactNode } from 'react';
+import { useEffect } from 'react';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { fontAssets } from '../../theme/fontAssets';
+import { ErrorState } from '../ui/ErrorState';
+
+interface StartupGateProps {
+  /** Called when there is something to show. */
+  onReady?: () => void;
+  children: ReactNode;
+}
+
+/** Holds back the screens until the fonts and the stored records have loaded. */
+export function StartupGate({ onReady, children }: StartupGateProps) {
+  const { lifecycle } = useAppRuntime();
+  const {
+    mutate: startApp,
+    isSuccess,
+    error,
+  } = useMutation({
+    mutationFn: () => Promise.all([loadFonts(fontAssets), lifecycle.startRuntime()]),
+    onSettled: () => onReady?.(),
+  });
+
+  useEffect(() => startApp(), [startApp]);
+
+  if (error) {
+    return <ErrorState error={error} onRetry={startApp} />;
+  }
+  return isSuccess && children;
+}

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
+import type { AppTextProps } from './AppText';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import type { TouchableProps } from './Touchable';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
+  title: ReactNode;
+  titleProps?: AppTextProps;
+  subtitle?: ReactNode;
+  subtitleProps?: AppTextProps;
+  icon?: IconName;
+  tone?: Tone;
+  isLoading?: boolean;
+  value?: string;
+  /** Non-interactive content at the end of the row, such as a pill. */
+  trailing?: ReactNode;
+  /** A control of its own, placed outside the row's touch area. */
+  accessory?: ReactNode;
+  hasChevron?: boolean;
+}
+
+export function ListRow({
+  title,
+  titleProps,
+  subtitle,
+  subtitleProps,
+  icon,
+  tone,
+  isLoading,
+  value,
+  trailing,
+  accessory,
+  hasChevron = false,
+  ...touchableProps
+}: ListRowProps) {
+  const contentStyle = [styles.content, Boolean(accessory) && styles.contentBeforeAccessory];
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} isLoading={isLoading} />}
+      <View style={styles.texts}>
+        <AppText {...titleProps}>{title}</AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="footnote" color="textSecondary" {...subtitleProps}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText variant="footnote" color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" color="textTertiary" />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {touchableProps.onPress ? (
+        <Touchable style={contentStyle} {...touchableProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={contentStyle}>
+          {content}
+        </View>
+      )}
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.card,
+    paddingVertical: 10,
+  },
+  contentBeforeAccessory: { paddingRight: 0 },
+  texts: { flex: 1 },
+  value: { maxWidth: '40%' },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+
+export interface SheetTitleProps {
+  title: string;
+  isMono?: boolean;
+  subtitle?: string;
+  trailing?: ReactNode;
+}
+
+export function SheetTitle({ title, isMono, subtitle, trailing }: SheetTitleProps) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <AppText role="heading" variant="headline" isMono={isMono} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="footnote" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../hooks/useColors';
+import type { Tone } from '../../theme/tokens';
+import { getTintedFill, radius, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { Icon } from './Icon';
+
+const MAX_FONT_SCALE = 1.3;
+
+interface StatusDotProps {
+  tone: Tone;
+}
+
+interface StatusPillProps extends StatusDotProps {
+  label: string;
+  /** Replaces the dot. */
+  icon?: IconName;
+}
+
+export function StatusDot({ tone }: StatusDotProps) {
+  return <View style={[styles.dot, { backgroundColor: useColors()[tone] }]} />;
+}
+
+export function StatusPill({ label, tone, icon }: StatusPillProps) {
+  return (
+    <View style={[styles.pill, { backgroundColor: getTintedFill(useColors()[tone]) }]}>
+      {icon ? <Icon name={icon} size={13} color={tone} /> : <StatusDot tone={tone} />}
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 7, height: 7, borderRadius: radius.pill },
+  pill: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 9,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+  },
+  label: { flexShrink: 1 },
+});

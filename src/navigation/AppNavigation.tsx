@@ -1,0 +1,32 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { Theme } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useColors } from '../hooks/useColors';
+import type { Colors } from '../theme/tokens';
+import { darkColors, fontFamilies } from '../theme/tokens';
+import { AppOverlays } from './AppOverlays';
+import { RootNavigator } from './RootNavigator';
+
+function createNavigationTheme(colors: Colors): Theme {
+  const font = { fontFamily: fontFamilies.sans.semibold, fontWeight: 'normal' } as const;
+  return {
+    dark: colors === darkColors,
+    colors: { ...colors, card: colors.background, notification: colors.warning },
+    fonts: { regular: font, medium: font, bold: font, heavy: font },
+  };
+}
+
+export function AppNavigation() {
+  const colors = useColors();
+  const theme = useMemo(() => createNavigationTheme(colors), [colors]);
+
+  return (
+    <NavigationContainer theme={theme}>
+      <BottomSheetModalProvider>
+        <RootNavigator />
+        <AppOverlays />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,4 @@
+/** Sheets and listeners that belong to no single screen. */
+export function AppOverlays() {
+  return <></>;
+}

@@ -1,0 +1,27 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { BackButton } from '../components/ui/BackButton';
+import { fontFamilies, textVariants } from '../theme/tokens';
+import { renderHostRoutes } from './routes/hostRoutes';
+import { Stack } from './stack';
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShadowVisible: false,
+  headerTitleAlign: 'center',
+  headerTitleStyle: {
+    fontFamily: fontFamilies.sans.semibold,
+    fontSize: textVariants.headline.fontSize,
+  },
+  headerBackVisible: false,
+  headerLeft: () => <BackButton />,
+};
+
+export function RootNavigator() {
+  const { i18n } = useTranslation();
+
+  return (
+    <Stack.Navigator initialRouteName="Hosts" screenOptions={SCREEN_OPTIONS}>
+      {renderHostRoutes(i18n)}
+    </Stack.Navigator>
+  );
+}

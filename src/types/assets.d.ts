@@ -1,0 +1,5 @@
+/** Metro turns an imported asset into its id in the asset registry. */
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}

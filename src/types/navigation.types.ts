@@ -1,0 +1,14 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RootStackParamList = {
+  Hosts: undefined;
+  HostEditor: { hostId?: string } | undefined;
+  SessionPicker: { hostId: string };
+  /** Shows the session service's active session. */
+  Terminal: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;
