@@ -1,0 +1,42 @@
+import type { Logger } from 'pino';
+import type { Config } from '../config';
+import type { Database } from '../database/database';
+import { createChangeFeedService } from './changeFeed.service';
+import { createClaimService } from './claim.service';
+import { createDeviceService } from './device.service';
+import { createInboxService } from './inbox.service';
+import { createLongPollService } from './longPoll.service';
+import { createPairingService } from './pairing.service';
+import { createPushService } from './push.service';
+import { createPushGateway } from './pushGateway';
+import { createRetentionService } from './retention.service';
+import { createTelemetryService } from './telemetry.service';
+
+export type Services = Awaited<ReturnType<typeof createServices>>;
+
+export async function createServices(config: Config, database: Database, logger: Logger) {
+  const gateway = config.PUSH_GATEWAY_URL
+    ? createPushGateway({
+        url: config.PUSH_GATEWAY_URL,
+        bearerToken: config.PUSH_GATEWAY_TOKEN,
+        apnsTopic: config.APNS_TOPIC,
+      })
+    : null;
+  const push = createPushService({ database, gateway, logger });
+  const longPolls = createLongPollService();
+  const changeFeed = await createChangeFeedService(database, longPolls);
+  const inbox = createInboxService({ database, changeFeed, longPolls, push });
+
+  return {
+    push,
+    longPolls,
+    changeFeed,
+    inbox,
+    claims: createClaimService(database, longPolls),
+    devices: createDeviceService(database, longPolls),
+    pairings: createPairingService({ database, inbox, longPolls }),
+    retention: createRetentionService(database, logger),
+    telemetry: createTelemetryService(database),
+    checkDatabase: () => database.sequelize.authenticate(),
+  };
+}

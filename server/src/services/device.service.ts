@@ -1,0 +1,72 @@
+import { randomBytes } from 'node:crypto';
+import { literal } from 'sequelize';
+import type { Schemas } from '../api.types';
+import { ApiError } from '../apiError';
+import type { Database } from '../database/database';
+import type { Device } from '../database/models/device';
+import { ERASED_ENVELOPES } from '../database/models/inboxItem';
+import { hashText } from '../utils/hashText';
+import { formatUtcDay } from '../utils/time';
+import type { LongPollService } from './longPoll.service';
+
+const DEVICE_TOKEN_BYTES = 32;
+const CIPHERTEXT_LENGTH_SQL = ['event_envelope', 'decision_envelope', 'outcome_envelope']
+  .map((column) => `COALESCE(OCTET_LENGTH(${column}), 0)`)
+  .join(' + ');
+
+export type DeviceService = ReturnType<typeof createDeviceService>;
+export type DeviceRecords = Awaited<ReturnType<DeviceService['listRecords']>>;
+
+export function createDeviceService(database: Database, longPolls: LongPollService) {
+  async function registerDevice(): Promise<Schemas['DeviceRegistration']> {
+    const deviceToken = randomBytes(DEVICE_TOKEN_BYTES).toString('base64url');
+    const device = await database.Device.create({ tokenHash: hashText(deviceToken) });
+    return { relayDeviceId: device.id, deviceToken };
+  }
+
+  async function authenticateDevice(deviceToken: string): Promise<Device> {
+    const device = await database.Device.findOne({ where: { tokenHash: hashText(deviceToken) } });
+    if (!device) {
+      throw new ApiError('device_not_found', 'deviceToken matches no device');
+    }
+    const today = formatUtcDay(new Date());
+    if (device.lastSeenOn !== today) {
+      await device.update({ lastSeenOn: today });
+    }
+    return device;
+  }
+
+  /** Returns every row that refers to `device`. Items have `ciphertextLength` for their envelopes. */
+  async function listRecords(device: Device) {
+    const where = { deviceId: device.id };
+    const [pushRegistration, pairings, claims, items] = await Promise.all([
+      database.PushRegistration.findOne({ where }),
+      database.Pairing.findAll({ where, order: [['createdAt', 'ASC']] }),
+      database.Claim.findAll({ where }),
+      database.InboxItem.findAll({
+        where,
+        attributes: {
+          exclude: Object.keys(ERASED_ENVELOPES),
+          include: [[literal(CIPHERTEXT_LENGTH_SQL), 'ciphertextLength']],
+        },
+        order: [['createdAt', 'DESC']],
+      }),
+    ]);
+    return { device, pushRegistration, pairings, claims, items };
+  }
+
+  /** Foreign keys cascade the deletion to every other row of the device. */
+  async function deleteDevice(device: Device): Promise<void> {
+    const pairings = await database.Pairing.findAll({ where: { deviceId: device.id } });
+    await device.destroy();
+    await database.truncateWriteAheadLog();
+
+    const message = 'device was deleted';
+    longPolls.rejectPolls(`device:${device.id}`, new ApiError('device_not_found', message));
+    for (const pairing of pairings) {
+      longPolls.rejectPolls(`pairing:${pairing.id}`, new ApiError('pairing_not_found', message));
+    }
+  }
+
+  return { registerDevice, authenticateDevice, listRecords, deleteDevice };
+}

@@ -1,0 +1,66 @@
+import type { Schemas } from '../api.types';
+import { ApiError } from '../apiError';
+import type { Database } from '../database/database';
+import { ignoreDuplicateKey } from '../database/ignoreDuplicateKey';
+import type { Pairing } from '../database/models/pairing';
+import { hashText } from '../utils/hashText';
+import type { InboxService } from './inbox.service';
+import type { LongPollService } from './longPoll.service';
+
+interface PairingDependencies {
+  database: Database;
+  inbox: InboxService;
+  longPolls: LongPollService;
+}
+
+export type PairingService = ReturnType<typeof createPairingService>;
+
+export function createPairingService({ database, inbox, longPolls }: PairingDependencies) {
+  async function authenticateHelper(helperToken: string): Promise<Pairing> {
+    const pairing = await database.Pairing.findByPk(hashText(helperToken));
+    if (!pairing) {
+      throw new ApiError('pairing_not_found', 'helperToken matches no pairing');
+    }
+    return pairing;
+  }
+
+  async function storePairing(
+    deviceId: string,
+    id: string,
+    { helperToken, computerName }: Schemas['PairingRequest'],
+  ): Promise<void> {
+    if (hashText(helperToken) !== id) {
+      throw new ApiError('pairing_proof_invalid', `helperToken does not hash to pairingId ${id}`);
+    }
+    if (await ignoreDuplicateKey(database.Pairing.create({ id, deviceId, computerName }))) {
+      return;
+    }
+    const [rowCount] = await database.Pairing.update({ computerName }, { where: { id, deviceId } });
+    if (rowCount === 0) {
+      throw new ApiError('pairing_conflict', `pairing ${id} belongs to another device`);
+    }
+  }
+
+  async function confirmPairing(pairing: Pairing): Promise<void> {
+    if (!pairing.confirmedAt) {
+      await pairing.update({ confirmedAt: new Date() });
+    }
+  }
+
+  async function deletePairing(deviceId: string, id: string): Promise<void> {
+    const pairing = await database.Pairing.findOne({ where: { id, deviceId } });
+    if (!pairing) {
+      return;
+    }
+    // The pairing goes last, so that a retry completes an interrupted removal.
+    await inbox.expirePairingItems(pairing);
+    await pairing.destroy();
+    longPolls.rejectPolls(
+      `pairing:${id}`,
+      new ApiError('pairing_not_found', 'pairing was deleted'),
+    );
+    await database.truncateWriteAheadLog();
+  }
+
+  return { authenticateHelper, storePairing, confirmPairing, deletePairing };
+}
