@@ -38,8 +38,11 @@ export interface EtConnectionHandlers {
   onError: (error: AppError) => void;
 }
 
-export interface EtConnection extends Pick<ByteStream, 'pause' | 'resume' | 'close'> {
+export interface EtConnection {
   isEstablished: () => boolean;
+  /** A pause has no effect during the handshake, which holds a lock on the server. */
+  setPaused: (isPaused: boolean) => void;
+  close: () => void;
   /** Writes the send buffer's new packets, unless the handshake has yet to allow it. */
   flushPackets: () => void;
 }
@@ -70,6 +73,7 @@ export function startEtConnection(
   const frameReader = createFrameReader();
   let expectedFrame: ExpectedFrame = 'connectResponse';
   let canWritePackets = handshake === 'newClient';
+  let isStreamPaused = false;
 
   function takePacketFrames(): Uint8Array {
     return concatBytes(...sendBuffer.takeUnwrittenPackets().map(encodePacketFrame));
@@ -121,10 +125,14 @@ export function startEtConnection(
   queueMicrotask(() => stream.setHandlers({ onData: handleData, onClose: handlers.onClose }));
 
   return {
-    pause: stream.pause,
-    resume: stream.resume,
     close: stream.close,
     isEstablished: () => expectedFrame === 'packet',
+    setPaused(isPaused) {
+      if (expectedFrame === 'packet' && isPaused !== isStreamPaused) {
+        isStreamPaused = isPaused;
+        stream[isPaused ? 'pause' : 'resume']();
+      }
+    },
     flushPackets() {
       const frames = canWritePackets ? takePacketFrames() : new Uint8Array(0);
       if (frames.length > 0) {

@@ -12,6 +12,8 @@ import { createSendBuffer } from './sendBuffer';
 
 /** etterminal prints its credentials before etserver has registered them. */
 const MAX_FIRST_HANDSHAKE_RETRIES = 8;
+/** An answer that has waited behind a longer pause would overstate the round-trip time. */
+const MAX_MEASURED_PAUSE_MS = 50;
 
 export interface EtLinkOptions extends Omit<TerminalTransportHandlers, 'onOutput'> {
   firstStream: ByteStream;
@@ -54,6 +56,7 @@ export function startEtLink(options: EtLinkOptions): EtLink {
   let firstHandshakeRetryCount = 0;
   let wasClosedByServer = false;
   let keepAliveSentAtMs: number | undefined;
+  let pausedAtMs = 0;
   let deliveryState: 'flowing' | 'paused' | 'disposed' = 'flowing';
   /** Reported once the packets that arrived before it have been delivered. */
   let pendingEnd: TransportEnd | undefined;
@@ -146,9 +149,8 @@ export function startEtLink(options: EtLinkOptions): EtLink {
     }
     if (deliveryState === 'flowing' && pendingEnd) {
       reportEnd(pendingEnd);
-    } else if (deliveryState === 'paused' && connectionState === 'established') {
-      connection?.pause();
     }
+    connection?.setPaused(deliveryState === 'paused');
   }
 
   function handleReceive(): void {
@@ -205,13 +207,16 @@ export function startEtLink(options: EtLinkOptions): EtLink {
     pauseOutput() {
       if (deliveryState === 'flowing') {
         deliveryState = 'paused';
+        pausedAtMs = Date.now();
       }
     },
     resumeOutput() {
       if (deliveryState === 'paused') {
         deliveryState = 'flowing';
         monitor.restartTimeout({ isRecovering: true });
-        connection?.resume();
+        if (keepAliveSentAtMs !== undefined && Date.now() - pausedAtMs > MAX_MEASURED_PAUSE_MS) {
+          sendKeepAlive();
+        }
         deliverPackets();
       }
     },
