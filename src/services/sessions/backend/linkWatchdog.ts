@@ -1,0 +1,96 @@
+import { delay } from 'es-toolkit';
+import type { TerminalTransportHandlers } from '../../../protocols/terminalTransport.types';
+import type { AppError } from '../../../utils/appError';
+import { getBackoffDelayMs } from '../retryBackoff';
+import { isRetryableSessionError } from '../sessionErrors';
+import type { SessionTransport, TransportRequest } from './sessionBackend.types';
+
+/** mosh and ET each retry at least once a second. */
+const MIN_RECOVERY_DELAY_MS = 1_500;
+/** A slow link gets as much longer as the command took. */
+const MAX_EXTRA_DELAY_MS = 5_000;
+
+export interface DiagnosisOptions {
+  signal: AbortSignal;
+  canPrompt: boolean;
+}
+
+/** Asks the host over SSH. Resolves with an error if the silent transport has to be replaced. */
+type DiagnoseSilence = (options: DiagnosisOptions) => Promise<AppError | undefined>;
+
+/** Gives a link time to recover after a command that began at `commandStartedAtMs` got through. */
+export function waitForRecovery(commandStartedAtMs: number, signal: AbortSignal): Promise<void> {
+  const commandDurationMs = Math.min(Date.now() - commandStartedAtMs, MAX_EXTRA_DELAY_MS);
+  return delay(MIN_RECOVERY_DELAY_MS + commandDurationMs, { signal });
+}
+
+/**
+ * mosh and ET cannot distinguish an outage from a rebooted host or a blocked port, and would wait
+ * forever. Opens a transport that runs `diagnoseSilence` for as long as its link is down.
+ */
+export async function openWithWatchdog(
+  { handlers, signal }: TransportRequest,
+  diagnoseSilence: DiagnoseSilence,
+  openTransport: (handlers: TerminalTransportHandlers) => Promise<SessionTransport>,
+): Promise<SessionTransport> {
+  let isOpen = false;
+  let diagnosis: AbortController | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function stopDiagnosis(): void {
+    signal.removeEventListener('abort', stopDiagnosis);
+    clearTimeout(retryTimer);
+    diagnosis?.abort();
+    diagnosis = undefined;
+  }
+
+  function startDiagnosis(attemptIndex: number, canPrompt: boolean): void {
+    stopDiagnosis();
+    signal.addEventListener('abort', stopDiagnosis);
+    const currentDiagnosis = new AbortController();
+    diagnosis = currentDiagnosis;
+    diagnoseSilence({ signal: currentDiagnosis.signal, canPrompt }).then(
+      (error) => {
+        if (error && diagnosis === currentDiagnosis) {
+          handlers.onEnd({ kind: 'lost', error });
+        }
+      },
+      (error: unknown) => {
+        // Repeating a refused login could get this phone's address banned.
+        if (isRetryableSessionError(error) && diagnosis === currentDiagnosis) {
+          const retry = () => startDiagnosis(attemptIndex + 1, false);
+          retryTimer = setTimeout(retry, getBackoffDelayMs(attemptIndex));
+        }
+      },
+    );
+  }
+
+  const transport = await openTransport({
+    ...handlers,
+    onLinkChange(link) {
+      if (!isOpen) {
+        return;
+      }
+      if (link.isUp) {
+        stopDiagnosis();
+      } else {
+        startDiagnosis(0, false);
+      }
+      handlers.onLinkChange(link);
+    },
+    onEnd(end) {
+      stopDiagnosis();
+      handlers.onEnd(end);
+    },
+  });
+  isOpen = true;
+  return {
+    ...transport,
+    probeLink(reason) {
+      transport.probeLink(reason);
+      if (diagnosis) {
+        startDiagnosis(0, reason === 'userRequest');
+      }
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import type { DetachReason, SessionListing, SessionTarget } from '../../../types/session.types';
+import { AppError } from '../../../utils/appError';
+import { createMultiplexerMissingError } from '../../multiplexers/multiplexerCommands';
+import { isRetryableSessionError } from '../sessionErrors';
+import { findRemoteSession } from '../sessionTarget';
+
+const SIGNAL_EXIT_STATUS_BASE = 128;
+
+/** A multiplexer client exits with status 0 in either case, so only a listing shows an end. */
+export async function resolveExit(
+  target: SessionTarget,
+  exitStatus: number | undefined,
+  refreshListing: () => Promise<SessionListing>,
+): Promise<DetachReason> {
+  const { multiplexerKind } = target;
+  if (!multiplexerKind) {
+    return 'ended';
+  }
+  let listing: SessionListing;
+  try {
+    listing = await refreshListing();
+  } catch (error) {
+    // A host that is shutting down ends its clients first. The next attach shows what is left.
+    if (exitStatus !== 0 && isRetryableSessionError(error)) {
+      throw error;
+    }
+    return 'detached';
+  }
+  if (!listing.multiplexers.some(({ kind }) => kind === multiplexerKind)) {
+    throw createMultiplexerMissingError(multiplexerKind);
+  }
+  if (!findRemoteSession(listing, target)) {
+    return 'ended';
+  }
+  if (exitStatus) {
+    const code = exitStatus > SIGNAL_EXIT_STATUS_BASE ? 'connectionLost' : 'attachFailed';
+    throw new AppError(code, `the ${multiplexerKind} client exited with exitStatus ${exitStatus}`, {
+      parameters: { multiplexer: multiplexerKind },
+    });
+  }
+  return 'detached';
+}

@@ -1,0 +1,70 @@
+import type { RemoteCommand, RunCommand } from '../../../protocols/remoteCommand.types';
+import type {
+  TerminalSize,
+  TerminalTransport,
+  TerminalTransportHandlers,
+} from '../../../protocols/terminalTransport.types';
+import type { Host, Protocol } from '../../../types/host.types';
+import type { DetachReason, OpenSession } from '../../../types/session.types';
+import type { GetConnectionOptions, HostConnection } from '../../connections/connection.types';
+
+export interface SessionTransport extends TerminalTransport {
+  /** Present if the transport keeps the screen in memory, as mosh does. */
+  repaintScreen?: () => void;
+}
+
+export interface TransportRequest {
+  size: TerminalSize;
+  handlers: TerminalTransportHandlers;
+  /** Aborted when the request, or the transport that it opened, is no longer in use. */
+  signal: AbortSignal;
+}
+
+export type TransportDescription = Pick<
+  OpenSession,
+  'activeProtocol' | 'fallbackReason' | 'isViaTunnel'
+>;
+
+export interface OpenedTransport extends TransportDescription {
+  transport: SessionTransport;
+}
+
+export interface RemoteHistory {
+  /** A negative `lineCount` scrolls up. Resolves with whether the pane now shows history. */
+  scrollLines: (lineCount: number, signal: AbortSignal) => Promise<boolean>;
+  scrollToBottom: (signal: AbortSignal) => Promise<void>;
+}
+
+/** Everything that one session does on its host, whatever the protocol and the multiplexer. */
+export interface SessionBackend {
+  /** Rejects with the code `sessionEnded` if the shell that it would resume is gone. */
+  openTransport: (request: TransportRequest) => Promise<OpenedTransport>;
+  /** Determines why the remote program exited. Rejects if it neither detached nor ended. */
+  resolveExit: (exitStatus: number | undefined) => Promise<DetachReason>;
+  /** Ends the session's mosh and ET servers, except the one that `closedProtocol` has just ended. */
+  releaseServers: (closedProtocol: Protocol | undefined) => Promise<void>;
+  isWaitingForUser: () => boolean;
+  getPrefixSequence: () => string | undefined;
+  /** Absent if scrolling needs no remote command. */
+  history?: RemoteHistory;
+}
+
+/** What the mosh and ET launchers know about their session. */
+export interface LauncherContext {
+  sessionId: string;
+  /** Absent for a plain shell. */
+  startupCommand?: RemoteCommand;
+  getConnection: (options: GetConnectionOptions) => Promise<HostConnection>;
+  /** Never prompts. */
+  runBackgroundCommand: RunCommand;
+}
+
+/** Starts and ends the host-side process of a protocol that is bootstrapped over SSH. */
+export interface ServerLauncher {
+  startTransport: (
+    target: { host: Host; address: string; runCommand: RunCommand },
+    request: TransportRequest,
+  ) => Promise<SessionTransport>;
+  /** `isServerEnded`: closing the transport has already ended the process. */
+  releaseServer: (options: { isServerEnded: boolean }) => Promise<void>;
+}
