@@ -20,3 +20,14 @@ export function getCodePointWidth(codePoint: number): 0 | 1 | 2 {
   }
   return GLIBC_WIDE_PATTERN.test(character) ? 2 : eastAsianWidth(codePoint);
 }
+
+/** `getCodePointWidth` as an xterm.js Unicode provider: register it, then activate its `version`. */
+export const xtermUnicodeProvider = {
+  version: 'glibc',
+  wcwidth: getCodePointWidth,
+  /** xterm.js reads bits 1 and 2 as the cell's width, and bit 0 as "joins the preceding cell". */
+  charProperties(codePoint: number, precedingProperties: number): number {
+    const width = getCodePointWidth(codePoint);
+    return width === 0 && precedingProperties !== 0 ? precedingProperties | 1 : width << 1;
+  },
+};

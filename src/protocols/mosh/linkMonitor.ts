@@ -1,0 +1,82 @@
+import type { TerminalTransportHandlers } from '../terminalTransport.types';
+
+/** The server sends a heartbeat every 3 s. */
+const SILENCE_TIMEOUT_MS = 4_000;
+/** Our heartbeat can wait for the server's next one before it is acknowledged. */
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 7_000;
+const PROBE_TIMEOUT_MS = 2_500;
+const SOCKET_REPLACEMENT_INTERVAL_MS = 10_000;
+/** Most outages are short. A long one falls back to the heartbeat, to save the battery. */
+const PROBE_SCHEDULE = [
+  { untilMs: 30_000, intervalMs: 200 },
+  { untilMs: 120_000, intervalMs: 1_000 },
+];
+
+interface LinkMonitorOptions {
+  onLinkChange: TerminalTransportHandlers['onLinkChange'];
+  /** The server missed a heartbeat. */
+  onSilence: () => void;
+  replaceSocket: () => void;
+}
+
+/** Decides when the link is down, and how often to probe it. */
+export function createLinkMonitor({ onLinkChange, onSilence, replaceSocket }: LinkMonitorOptions) {
+  let isUp = true;
+  let lastContactAtMs = Date.now();
+  let lastAcknowledgementAtMs = performance.now();
+  // The first instruction is a probe too.
+  let probeStartedAtMs: number | undefined = performance.now();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function restartTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(callback, delayMs);
+  }
+
+  function reportLink(newIsUp: boolean): void {
+    if (isUp !== newIsUp) {
+      isUp = newIsUp;
+      onLinkChange({ isUp, lastContactAtMs });
+    }
+  }
+
+  function handleProbeTimeout(): void {
+    restartTimer(handleProbeTimeout, SOCKET_REPLACEMENT_INTERVAL_MS);
+    replaceSocket();
+    reportLink(false);
+  }
+
+  function startProbing(): void {
+    probeStartedAtMs = performance.now();
+    restartTimer(handleProbeTimeout, PROBE_TIMEOUT_MS);
+  }
+
+  /** An instruction counts as contact only while the server is also receiving ours. */
+  function recordInstruction({ hasNewAcknowledgement }: { hasNewAcknowledgement: boolean }): void {
+    if (hasNewAcknowledgement) {
+      lastAcknowledgementAtMs = performance.now();
+    }
+    if (performance.now() - lastAcknowledgementAtMs < ACKNOWLEDGEMENT_TIMEOUT_MS) {
+      lastContactAtMs = Date.now();
+      probeStartedAtMs = undefined;
+      restartTimer(onSilence, SILENCE_TIMEOUT_MS);
+      reportLink(true);
+    }
+  }
+
+  /** Returns undefined while the server answers, and Infinity once PROBE_SCHEDULE has ended. */
+  function getProbeIntervalMs(): number | undefined {
+    if (probeStartedAtMs === undefined) {
+      return undefined;
+    }
+    const elapsedMs = performance.now() - probeStartedAtMs;
+    return PROBE_SCHEDULE.find(({ untilMs }) => elapsedMs < untilMs)?.intervalMs ?? Infinity;
+  }
+
+  return {
+    startProbing,
+    recordInstruction,
+    getProbeIntervalMs,
+    dispose: () => clearTimeout(timer),
+  };
+}
