@@ -38,7 +38,7 @@ export interface SshTerminalOptions {
 
 /**
  * A refused channel rejects with the code `channelRefused`, a refused PTY, command or subsystem
- * with `channelRequestRefused`, and a forward whose target does not answer with `forwardFailed`.
+ * with `channelRequestRefused`, and a forward with `forwardProhibited` or `forwardFailed`.
  */
 export interface SshChannelOpener {
   /** `onData` and `onClose` can be called before the returned promise's continuation runs. */
@@ -81,6 +81,7 @@ export interface SshConnectOptions {
   privateKeyText?: string;
   /** Resolves with `undefined` to stop trying passwords. */
   getPassword?: (attemptIndex: number) => Promise<string | undefined>;
+  /** Called for every round, also for one that has instructions and no prompts. */
   answerChallenge?: (challenge: KeyboardInteractiveChallenge) => Promise<string[]>;
   /** Called after the host signature has verified, and before any credential is sent. */
   verifyHostKey: (hostKey: SshPublicKey) => Promise<void>;
@@ -88,9 +89,10 @@ export interface SshConnectOptions {
   knownHostKeyType?: string;
   /** Offers only this method. If the server lacks it, rejects with the code `noCommonAlgorithm`. */
   knownKeyExchange?: string;
+  /** The traffic after which this client starts a rekey. Defaults to 1 GiB. */
+  rekeyLimitBytes?: number;
   /** After a banner with a `url`, the server may take minutes to answer, and that is no timeout. */
   onBanner?: (text: string, url?: string) => void;
-  onRoundTrip?: (roundTripMs: number) => void;
   onChannelCountChange?: (channelCount: number) => void;
   /** Called once if an established connection ends for any reason other than `close()`. */
   onClose?: (error: AppError) => void;
