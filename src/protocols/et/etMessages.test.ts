@@ -2,7 +2,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { attempt } from 'es-toolkit';
 import fc from 'fast-check';
 import { encodeHandshakeFrame, encodePacketFrame } from './etFraming';
-import { decodeCatchUp, decodeFields, encodeCatchUp, encodeConnectRequest } from './etMessages';
+import { decodeCatchUp, decodeMessage, encodeCatchUp, encodeConnectRequest } from './etMessages';
 import { createPacketCipher } from './packetCipher';
 
 const PASSKEY = '0123456789abcdefghijklmnopqrstuv';
@@ -40,7 +40,7 @@ it('round-trips any catch-up', () => {
 it('decodes arbitrary bytes or throws etProtocolError', () => {
   fc.assert(
     fc.property(fc.uint8Array(), (message) => {
-      const [error] = attempt(() => decodeFields(message));
+      const [error] = attempt(() => decodeMessage(message));
       expect([undefined, 'etProtocolError']).toContain(error?.code);
     }),
   );

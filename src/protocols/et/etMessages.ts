@@ -1,6 +1,6 @@
-import { BinaryReader, BinaryWriter, WireType } from '@bufbuild/protobuf/wire';
-import { toAppError } from '../../utils/appError';
 import { decodeUtf8 } from '../../utils/encoding';
+import type { DecodedFields, Field } from '../protobufFields';
+import { decodeFields, encodeFields } from '../protobufFields';
 import type { TerminalSize } from '../terminalTransport.types';
 
 /** Every 6.x and 7.x release speaks this version and ignores fields that it does not know. */
@@ -20,54 +20,8 @@ export const PACKET_TYPE = {
 
 export const CONNECT_STATUS = { newClient: 1, returningClient: 2, invalidKey: 3 };
 
-type Field = [fieldNumber: number, value: number | Uint8Array | string];
-
-export interface DecodedFields {
-  /** Returns 0 for an absent field, as protobuf does. */
-  getInteger: (fieldNumber: number) => number;
-  getBytes: (fieldNumber: number) => Uint8Array;
-  getRepeatedBytes: (fieldNumber: number) => Uint8Array[];
-}
-
-export function encodeFields(fields: readonly Field[]): Uint8Array {
-  const writer = new BinaryWriter();
-  for (const [fieldNumber, value] of fields) {
-    if (typeof value === 'number') {
-      writer.tag(fieldNumber, WireType.Varint).int32(value);
-    } else if (typeof value === 'string') {
-      writer.tag(fieldNumber, WireType.LengthDelimited).string(value);
-    } else {
-      writer.tag(fieldNumber, WireType.LengthDelimited).bytes(value);
-    }
-  }
-  return writer.finish();
-}
-
-export function decodeFields(message: Uint8Array): DecodedFields {
-  const integers = new Map<number, number>();
-  const byteLists = new Map<number, Uint8Array[]>();
-  const reader = new BinaryReader(message);
-  try {
-    while (reader.pos < reader.len) {
-      const [fieldNumber, wireType] = reader.tag();
-      if (wireType === WireType.Varint) {
-        integers.set(fieldNumber, reader.int32());
-      } else if (wireType === WireType.LengthDelimited) {
-        const byteList = byteLists.get(fieldNumber) ?? [];
-        byteList.push(reader.bytes());
-        byteLists.set(fieldNumber, byteList);
-      } else {
-        reader.skip(wireType, fieldNumber);
-      }
-    }
-  } catch (error) {
-    throw toAppError(error, 'etProtocolError');
-  }
-  return {
-    getInteger: (fieldNumber) => integers.get(fieldNumber) ?? 0,
-    getBytes: (fieldNumber) => byteLists.get(fieldNumber)?.[0] ?? new Uint8Array(0),
-    getRepeatedBytes: (fieldNumber) => byteLists.get(fieldNumber) ?? [],
-  };
+export function decodeMessage(message: Uint8Array): DecodedFields {
+  return decodeFields(message, 'etProtocolError');
 }
 
 /** Omits 7.1's optional challenge, which would add a round trip to every recovery. */
@@ -79,7 +33,7 @@ export function encodeConnectRequest(clientId: string): Uint8Array {
 }
 
 export function decodeConnectResponse(message: Uint8Array): { status: number; errorText: string } {
-  const fields = decodeFields(message);
+  const fields = decodeMessage(message);
   return { status: fields.getInteger(1), errorText: decodeUtf8(fields.getBytes(2)) };
 }
 
@@ -88,7 +42,7 @@ export function encodeSequenceHeader(receivedCount: number): Uint8Array {
 }
 
 export function decodeSequenceHeader(message: Uint8Array): number {
-  return decodeFields(message).getInteger(1);
+  return decodeMessage(message).getInteger(1);
 }
 
 export function encodeCatchUp(sealedPackets: readonly Uint8Array[]): Uint8Array {
@@ -96,7 +50,7 @@ export function encodeCatchUp(sealedPackets: readonly Uint8Array[]): Uint8Array 
 }
 
 export function decodeCatchUp(message: Uint8Array): Uint8Array[] {
-  return decodeFields(message).getRepeatedBytes(1);
+  return decodeMessage(message).getRepeatedBytes(1);
 }
 
 /** Field 1 is `jumphost`, and field 6 is `supports_exit_status`. */
@@ -108,7 +62,7 @@ export function encodeInitialPayload(): Uint8Array {
 }
 
 export function decodeInitialResponse(payload: Uint8Array): { errorText: string } {
-  return { errorText: decodeUtf8(decodeFields(payload).getBytes(1)) };
+  return { errorText: decodeUtf8(decodeMessage(payload).getBytes(1)) };
 }
 
 export function encodeTerminalBuffer(bytes: Uint8Array): Uint8Array {
@@ -116,7 +70,7 @@ export function encodeTerminalBuffer(bytes: Uint8Array): Uint8Array {
 }
 
 export function decodeTerminalBuffer(payload: Uint8Array): Uint8Array {
-  return decodeFields(payload).getBytes(1);
+  return decodeMessage(payload).getBytes(1);
 }
 
 function getSizeFields({ rows, columns }: TerminalSize): Field[] {
@@ -136,5 +90,5 @@ export function encodeKillRequest(size: TerminalSize): Uint8Array {
 }
 
 export function decodeExitStatus(payload: Uint8Array): number {
-  return decodeFields(payload).getInteger(1);
+  return decodeMessage(payload).getInteger(1);
 }

@@ -1,10 +1,10 @@
 import { createScriptedEtServer } from '../../../test/support/et/createScriptedEtServer';
 import { recordTransportEvents } from '../../../test/support/recordTransportEvents';
 import { encodeUtf8 } from '../../utils/encoding';
+import { encodeFields } from '../protobufFields';
 import { encodePacketFrame } from './etFraming';
 import {
   CONNECT_STATUS,
-  encodeFields,
   encodeSequenceHeader,
   encodeTerminalBuffer,
   PACKET_TYPE,

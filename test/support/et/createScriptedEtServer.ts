@@ -5,10 +5,10 @@ import { encodeHandshakeFrame, encodePacketFrame } from '../../../src/protocols/
 import {
   CONNECT_STATUS,
   encodeCatchUp,
-  encodeFields,
   encodeSequenceHeader,
 } from '../../../src/protocols/et/etMessages';
 import { createPacketCipher } from '../../../src/protocols/et/packetCipher';
+import { encodeFields } from '../../../src/protocols/protobufFields';
 import type { RunCommand } from '../../../src/protocols/remoteCommand.types';
 import type { ConnectTcp } from '../../../src/protocols/socket.types';
 import { waitForConnect } from '../../../src/protocols/waitForConnect';

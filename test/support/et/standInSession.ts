@@ -4,7 +4,7 @@ import type { IPty } from 'node-pty';
 import { spawn } from 'node-pty';
 import { encodePacketFrame } from '../../../src/protocols/et/etFraming';
 import {
-  decodeFields,
+  decodeMessage,
   encodeTerminalBuffer,
   PACKET_TYPE,
 } from '../../../src/protocols/et/etMessages';
@@ -66,7 +66,7 @@ export function createStandInSession(
     destroySocket: () => clientSocket?.destroy(),
     receivePacket(sealedPacket: Uint8Array): void {
       const { type, payload } = openPacket(sealedPacket);
-      const fields = decodeFields(payload);
+      const fields = decodeMessage(payload);
       receivedCount += 1;
       if (type === PACKET_TYPE.initialPayload && receivedCount === 1) {
         startShell();

@@ -10,14 +10,14 @@ import {
 import {
   CONNECT_STATUS,
   decodeCatchUp,
-  decodeFields,
+  decodeMessage,
   decodeSequenceHeader,
   encodeCatchUp,
-  encodeFields,
   encodeSequenceHeader,
 } from '../../../src/protocols/et/etMessages';
 import type { FrameFormat } from '../../../src/protocols/frameReader';
 import { createFrameReader } from '../../../src/protocols/frameReader';
+import { encodeFields } from '../../../src/protocols/protobufFields';
 import { decodeUtf8 } from '../../../src/utils/encoding';
 import type { StandInSession, TerminalRegistration } from './standInSession';
 import { createStandInSession } from './standInSession';
@@ -36,7 +36,7 @@ function* serveClient(
   sessions: Map<string, StandInSession>,
 ): Generator<FrameFormat, undefined, Uint8Array> {
   const writeMessage = (message: Uint8Array) => socket.write(encodeHandshakeFrame(message));
-  const request = decodeFields(yield HANDSHAKE_FORMAT);
+  const request = decodeMessage(yield HANDSHAKE_FORMAT);
   const session = sessions.get(decodeUtf8(request.getBytes(1)));
   if (!session) {
     writeMessage(encodeFields([[1, CONNECT_STATUS.invalidKey]]));
