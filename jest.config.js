@@ -1,11 +1,13 @@
 /** Packages that ship only ES modules, which Jest has to transform. */
 const ES_MODULE_PACKAGES = [
   '@noble',
+  '@peculiar',
   'asn1js',
   'character-entities.*',
   'character-reference-invalid',
   'comma-separated-tokens',
   'decode-named-character-reference',
+  'get-east-asian-width',
   'hast.*',
   'is-(alphabetical|alphanumerical|decimal|hexadecimal)',
   'marked',
@@ -14,6 +16,7 @@ const ES_MODULE_PACKAGES = [
   'property-information',
   'refractor',
   'space-separated-tokens',
+  'uqr',
   'uuid',
 ];
 const REACT_NATIVE_PACKAGES = ['@?react-native.*', '@?expo.*', '@react-navigation', '@shopify'];
