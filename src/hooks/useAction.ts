@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useAppRuntime } from './useAppRuntime';
 
 export interface Action<Arguments extends unknown[]> {
@@ -15,5 +16,6 @@ export function useAction<Arguments extends unknown[]>(
     mutationFn: (args: Arguments) => task(...args),
     onError: (error) => errorReporter.reportError(error),
   });
-  return { runAction: (...args) => mutate(args), isPending };
+  const runAction = useCallback((...args: Arguments) => mutate(args), [mutate]);
+  return { runAction, isPending };
 }

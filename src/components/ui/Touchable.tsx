@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { Pressable, StyleSheet } from 'react-native';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -8,8 +9,9 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   onLongPress?: () => void;
 }
 
-/** A Pressable with the app's pressed and disabled looks, and a haptic on long-press. */
+/** Has the pressed and disabled looks. A long-press gets a haptic and an accessibility action. */
 export function Touchable({ style, onPress, onLongPress, ...pressableProps }: TouchableProps) {
+  const { t } = useTranslation();
   const playHaptic = useHaptics();
 
   function handleLongPress(): void {
@@ -20,6 +22,8 @@ export function Touchable({ style, onPress, onLongPress, ...pressableProps }: To
   return (
     <Pressable
       role="button"
+      accessibilityActions={onLongPress && [{ name: 'longpress', label: t('moreActions') }]}
+      onAccessibilityAction={onLongPress && handleLongPress}
       {...pressableProps}
       onPress={() => onPress?.()}
       onLongPress={onLongPress && handleLongPress}
