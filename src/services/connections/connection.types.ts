@@ -48,8 +48,13 @@ export interface HostConnection {
 export type HostConnectionStatus =
   { state: 'connecting' } | { state: 'connected'; route: ConnectionRoute; roundTripMs?: number };
 
-/** A question that a connection attempt is waiting on. The app shows the oldest as a sheet. */
-export type ConnectionPrompt = { id: string; host: Host; cancel: () => void } & (
+export interface PasswordAnswer {
+  password: string;
+  /** It is saved once the server accepts it. Otherwise it is kept in memory for reconnects. */
+  shouldSave: boolean;
+}
+
+export type PromptQuestion =
   | { kind: 'unknownHostKey'; keyType: string; fingerprint: string; accept: () => void }
   | {
       kind: 'changedHostKey';
@@ -61,7 +66,9 @@ export type ConnectionPrompt = { id: string; host: Host; cancel: () => void } & 
   | {
       kind: 'password';
       wasRefused: boolean;
-      submit: (answer: { password: string; shouldSave: boolean }) => void;
+      /** Whether the login is that of a saved host with password authentication. */
+      canSave: boolean;
+      submit: (answer: PasswordAnswer) => void;
     }
   | {
       kind: 'challenge';
@@ -69,8 +76,10 @@ export type ConnectionPrompt = { id: string; host: Host; cancel: () => void } & 
       submit: (answers: string[]) => void;
     }
   /** The server is waiting for the user to visit a link, as Tailscale SSH does. */
-  | { kind: 'banner'; text: string; url: string }
-);
+  | { kind: 'banner'; text: string; url: string };
+
+/** A question that a connection attempt is waiting on. The app shows the oldest as a sheet. */
+export type ConnectionPrompt = PromptQuestion & { id: string; host: Host; cancel: () => void };
 
 export type ConnectionTestStep = 'nameLookup' | 'port' | 'hostKey' | 'login' | 'multiplexer';
 

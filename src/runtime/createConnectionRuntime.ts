@@ -1,0 +1,32 @@
+import { createConnectionService } from '../services/connections/connection.service';
+import { createHostKeyService, knownHostSchema } from '../services/connections/hostKey.service';
+import { createConnectionStore } from '../store/connectionStore';
+import type { CoreRuntime } from './createCoreRuntime';
+
+export type ConnectionRuntime = ReturnType<typeof createConnectionRuntime>;
+
+/** Builds the shared SSH connections, their prompts and the pinned host keys. */
+export function createConnectionRuntime(core: CoreRuntime) {
+  const { adapters, database, hostRepository, credentialService, errorReporter, lifecycle } = core;
+  const knownHostRepository = database.openRepository({
+    collection: 'knownHosts',
+    version: 1,
+    schema: knownHostSchema,
+  });
+  const hostKeyService = createHostKeyService(knownHostRepository);
+  const { dispose, ...connectionService } = createConnectionService({
+    adapters,
+    hostRepository,
+    credentialService,
+    hostKeyService,
+    reportError: errorReporter.reportError,
+  });
+  lifecycle.onDispose(dispose);
+
+  return {
+    connectionService,
+    connectionStore: createConnectionStore(connectionService),
+    hostKeyService,
+    knownHostRepository,
+  };
+}
