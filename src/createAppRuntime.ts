@@ -1,13 +1,19 @@
 import type { PlatformAdapters } from './platform/platformAdapters.types';
+import { createConnectionRuntime } from './runtime/createConnectionRuntime';
 import { createCoreRuntime } from './runtime/createCoreRuntime';
+import { createHostRuntime } from './runtime/createHostRuntime';
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;
 
 /** Builds every service and store. No I/O happens until `lifecycle.loadRuntime` is called. */
 export function createAppRuntime(adapters: PlatformAdapters) {
   const core = createCoreRuntime(adapters);
+  const connections = createConnectionRuntime(core);
+  const hosts = createHostRuntime(core, connections.connectionService);
 
   return {
     ...core,
+    ...connections,
+    ...hosts,
   };
 }

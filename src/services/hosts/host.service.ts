@@ -1,0 +1,88 @@
+import type { Host } from '../../types/host.types';
+import { createId } from '../../utils/createId';
+import type { ConnectionService, HostDraft } from '../connections/connection.types';
+import type { CredentialService } from '../credential.service';
+import type { Repository } from '../storage/repository';
+
+type HostSecretKind = 'password' | 'tunnelSecret';
+
+interface HostServiceDependencies {
+  hostRepository: Repository<Host>;
+  credentialService: CredentialService;
+  connectionService: Pick<ConnectionService, 'forgetHost'>;
+}
+
+export interface HostService {
+  /** Keeps a saved secret that the draft omits, and removes one that the host no longer uses. */
+  saveHost: (draft: HostDraft) => Promise<void>;
+  duplicateHost: (host: Host, name: string) => Promise<void>;
+  deleteHost: (hostId: string) => Promise<void>;
+  forgetPassword: (hostId: string) => Promise<void>;
+}
+
+export function createHostService({
+  hostRepository,
+  credentialService,
+  connectionService,
+}: HostServiceDependencies): HostService {
+  async function readSecret(hostId: string, kind: HostSecretKind): Promise<string | undefined> {
+    const credential = credentialService.findCredential(kind, hostId);
+    return credential && credentialService.readSecret(credential.id);
+  }
+
+  async function writeSecret(hostId: string, kind: HostSecretKind, secret: string): Promise<void> {
+    const savedCredential = credentialService.findCredential(kind, hostId);
+    await credentialService.saveCredential({ ...savedCredential, kind, hostId }, secret);
+  }
+
+  async function removeSecret(hostId: string, kind: HostSecretKind): Promise<void> {
+    const credential = credentialService.findCredential(kind, hostId);
+    if (credential) {
+      await credentialService.removeCredential(credential.id);
+    }
+  }
+
+  async function saveHost({ host, password, tunnelSecret }: HostDraft): Promise<void> {
+    const usesPassword = host.authMethod === 'password';
+    const usesTunnel = host.tunnelHostname !== undefined;
+    if (usesPassword && password !== undefined) {
+      await writeSecret(host.id, 'password', password);
+    }
+    if (usesTunnel && tunnelSecret !== undefined) {
+      await writeSecret(host.id, 'tunnelSecret', tunnelSecret);
+    }
+
+    const tunnelCredential = credentialService.findCredential('tunnelSecret', host.id);
+    await hostRepository.saveRecord({
+      ...host,
+      tunnelSecretRef: usesTunnel ? tunnelCredential?.id : undefined,
+      lastConnectedAt: hostRepository.findById(host.id)?.lastConnectedAt,
+    });
+
+    // Removed last, so that a failed save leaves the previous record with its secrets.
+    if (!usesPassword) {
+      await removeSecret(host.id, 'password');
+    }
+    if (!usesTunnel) {
+      await removeSecret(host.id, 'tunnelSecret');
+    }
+  }
+
+  return {
+    saveHost,
+    async duplicateHost(host, name) {
+      await saveHost({
+        host: { ...host, id: createId(), name, createdAt: new Date().toISOString() },
+        password: await readSecret(host.id, 'password'),
+        tunnelSecret: await readSecret(host.id, 'tunnelSecret'),
+      });
+    },
+    async deleteHost(hostId) {
+      await removeSecret(hostId, 'password');
+      await removeSecret(hostId, 'tunnelSecret');
+      await hostRepository.removeRecord(hostId);
+      await connectionService.forgetHost(hostId);
+    },
+    forgetPassword: (hostId) => removeSecret(hostId, 'password'),
+  };
+}
