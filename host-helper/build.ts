@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import type { BuildOptions } from 'esbuild';
 import { buildSync } from 'esbuild';
 import writeFileAtomic from 'write-file-atomic';
 import { version as appVersion } from '../package.json';
@@ -9,21 +10,31 @@ import { version as appVersion } from '../package.json';
 const BANNER =
   "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);";
 
-function bundleHelper(version: string): string {
+function bundleEntryPoint(relativePath: string, options: BuildOptions = {}): string {
   const { outputFiles } = buildSync({
-    entryPoints: [path.join(__dirname, 'main.ts')],
+    ...options,
+    absWorkingDir: __dirname,
+    entryPoints: [relativePath],
     bundle: true,
-    minify: true,
     write: false,
     format: 'esm',
     platform: 'node',
     target: 'node20',
+  });
+  return outputFiles.map((outputFile) => outputFile.text).join('');
+}
+
+function bundleHelper(version: string): string {
+  return bundleEntryPoint('main.ts', {
+    minify: true,
     mainFields: ['module', 'main'],
     external: ['bufferutil', 'utf-8-validate'],
     banner: { js: BANNER },
-    define: { HELPER_VERSION: JSON.stringify(version) },
+    define: {
+      HELPER_VERSION: JSON.stringify(version),
+      OPENCODE_PLUGIN_SOURCE: JSON.stringify(bundleEntryPoint('agents/opencodePlugin.ts')),
+    },
   });
-  return outputFiles.map((outputFile) => outputFile.text).join('');
 }
 
 /** Skips an identical file, so that Metro does not reload the app. */

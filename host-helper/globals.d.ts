@@ -1,2 +1,6 @@
-/** The app's version and a hash of the bundle. Defined by build.ts. */
+// Defined by build.ts.
+
+/** The app's version and a hash of the bundle. */
 declare const HELPER_VERSION: string;
+/** agents/opencodePlugin.ts as JavaScript. */
+declare const OPENCODE_PLUGIN_SOURCE: string;

@@ -1,0 +1,43 @@
+import { execFileSync } from 'node:child_process';
+
+const MAX_PROCESS_LIST_BYTES = 256 * 1024 * 1024;
+/** The process of one login. The listening sshd has no `user@` in its title. */
+const SSH_SESSION_PATTERN = /^sshd(-session)?: \S+@/;
+const ROAMING_SERVER_PATTERN = /^(\S*\/)?(mosh-server|etterminal) /;
+
+interface ProcessRow {
+  pid: number;
+  parentPid: number;
+  /** The command line, followed by the environment. */
+  description: string;
+}
+
+function listOwnProcesses(): ProcessRow[] {
+  const output = execFileSync('ps', ['xeww', '-o', 'pid=', '-o', 'ppid=', '-o', 'command='], {
+    encoding: 'utf8',
+    maxBuffer: MAX_PROCESS_LIST_BYTES,
+  });
+  return [...output.matchAll(/^ *(\d+) +(\d+) (.*)$/gm)].map((match) => ({
+    pid: Number(match[1]),
+    parentPid: Number(match[2]),
+    description: match[3] ?? '',
+  }));
+}
+
+/**
+ * Returns the ids of the SSH, mosh and ET processes that serve the phone with `clientId`.
+ * Multiplexers and agents inherit the same variable, and are deliberately not matched.
+ */
+export function findConnectionPids(clientId: string): number[] {
+  const rows = listOwnProcesses();
+  const markedRows = rows.filter((row) =>
+    row.description.includes(`HOLDFAST_CLIENT_ID=${clientId}`),
+  );
+  const markedParentPids = new Set(markedRows.map((row) => row.parentPid));
+  return [
+    ...rows.filter(
+      (row) => markedParentPids.has(row.pid) && SSH_SESSION_PATTERN.test(row.description),
+    ),
+    ...markedRows.filter((row) => ROAMING_SERVER_PATTERN.test(row.description)),
+  ].map((row) => row.pid);
+}

@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import {
+  deviceRegistrationSchema,
+  smartNoticesSchema,
+} from '../../src/protocols/envelope/helperApi';
+import { HelperError } from '../errors';
+import {
+  createPrivateDirectory,
+  readJsonFile,
+  runWithStateLock,
+  writePrivateJsonFile,
+} from '../files';
+import { CONFIG_PATH, STATE_DIRECTORY } from '../paths';
+
+const deviceSchema = deviceRegistrationSchema.extend({
+  pairingId: z.string(),
+  pairedAt: z.iso.datetime(),
+  smartNotices: smartNoticesSchema.optional(),
+});
+const configSchema = z.object({ devices: z.array(deviceSchema) });
+
+/** A paired phone. */
+export type Device = z.infer<typeof deviceSchema>;
+
+/** Reads the file on every call, so that a revocation by another process applies at once. */
+export function listDevices(): Device[] {
+  return readJsonFile(CONFIG_PATH, configSchema)?.devices ?? [];
+}
+
+export function findDevice(pairingId: string): Device | undefined {
+  return listDevices().find((device) => device.pairingId === pairingId);
+}
+
+export function requireDevice(pairingId: string): Device {
+  const device = findDevice(pairingId);
+  if (!device) {
+    throw new HelperError('helperNotPaired', `pairingId ${pairingId} is not paired`);
+  }
+  return device;
+}
+
+export async function updateDevices(getUpdated: (devices: Device[]) => Device[]): Promise<void> {
+  createPrivateDirectory(STATE_DIRECTORY);
+  await runWithStateLock(() => {
+    writePrivateJsonFile(CONFIG_PATH, { devices: getUpdated(listDevices()) });
+  });
+}

@@ -1,0 +1,24 @@
+import { homedir } from 'node:os';
+import path from 'node:path';
+
+export const HOME_DIRECTORY = homedir();
+export const STATE_DIRECTORY = path.join(HOME_DIRECTORY, '.holdfast');
+export const BUNDLE_PATH = path.join(STATE_DIRECTORY, 'helper.mjs');
+export const LAUNCHER_PATH = path.join(STATE_DIRECTORY, 'helper');
+export const CONFIG_PATH = path.join(STATE_DIRECTORY, 'config.json');
+export const SOCKET_PATH = path.join(STATE_DIRECTORY, 'daemon.sock');
+export const LOG_PATH = path.join(STATE_DIRECTORY, 'daemon.log');
+export const JOURNAL_DIRECTORY = path.join(STATE_DIRECTORY, 'journal');
+export const TRANSCRIPTS_PATH = path.join(STATE_DIRECTORY, 'transcripts.json');
+
+export function shortenHomePath(absolutePath: string): string {
+  const isInHome = `${absolutePath}/`.startsWith(`${HOME_DIRECTORY}/`);
+  return isInHome ? `~${absolutePath.slice(HOME_DIRECTORY.length)}` : absolutePath;
+}
+
+/** Returns `filePath` relative to `directory` if it is inside it, and absolute otherwise. */
+export function getDisplayPath(filePath: string, directory: string): string {
+  const absolutePath = path.resolve(directory, filePath);
+  const relativePath = path.relative(directory, absolutePath);
+  return relativePath.startsWith('..') ? absolutePath : relativePath;
+}
