@@ -28,7 +28,6 @@ function toFailureEvent(cause: unknown): TransportEvent {
 /** Opens one transport into `slot`, and reports its whole life as reducer events. */
 export function runAttempt(options: AttemptOptions): void {
   const { backend, slot, signal, onEvent } = options;
-  const size = slot.getSize();
   let lastContactAtMs = 0;
   // A transport can produce output, and even end, before `openTransport` has resolved.
   let earlyCallbacks: (() => void)[] | undefined = [];
@@ -73,14 +72,18 @@ export function runAttempt(options: AttemptOptions): void {
   };
 
   async function openTransport(): Promise<void> {
-    const { transport, ...description } = await backend.openTransport({ size, handlers, signal });
+    const { transport, ...description } = await backend.openTransport({
+      getSize: slot.takeSize,
+      handlers,
+      signal,
+    });
     if (signal.aborted) {
       transport.dispose();
       return;
     }
     const callbacks = earlyCallbacks ?? [];
     lastContactAtMs = Date.now();
-    slot.setTransport(transport, size);
+    slot.setTransport(transport);
     options.onTransportStart();
     onEvent({ type: 'opened', description, atMs: lastContactAtMs });
     earlyCallbacks = undefined;

@@ -119,9 +119,7 @@ export function createSessionService(
     controllersById.delete(sessionId);
     restoringIds.delete(sessionId);
     publishState();
-    // Closing can wait for a host that is unreachable, and the tab is gone either way.
-    controller?.closeSession().catch(reportError);
-    await sessionStorage.removeSession(sessionId);
+    await Promise.all([sessionStorage.removeSession(sessionId), controller?.closeSession()]);
   }
 
   return {
@@ -144,6 +142,8 @@ export function createSessionService(
       sessionStorage.updateWorkspace({ terminalSize: size });
       controllersById.get(sessionId)?.setSize(size);
     },
+    getSessionSize: (sessionId) =>
+      controllersById.get(sessionId)?.getSize() ?? sessionStorage.getWorkspace().terminalSize,
     setOutputPaused: (sessionId, isPaused) =>
       controllersById.get(sessionId)?.setOutputPaused(isPaused),
     forceRedraw: (sessionId) => controllersById.get(sessionId)?.forceRedraw(),

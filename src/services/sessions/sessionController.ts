@@ -125,10 +125,25 @@ export function createSessionController(options: SessionControllerOptions) {
     dispatch({ type: 'detached', reason: 'disconnected', transportId: state.transportId });
   }
 
+  /** Waits for the host only if it is known to be reachable. */
+  async function closeSession(): Promise<void> {
+    const transport = slot.takeTransport();
+    const isLinkUp = transport !== undefined && state.session.state === 'live';
+    const closedProtocol = isLinkUp ? state.session.activeProtocol : undefined;
+    dispose();
+    const closing = Promise.resolve(transport?.close())
+      .then(() => backend.releaseServers(closedProtocol))
+      .catch(options.reportError);
+    if (isLinkUp) {
+      await closing;
+    }
+  }
+
   return {
     getSession: () => state.session,
     checkConnection,
     writeInput,
+    getSize: slot.getSize,
     setSize: slot.setSize,
     setOutputPaused: slot.setOutputPaused,
     forceRedraw: slot.forceRedraw,
@@ -139,14 +154,7 @@ export function createSessionController(options: SessionControllerOptions) {
         scroller.scrollLines(lineCount);
       }
     },
-    async closeSession(): Promise<void> {
-      const transport = slot.takeTransport();
-      const wasLinkUp = transport !== undefined && state.session.state === 'live';
-      const { activeProtocol } = state.session;
-      dispose();
-      await transport?.close();
-      await backend.releaseServers(wasLinkUp ? activeProtocol : undefined);
-    },
+    closeSession,
     dispose,
   };
 }

@@ -32,6 +32,9 @@ export interface SessionService {
   writeInput: (sessionId: string, bytes: Uint8Array) => void;
   /** The size is also the initial size of later sessions, and survives a relaunch. */
   resizeSession: (sessionId: string, size: TerminalSize) => void;
+  /** The size that the session's remote terminal has, or will get. */
+  getSessionSize: (sessionId: string) => TerminalSize;
+  /** Also applies to the session's later transports. */
   setOutputPaused: (sessionId: string, isPaused: boolean) => void;
   /** Makes the remote side send its whole screen again. */
   forceRedraw: (sessionId: string) => void;

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { TerminalSize } from '../../protocols/terminalTransport.types';
 import type { SessionTransport } from './backend/sessionBackend.types';
 
@@ -8,21 +9,29 @@ const REDRAW_RESIZE_DELAY_MS = 100;
 export function createTransportSlot(initialSize: TerminalSize) {
   let transport: SessionTransport | undefined;
   let size = initialSize;
+  let sentSize = initialSize;
   let isOutputPaused = false;
   let redrawTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function sendSizeIfChanged(previousSize: TerminalSize): void {
-    if (previousSize.columns !== size.columns || previousSize.rows !== size.rows) {
-      transport?.resize(size);
+  /** Returns the size to a caller that sends it to the host. */
+  function takeSize(): TerminalSize {
+    sentSize = size;
+    return size;
+  }
+
+  function sendSizeIfChanged(): void {
+    if (!isEqual(size, sentSize)) {
+      transport?.resize(takeSize());
     }
   }
 
   return {
     getTransport: () => transport,
     getSize: () => size,
-    setTransport(openedTransport: SessionTransport, openedSize: TerminalSize): void {
+    takeSize,
+    setTransport(openedTransport: SessionTransport): void {
       transport = openedTransport;
-      sendSizeIfChanged(openedSize);
+      sendSizeIfChanged();
       if (isOutputPaused) {
         transport.pauseOutput();
       }
@@ -35,9 +44,8 @@ export function createTransportSlot(initialSize: TerminalSize) {
       return previousTransport;
     },
     setSize: (newSize: TerminalSize): void => {
-      const previousSize = size;
       size = newSize;
-      sendSizeIfChanged(previousSize);
+      sendSizeIfChanged();
     },
     setOutputPaused: (isPaused: boolean): void => {
       isOutputPaused = isPaused;

@@ -31,7 +31,8 @@ export function createEtLauncher(context: LauncherContext, connectTcp: ConnectTc
         (options) => diagnoseSilence(port, options),
         (handlers) =>
           openEtTransport({
-            ...request,
+            size: request.getSize(),
+            signal: request.signal,
             handlers,
             connectTcp,
             // The transport outlives the SSH connection that starts it.

@@ -96,7 +96,7 @@ export function createMoshLauncher(
           record,
           saveRecord,
           openDatagramSocket,
-          size: request.size,
+          size: request.getSize(),
           handlers,
           ...limits,
         }),
@@ -129,6 +129,11 @@ export function createMoshLauncher(
     }
   }
 
+  /** If the host is unreachable, the next attach or the server's own timeout ends it. */
+  function endServer({ serverProcess }: MoshRecord): void {
+    endMoshServer(context.runBackgroundCommand, serverProcess).catch(noop);
+  }
+
   async function releaseServer({ isServerEnded }: { isServerEnded: boolean }): Promise<void> {
     const record = await readRecord();
     if (!record) {
@@ -136,8 +141,7 @@ export function createMoshLauncher(
     }
     await removeRecord();
     if (!isServerEnded) {
-      // On an unreachable host, the next attach or the server's own timeout ends it.
-      endMoshServer(context.runBackgroundCommand, record.serverProcess).catch(noop);
+      endServer(record);
     }
   }
 
@@ -166,10 +170,10 @@ export function createMoshLauncher(
       const result = knownReason ?? (await raceResume(record, request));
       return result instanceof AppError ? handleUnresumableServer(result) : { transport: result };
     },
-    async startTransport({ host, address, runCommand }, request) {
+    async startTransport({ host, address }, request) {
       const { signal } = request;
       const record = await bootstrapMosh({
-        runCommand,
+        runCommand: context.runBackgroundCommand,
         address,
         startupCommand: context.startupCommand,
         portRange: host.moshPortRange,
@@ -181,7 +185,7 @@ export function createMoshLauncher(
         return await connect(record, request, { signal });
       } catch (error) {
         if (!signal.aborted) {
-          endMoshServer(runCommand, record.serverProcess).catch(noop);
+          endServer(record);
           await removeRecord();
         }
         throw error;

@@ -14,7 +14,8 @@ export interface SessionTransport extends TerminalTransport {
 }
 
 export interface TransportRequest {
-  size: TerminalSize;
+  /** Read as late as possible, because the screen is measured while the connection is made. */
+  getSize: () => TerminalSize;
   handlers: TerminalTransportHandlers;
   /** Aborted when the request, or the transport that it opened, is no longer in use. */
   signal: AbortSignal;
@@ -55,14 +56,14 @@ export interface LauncherContext {
   /** Absent for a plain shell. */
   startupCommand?: RemoteCommand;
   getConnection: (options: GetConnectionOptions) => Promise<HostConnection>;
-  /** Never prompts. */
+  /** Never prompts, and tags the command with the host's id. */
   runBackgroundCommand: RunCommand;
 }
 
 /** Starts and ends the host-side process of a protocol that is bootstrapped over SSH. */
 export interface ServerLauncher {
   startTransport: (
-    target: { host: Host; address: string; runCommand: RunCommand },
+    target: { host: Host; address: string },
     request: TransportRequest,
   ) => Promise<SessionTransport>;
   /** `isServerEnded`: closing the transport has already ended the process. */

@@ -1,4 +1,5 @@
 import { Mutex } from 'es-toolkit';
+import type { RemoteCommand } from '../../../protocols/remoteCommand.types';
 import type { Host } from '../../../types/host.types';
 import { AppError, hasErrorCode, toAppError } from '../../../utils/appError';
 import { runExclusive } from '../../../utils/runExclusive';
@@ -17,6 +18,8 @@ interface TransportOpenerOptions {
   context: LauncherContext;
   launchers: { mosh: MoshLauncher; et: ServerLauncher };
   findHost: () => Host | undefined;
+  /** Starts a plain shell over SSH. With `undefined`, the server starts its own. */
+  getSshShellCommand: () => RemoteCommand | undefined;
   /** Called after a mosh resume, which makes no SSH connection. */
   onResume: () => void;
 }
@@ -26,6 +29,7 @@ export function createTransportOpener({
   context,
   launchers,
   findHost,
+  getSshShellCommand,
   onResume,
 }: TransportOpenerOptions): Pick<SessionBackend, 'openTransport' | 'releaseServers'> {
   // An aborted attempt has to finish before the next one reads the stored mosh record.
@@ -33,12 +37,12 @@ export function createTransportOpener({
 
   async function openSshTransport(
     connection: HostConnection,
-    { size, handlers }: TransportRequest,
+    { getSize, handlers }: TransportRequest,
     fallbackReason: AppError | undefined,
   ): Promise<OpenedTransport> {
-    const { startupCommand } = context;
+    const startupCommand = context.startupCommand ?? getSshShellCommand();
     const commandLine = startupCommand && buildCommandLine(startupCommand);
-    const transport = await connection.openTerminal({ commandLine, size }, handlers);
+    const transport = await connection.openTerminal({ commandLine, size: getSize() }, handlers);
     const isViaTunnel = connection.route === 'tunnel';
     return { transport, activeProtocol: 'ssh', isViaTunnel, fallbackReason };
   }
@@ -57,15 +61,12 @@ export function createTransportOpener({
     }
     const connection = await context.getConnection({ signal: request.signal });
     // The tunnel route has no address: it carries one TCP stream, to the SSH server.
-    const { runCommand, remoteAddress: address } = connection;
+    const address = connection.remoteAddress;
     if (protocol === 'ssh' || !address || resumed.fallbackReason) {
       return openSshTransport(connection, request, resumed.fallbackReason);
     }
     try {
-      const transport = await launchers[protocol].startTransport(
-        { host, address, runCommand },
-        request,
-      );
+      const transport = await launchers[protocol].startTransport({ host, address }, request);
       return { transport, activeProtocol: protocol, isViaTunnel: false };
     } catch (error) {
       if (hasErrorCode(error, 'cancelled', 'connectionLost')) {
