@@ -2,6 +2,7 @@ import type { PlatformAdapters } from './platform/platformAdapters.types';
 import { createConnectionRuntime } from './runtime/createConnectionRuntime';
 import { createCoreRuntime } from './runtime/createCoreRuntime';
 import { createHostRuntime } from './runtime/createHostRuntime';
+import { createSessionRuntime } from './runtime/createSessionRuntime';
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;
 
@@ -10,10 +11,12 @@ export function createAppRuntime(adapters: PlatformAdapters) {
   const core = createCoreRuntime(adapters);
   const connections = createConnectionRuntime(core);
   const hosts = createHostRuntime(core, connections.connectionService);
+  const sessions = createSessionRuntime(core, connections.connectionService);
 
   return {
     ...core,
     ...connections,
     ...hosts,
+    ...sessions,
   };
 }
