@@ -55,7 +55,7 @@ export function startEtLink(options: EtLinkOptions): EtLink {
   let handshake: 'newClient' | 'returningClient' = 'newClient';
   let firstHandshakeRetryCount = 0;
   let wasClosedByServer = false;
-  let keepAliveSentAtMs: number | undefined;
+  let timedKeepAlive: { sequenceNumber: number; sentAtMs: number } | undefined;
   let pausedAtMs = 0;
   let deliveryState: 'flowing' | 'paused' | 'disposed' = 'flowing';
   /** Reported once the packets that arrived before it have been delivered. */
@@ -65,7 +65,7 @@ export function startEtLink(options: EtLinkOptions): EtLink {
     connection?.close();
     connection = undefined;
     connectionState = 'closed';
-    keepAliveSentAtMs = undefined;
+    timedKeepAlive = undefined;
   }
 
   function releaseResources(): void {
@@ -96,8 +96,7 @@ export function startEtLink(options: EtLinkOptions): EtLink {
   }
 
   function sendKeepAlive(): void {
-    keepAliveSentAtMs = performance.now();
-    sendBuffer.queueKeepAlive();
+    timedKeepAlive = { sequenceNumber: sendBuffer.queueKeepAlive(), sentAtMs: performance.now() };
     connection?.flushPackets();
   }
 
@@ -108,12 +107,12 @@ export function startEtLink(options: EtLinkOptions): EtLink {
   }
 
   function handleKeepAliveAnswer(): void {
-    sendBuffer.confirmKeepAlive();
+    const sequenceNumber = sendBuffer.confirmKeepAlive();
     connection?.flushPackets();
-    // Only the newest keepalive proves that the current connection still works.
-    if (keepAliveSentAtMs !== undefined && !sendBuffer.hasPendingKeepAlive()) {
-      const roundTripMs = performance.now() - keepAliveSentAtMs;
-      keepAliveSentAtMs = undefined;
+    // The answer to an earlier keepalive may have been buffered before the link failed.
+    if (sequenceNumber === timedKeepAlive?.sequenceNumber) {
+      const roundTripMs = performance.now() - timedKeepAlive.sentAtMs;
+      timedKeepAlive = undefined;
       dialer.stopDialing();
       monitor.restartTimeout({ isRecovering: false });
       if (monitor.isLinkUp()) {
@@ -214,7 +213,7 @@ export function startEtLink(options: EtLinkOptions): EtLink {
       if (deliveryState === 'paused') {
         deliveryState = 'flowing';
         monitor.restartTimeout({ isRecovering: true });
-        if (keepAliveSentAtMs !== undefined && Date.now() - pausedAtMs > MAX_MEASURED_PAUSE_MS) {
+        if (timedKeepAlive && Date.now() - pausedAtMs > MAX_MEASURED_PAUSE_MS) {
           sendKeepAlive();
         }
         deliverPackets();

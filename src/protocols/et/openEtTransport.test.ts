@@ -132,6 +132,14 @@ describe('link monitoring', () => {
     expect(events.roundTripsMs).toEqual([120]);
   });
 
+  it('does not add the duration of a later paste to the round-trip time', async () => {
+    const { transport, events } = await openTransport();
+    transport.write(new Uint8Array(200_000));
+    await advanceTime(120);
+    server.sendPacket(PACKET_TYPE.keepAlive);
+    expect(events.roundTripsMs).toEqual([120]);
+  });
+
   it('reports the link as down after 5 seconds of silence', async () => {
     const { events } = await openTransport();
     server.sendPacket(PACKET_TYPE.keepAlive);

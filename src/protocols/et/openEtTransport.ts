@@ -27,23 +27,22 @@ async function openTerminal(
     resolveOpen = resolve;
     rejectOpen = reject;
   });
-  let handlers: TerminalTransportHandlers | undefined;
+  let handlers: Omit<TerminalTransportHandlers, 'onOutput'> = {
+    onLinkChange: noop,
+    onRoundTrip: noop,
+    onEnd(end) {
+      const message = 'etterminal exited before the session opened';
+      rejectOpen(end.kind === 'lost' ? end.error : new AppError('etStartFailed', message));
+    },
+  };
 
   const transport = createEtTerminal({
     ...options,
     handlers: {
       onOutput: options.handlers.onOutput,
-      onLinkChange: (link) => handlers?.onLinkChange(link),
-      onRoundTrip: (roundTripMs) => handlers?.onRoundTrip(roundTripMs),
-      onEnd(end) {
-        if (handlers) {
-          handlers.onEnd(end);
-        } else if (end.kind === 'lost') {
-          rejectOpen(end.error);
-        } else {
-          rejectOpen(new AppError('etStartFailed', 'etterminal exited before the session opened'));
-        }
-      },
+      onLinkChange: (link) => handlers.onLinkChange(link),
+      onRoundTrip: (roundTripMs) => handlers.onRoundTrip(roundTripMs),
+      onEnd: (end) => handlers.onEnd(end),
     },
     onOpen() {
       // Packets from the same chunk wait until the caller holds the transport.

@@ -16,9 +16,10 @@ const KEEP_ALIVE_PACKET = { type: PACKET_TYPE.keepAlive, payload: new Uint8Array
  */
 export interface SendBuffer {
   queuePacket: (packet: EtPacket) => void;
-  /** Bypasses the send window. */
-  queueKeepAlive: () => void;
-  confirmKeepAlive: () => void;
+  /** Bypasses the send window. Returns the keepalive's sequence number. */
+  queueKeepAlive: () => number;
+  /** Records an answer, and returns the sequence number of the keepalive that it belongs to. */
+  confirmKeepAlive: () => number;
   hasPendingKeepAlive: () => boolean;
   /** Returns the sealed packets that have not yet been written to the current connection. */
   takeUnwrittenPackets: () => Uint8Array[];
@@ -48,10 +49,11 @@ export function createSendBuffer(passkey: string): SendBuffer {
     bytesSinceKeepAlive += sealedPacket.length;
   }
 
-  function queueKeepAlive(): void {
+  function queueKeepAlive(): number {
     retainPacket(KEEP_ALIVE_PACKET);
     keepAlivePacketCounts.push(getSealedCount());
     bytesSinceKeepAlive = 0;
+    return getSealedCount();
   }
 
   function fillWindow(): void {
@@ -80,6 +82,7 @@ export function createSendBuffer(passkey: string): SendBuffer {
       retainedBytes -= sumBy(confirmedPackets, (packet) => packet.length);
       confirmedCount = packetCount;
       fillWindow();
+      return packetCount;
     },
     takeUnwrittenPackets() {
       const packets = retainedPackets.slice(writtenCount - confirmedCount);
