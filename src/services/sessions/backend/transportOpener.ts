@@ -50,7 +50,7 @@ export function createTransportOpener({
   async function openTransport(request: TransportRequest): Promise<OpenedTransport> {
     const host = findHost();
     if (!host) {
-      throw new AppError('cancelled', 'the host of the session was removed');
+      throw new AppError('hostNotFound', 'the host of the session was removed');
     }
     const { protocol } = host;
     const resumed: MoshResumeResult =
