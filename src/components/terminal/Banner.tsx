@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useColors } from '../../hooks/useColors';
+import type { Tone } from '../../theme/tokens';
+import { applyOpacity, radius, spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import type { ButtonProps } from '../ui/Button';
+import { Button } from '../ui/Button';
+import type { IconName } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+
+interface BannerProps {
+  icon: IconName;
+  tone: Tone;
+  isLoading?: boolean;
+  title: string;
+  message: string;
+  trailing?: ReactNode;
+  /** A row of buttons under the text. */
+  actions?: readonly ButtonProps[];
+  children?: ReactNode;
+}
+
+/** A card that floats over the terminal. */
+export function Banner({ title, message, trailing, actions, children, ...iconProps }: BannerProps) {
+  const { surfaceRaised: backgroundColor, border: borderColor, scrim } = useColors();
+  const boxShadow = `0 8px 20px ${applyOpacity(scrim, 0.45)}`;
+  useAnnouncement(title);
+
+  return (
+    <View style={[styles.banner, { backgroundColor, borderColor, boxShadow }]}>
+      <View style={styles.row}>
+        <IconTile {...iconProps} />
+        <View style={styles.texts}>
+          <AppText role="alert" weight="semibold">
+            {title}
+          </AppText>
+          <AppText variant="footnote" color="textSecondary">
+            {message}
+          </AppText>
+        </View>
+        {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+      </View>
+      {actions && (
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <Button key={action.label} isCompact {...action} style={styles.action} />
+          ))}
+        </View>
+      )}
+      {Boolean(children) && <View style={styles.footer}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    gap: spacing.md,
+    margin: 10,
+    marginBottom: spacing.xxl,
+    padding: 10,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: 2 },
+  texts: { flex: 1 },
+  trailing: { maxWidth: '40%' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
+  footer: { marginVertical: -10 },
+});

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import type { PasteRequest } from '../../hooks/useTerminalPaste';
+import { revertSmartPunctuation } from '../../services/terminal/smartPunctuation';
+import { spacing } from '../../theme/tokens';
+import type { OpenSession } from '../../types/session.types';
+import { Button } from '../ui/Button';
+import type { SheetControlProps } from '../ui/Sheet';
+import { Sheet } from '../ui/Sheet';
+import { SheetTitle } from '../ui/SheetTitle';
+import { TextField } from '../ui/TextField';
+
+interface ComposerSheetProps extends SheetControlProps {
+  session: OpenSession;
+  onSend: (request: PasteRequest) => void;
+}
+
+/** Edits longer text with the keyboard's autocorrect. A draft is kept until it has been sent. */
+export function ComposerSheet(props: ComposerSheetProps) {
+  const { t } = useTranslation('terminal');
+  const { isOpen, onClose, session } = props;
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} label={t('composer.title')}>
+      <SheetTitle
+        title={t('composer.title')}
+        subtitle={t('composer.subtitle', { name: session.title })}
+      />
+      <ComposerForm key={session.id} {...props} />
+    </Sheet>
+  );
+}
+
+function ComposerForm({ session, onSend, onClose }: ComposerSheetProps) {
+  const { t } = useTranslation('terminal');
+  const { terminalInputService } = useAppRuntime();
+  const [text, setText] = useState(terminalInputService.getDraft(session.id));
+  const isLive = session.state === 'live';
+  const buttonProps = { isDisabled: !isLive || text === '', style: styles.button };
+
+  function handleChangeText(newText: string): void {
+    setText(newText);
+    terminalInputService.setDraft(session.id, newText);
+  }
+
+  function sendText(shouldSubmit: boolean): void {
+    onClose();
+    onSend({
+      text: revertSmartPunctuation(text),
+      shouldSubmit,
+      onSent: () => terminalInputService.setDraft(session.id, ''),
+    });
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('composer.fieldLabel')}
+        isLabelHidden
+        placeholder={t('composer.placeholder')}
+        hint={t(isLive ? 'composer.hint' : 'composer.offlineHint')}
+        value={text}
+        onChangeText={handleChangeText}
+        multiline
+        autoFocus
+        autoCorrect
+      />
+      <View style={styles.buttons}>
+        <Button
+          {...buttonProps}
+          variant="secondary"
+          label={t('composer.insert')}
+          onPress={() => sendText(false)}
+        />
+        <Button
+          {...buttonProps}
+          icon="corner-down-left"
+          label={t('composer.send')}
+          onPress={() => sendText(true)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

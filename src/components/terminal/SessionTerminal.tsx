@@ -1,0 +1,85 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { usePlatformComponents } from '../../hooks/usePlatformComponents';
+import { useTerminalPaste } from '../../hooks/useTerminalPaste';
+import { useTerminalView } from '../../hooks/useTerminalView';
+import type { OpenSession } from '../../types/session.types';
+import { ComposerSheet } from './ComposerSheet';
+import { KeyBar } from './KeyBar';
+import { LinkSheet } from './LinkSheet';
+import { PasteConfirmSheet } from './PasteConfirmSheet';
+import { SelectionBar } from './SelectionBar';
+import { TerminalFrame } from './TerminalFrame';
+import { TerminalMenu } from './TerminalMenu';
+import { TerminalOverlay } from './TerminalOverlay';
+
+interface SessionTerminalProps {
+  session: OpenSession;
+}
+
+/** The terminal with its bars and sheets. It stays mounted when `session` changes. */
+export function SessionTerminal({ session }: SessionTerminalProps) {
+  const { t } = useTranslation('terminal');
+  const { sessionService } = useAppRuntime();
+  const { TerminalWebView } = usePlatformComponents();
+  const isScreenFocused = useIsFocused();
+  const menu = useDisclosure();
+  const composer = useDisclosure();
+  const [link, setLink] = useState({ isOpen: false, url: '' });
+  const { requestPaste, pasteClipboard, confirmation } = useTerminalPaste(session.id);
+  const isSheetOpen = [menu, composer, link, confirmation].some((sheet) => sheet.isOpen);
+  const { webViewProps, backgroundColor, hasSelection, isScrolledBack, runCommand } =
+    useTerminalView(session, {
+      // A session that is connecting may be asking for a password.
+      hasFocus: isScreenFocused && !isSheetOpen && session.state !== 'connecting',
+      onPaste: (text) => requestPaste({ text }),
+      onLink: (url) => setLink({ isOpen: true, url }),
+    });
+
+  function scrollToBottom(): void {
+    runCommand('returnToCursor');
+    sessionService.scrollSessionToBottom(session.id);
+  }
+
+  const toolbar = hasSelection ? (
+    <SelectionBar runCommand={runCommand} onPaste={pasteClipboard} />
+  ) : (
+    <KeyBar
+      sessionId={session.id}
+      onCompose={composer.onOpen}
+      onHideKeyboard={() => runCommand('focusWithoutKeyboard')}
+    />
+  );
+
+  return (
+    <TerminalFrame session={session} onOpenMenu={menu.onOpen} toolbar={toolbar}>
+      <View style={[styles.terminal, { backgroundColor }]}>
+        <TerminalWebView {...webViewProps} label={t('title')} />
+        <TerminalOverlay
+          session={session}
+          backgroundColor={backgroundColor}
+          isScrolledBack={isScrolledBack || session.isScrolledBack === true}
+          onScrollToBottom={scrollToBottom}
+        />
+      </View>
+      <TerminalMenu
+        {...menu}
+        session={session}
+        onPaste={pasteClipboard}
+        onCompose={composer.onOpen}
+        onSelectText={() => runCommand('selectScreen')}
+      />
+      <ComposerSheet {...composer} session={session} onSend={requestPaste} />
+      <PasteConfirmSheet {...confirmation} />
+      <LinkSheet {...link} onClose={() => setLink({ ...link, isOpen: false })} />
+    </TerminalFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  terminal: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { SessionTerminal } from '../../components/terminal/SessionTerminal';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useSessionStore } from '../../hooks/useSessionStore';
+import type { ScreenProps } from '../../types/navigation.types';
+
+export function TerminalScreen({ navigation }: ScreenProps<'Terminal'>) {
+  const { sessionService, terminalService } = useAppRuntime();
+  const session = useSessionStore(({ sessions, activeSessionId }) =>
+    sessions.find(({ id }) => id === activeSessionId),
+  );
+  const shouldClose = useIsFocused() && !session;
+
+  useEffect(() => {
+    if (shouldClose) {
+      navigation.popTo('Hosts');
+    }
+  }, [shouldClose, navigation]);
+
+  // Cmd-1 to Cmd-9 select a tab.
+  useEffect(
+    () =>
+      terminalService.onCommandKey((key) => {
+        const numberedSession = sessionService.getState().sessions[Number(key) - 1];
+        if (numberedSession) {
+          sessionService.setActiveSession(numberedSession.id);
+        }
+      }),
+    [sessionService, terminalService],
+  );
+
+  return session && <SessionTerminal session={session} />;
+}
