@@ -1,12 +1,15 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { Theme } from '@react-navigation/native';
 import { NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { useAppRuntime } from '../hooks/useAppRuntime';
 import { useColors } from '../hooks/useColors';
 import type { Colors } from '../theme/tokens';
 import { darkColors, fontFamilies } from '../theme/tokens';
 import { AppOverlays } from './AppOverlays';
 import { RootNavigator } from './RootNavigator';
+
+const RESTORED_SESSION_STATE = { routes: [{ name: 'Hosts' }, { name: 'Terminal' }] };
 
 function createNavigationTheme(colors: Colors): Theme {
   const font = { fontFamily: fontFamilies.sans.semibold, fontWeight: 'normal' } as const;
@@ -18,11 +21,15 @@ function createNavigationTheme(colors: Colors): Theme {
 }
 
 export function AppNavigation() {
+  const { sessionService } = useAppRuntime();
+  const [initialState] = useState(() =>
+    sessionService.getState().activeSessionId ? RESTORED_SESSION_STATE : undefined,
+  );
   const colors = useColors();
   const theme = useMemo(() => createNavigationTheme(colors), [colors]);
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer theme={theme} initialState={initialState}>
       <BottomSheetModalProvider>
         <RootNavigator />
         <AppOverlays />

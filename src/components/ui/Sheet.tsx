@@ -3,8 +3,10 @@ import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@g
 import type { ReactNode } from 'react';
 import { createContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useColors } from '../../hooks/useColors';
 import {
   applyOpacity,
@@ -40,6 +42,7 @@ export function Sheet(props: SheetProps) {
 }
 
 function SheetModal({ isOpen, onClose, label, children }: SheetProps) {
+  const { errorReporter } = useAppRuntime();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -55,14 +58,15 @@ function SheetModal({ isOpen, onClose, label, children }: SheetProps) {
       requestClose();
       return;
     }
-    Keyboard.dismiss();
+    // Unlike Keyboard.dismiss, this also hides the keyboard of the terminal's WebView.
+    KeyboardController.dismiss().catch(errorReporter.reportError);
     modalRef.current?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;
     });
     return () => subscription.remove();
-  }, [isOpen, isDismissed]);
+  }, [isOpen, isDismissed, errorReporter]);
 
   return (
     <BottomSheetModal

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+
+const MAX_FONT_SCALE = 1.3;
+
+export function HostsHeader() {
+  const { t } = useTranslation('hosts');
+
+  return (
+    <View style={styles.header}>
+      <AppText
+        role="heading"
+        variant="largeTitle"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.title}
+      >
+        {t('title')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  title: { flex: 1, paddingLeft: spacing.xs },
+});

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useHost } from '../../hooks/useHostStore';
+import { useOpenSession } from '../../hooks/useOpenSession';
+import { darkColors, spacing } from '../../theme/tokens';
+import type { OpenSession } from '../../types/session.types';
+import { getSessionTone } from '../sessions/sessionTone';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { StatusDot } from '../ui/StatusPill';
+import { Touchable } from '../ui/Touchable';
+
+interface OpenSessionCardProps {
+  session: OpenSession;
+}
+
+export function OpenSessionCard({ session }: OpenSessionCardProps) {
+  const { t } = useTranslation('sessions');
+  const openSession = useOpenSession();
+  const hostName = useHost(session.hostId)?.name ?? '';
+  const previewLines = useStore(useAppRuntime().terminalPreviewStore, (state) =>
+    state.linesBySessionId.get(session.id),
+  );
+  const stateLabel = t(`state.${session.state}`);
+  const detail =
+    session.state === 'live' ? (session.multiplexerKind ?? t('plainShell')) : stateLabel;
+
+  return (
+    <Touchable
+      aria-label={`${session.title}, ${stateLabel}`}
+      accessibilityHint={hostName}
+      onPress={() => openSession(session)}
+    >
+      <Card isPadded={false} style={styles.card}>
+        <View style={styles.preview}>
+          {previewLines?.map((line, index) => (
+            <AppText key={index} isMono allowFontScaling={false} style={styles.previewLine}>
+              {line}
+            </AppText>
+          ))}
+        </View>
+        <View style={styles.caption}>
+          <View style={styles.titleLine}>
+            <StatusDot tone={getSessionTone(session)} />
+            <AppText isMono variant="footnote" weight="bold" numberOfLines={1} style={styles.title}>
+              {session.title}
+            </AppText>
+          </View>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {hostName} · {detail}
+          </AppText>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: 164 },
+  preview: {
+    height: 70,
+    paddingLeft: 10,
+    paddingTop: 9,
+    overflow: 'hidden',
+    backgroundColor: darkColors.inputBackground,
+  },
+  // Wider than the card, so that a line is clipped as in a terminal instead of wrapping.
+  previewLine: {
+    width: 600,
+    height: 13,
+    fontSize: 9,
+    lineHeight: 13,
+    overflow: 'hidden',
+    color: darkColors.textSecondary,
+  },
+  caption: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: 9 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { spacing } from '../../theme/tokens';
+import { AppLogo } from '../ui/AppLogo';
+import { Button } from '../ui/Button';
+import { FeatureRow } from '../ui/FeatureRow';
+import { Hero } from '../ui/Hero';
+import { Screen } from '../ui/Screen';
+
+/** The Hosts screen's empty state, which is also the first run. */
+export function Welcome() {
+  const { t } = useTranslation('hosts');
+  const navigation = useAppNavigation();
+
+  return (
+    <Screen
+      footer={
+        <Button
+          icon="plus"
+          label={t('welcome.addFirstHost')}
+          onPress={() => navigation.navigate('HostEditor')}
+        />
+      }
+    >
+      <View style={styles.content}>
+        <AppLogo size={88} />
+        <Hero title={t('welcome.title')} message={t('welcome.message')} />
+        <View style={styles.features}>
+          <FeatureRow
+            icon="refresh-cw"
+            tone="success"
+            title={t('welcome.resumeTitle')}
+            message={t('welcome.resumeMessage')}
+          />
+          <FeatureRow
+            icon="shield"
+            tone="warning"
+            title={t('welcome.agentsTitle')}
+            message={t('welcome.agentsMessage')}
+          />
+          <FeatureRow
+            icon="lock"
+            tone="primary"
+            title={t('welcome.privacyTitle')}
+            message={t('welcome.privacyMessage')}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: 340,
+    gap: spacing.lg,
+    paddingBottom: spacing.xxl,
+  },
+  features: {
+    alignSelf: 'stretch',
+    gap: spacing.xl,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+});

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import type { OpenSession } from '../../types/session.types';
+import { StatusPill } from '../ui/StatusPill';
+import { getSessionTone } from './sessionTone';
+
+interface SessionStatusPillProps {
+  session: OpenSession;
+  isLatencyHidden?: boolean;
+}
+
+export function SessionStatusPill({ session, isLatencyHidden = false }: SessionStatusPillProps) {
+  const { t } = useTranslation('sessions');
+  const { state, roundTripMs, detachReason } = session;
+  const label =
+    state === 'live' && roundTripMs !== undefined && !isLatencyHidden
+      ? t('liveWithLatency', { milliseconds: Math.ceil(roundTripMs) })
+      : t(`state.${detachReason === 'ended' ? 'ended' : state}`);
+
+  return <StatusPill label={label} tone={getSessionTone(session)} />;
+}

@@ -1,0 +1,40 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { HostFormValues } from '../services/hosts/hostForm';
+import { createHostFormSchema, toHostFormValues } from '../services/hosts/hostForm';
+import type { Host } from '../types/host.types';
+import { createId } from '../utils/createId';
+import { useAppRuntime } from './useAppRuntime';
+import { useCredentialStore } from './useCredentialStore';
+
+export interface HostFormProps {
+  form: UseFormReturn<HostFormValues>;
+}
+
+export function useHostForm(savedHost: Host | undefined): HostFormProps['form'] {
+  const { t } = useTranslation('hosts');
+  const { hostRepository, connectionService, errorReporter } = useAppRuntime();
+  const keys = useCredentialStore((state) => state.keys);
+  const [defaultValues] = useState(() =>
+    toHostFormValues(
+      savedHost
+        ? { ...savedHost, keyId: keys.find((key) => key.id === savedHost.keyId)?.id }
+        : { id: createId(), createdAt: new Date().toISOString(), keyId: keys[0]?.id },
+    ),
+  );
+
+  // "Test connection" pins a host key, which a host that was never saved must not leave behind.
+  useEffect(
+    () => () => {
+      if (!hostRepository.findById(defaultValues.id)) {
+        connectionService.forgetHost(defaultValues.id).catch(errorReporter.reportError);
+      }
+    },
+    [defaultValues, hostRepository, connectionService, errorReporter],
+  );
+
+  return useForm({ defaultValues, resolver: zodResolver(createHostFormSchema(t)) });
+}
