@@ -3,6 +3,7 @@ import { createConnectionRuntime } from './runtime/createConnectionRuntime';
 import { createCoreRuntime } from './runtime/createCoreRuntime';
 import { createHostRuntime } from './runtime/createHostRuntime';
 import { createSessionRuntime } from './runtime/createSessionRuntime';
+import { createTerminalRuntime } from './runtime/createTerminalRuntime';
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;
 
@@ -18,5 +19,6 @@ export function createAppRuntime(adapters: PlatformAdapters) {
     ...connections,
     ...hosts,
     ...sessions,
+    ...createTerminalRuntime(core, sessions.sessionService),
   };
 }

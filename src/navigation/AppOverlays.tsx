@@ -1,9 +1,11 @@
 import { ConnectionPromptSheet } from '../components/connection/ConnectionPromptSheet';
+import { BackgroundTerminal } from '../components/terminal/BackgroundTerminal';
 
 /** Sheets and listeners that belong to no single screen. */
 export function AppOverlays() {
   return (
     <>
+      <BackgroundTerminal />
       <ConnectionPromptSheet />
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BackButton } from '../components/ui/BackButton';
 import { fontFamilies, textVariants } from '../theme/tokens';
 import { renderHostRoutes } from './routes/hostRoutes';
+import { renderTerminalRoutes } from './routes/terminalRoutes';
 import { Stack } from './stack';
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = {
@@ -22,6 +23,7 @@ export function RootNavigator() {
   return (
     <Stack.Navigator initialRouteName="Hosts" screenOptions={SCREEN_OPTIONS}>
       {renderHostRoutes(i18n)}
+      {renderTerminalRoutes(i18n)}
     </Stack.Navigator>
   );
 }

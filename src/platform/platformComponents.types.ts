@@ -1,7 +1,9 @@
 import type { ComponentType, RefAttributes } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
+import type { TerminalWebViewProps } from './terminalWebView.types';
 
 /** The components that need native code. An entry point supplies them. */
 export interface PlatformComponents {
   SheetTextInput: ComponentType<TextInputProps & RefAttributes<TextInput>>;
+  TerminalWebView: ComponentType<TerminalWebViewProps>;
 }

@@ -7,6 +7,7 @@ import moshErrors from './errors.mosh.json';
 import sessionErrors from './errors.sessions.json';
 import sftpErrors from './errors.sftp.json';
 import sshErrors from './errors.ssh.json';
+import terminalErrors from './errors.terminal.json';
 import tunnelErrors from './errors.tunnel.json';
 import hosts from './hosts.json';
 import keys from './keys.json';
@@ -24,6 +25,7 @@ export const englishResources = {
     ...sessionErrors,
     ...sftpErrors,
     ...sshErrors,
+    ...terminalErrors,
     ...tunnelErrors,
   },
   hosts,
