@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '../src/App';
+import { createAppRuntime } from '../src/createAppRuntime';
+import { BACKEND_CONFIG_PATH, backendConfigSchema } from './backendConfig';
+import { seedDemo } from './demo/seedDemo';
+import { exposeDevControls } from './devControls';
+import { createStandInAdapters } from './standIns/createStandInAdapters';
+import { standInComponents } from './standIns/standInComponents';
+
+async function startPreview(): Promise<void> {
+  const response = await fetch(BACKEND_CONFIG_PATH, { cache: 'no-store' });
+  const config = backendConfigSchema.parse(await response.json());
+  const adapters = createStandInAdapters(config);
+  const runtime = createAppRuntime(adapters);
+  const context = { config, adapters, runtime };
+  await seedDemo(context);
+
+  const onReady = () => exposeDevControls(context);
+  registerRootComponent(() =>
+    createElement(App, { runtime, components: standInComponents, onReady }),
+  );
+}
+
+startPreview().catch(reportError);

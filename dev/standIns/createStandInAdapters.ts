@@ -1,0 +1,41 @@
+import type { PlatformAdapters } from '../../src/platform/platformAdapters.types';
+import { createFakeHaptics } from '../../test/fakes/fakeDevice';
+import { createFakeForegroundService } from '../../test/fakes/fakeForegroundService';
+import type { BackendConfig } from '../backendConfig';
+import { createBridgeSockets } from './bridgeSockets';
+import { browserCryptoProvider } from './browserCryptoProvider';
+import {
+  browserClipboard,
+  createBrowserAppState,
+  createBrowserDeviceInfo,
+  createBrowserExternalApps,
+} from './browserDevice';
+import { browserFilePicker, browserFileStore } from './browserFiles';
+import {
+  createBrowserStorage,
+  SECURE_STORE_KEY_PREFIX,
+  STORAGE_KEY_PREFIX,
+} from './browserStorage';
+import { createStandInNetwork } from './standInNetwork';
+
+export type StandInAdapters = ReturnType<typeof createStandInAdapters>;
+
+export function createStandInAdapters(config: BackendConfig) {
+  const network = createStandInNetwork(localStorage);
+
+  return {
+    ...createBridgeSockets({ createWebSocket: () => new WebSocket(config.bridgeUrl), network }),
+    crypto: browserCryptoProvider,
+    storage: createBrowserStorage(STORAGE_KEY_PREFIX),
+    secureStore: createBrowserStorage(SECURE_STORE_KEY_PREFIX),
+    network,
+    appState: createBrowserAppState(),
+    device: createBrowserDeviceInfo(),
+    haptics: createFakeHaptics(),
+    clipboard: browserClipboard,
+    externalApps: createBrowserExternalApps(),
+    filePicker: browserFilePicker,
+    fileStore: browserFileStore,
+    foregroundService: createFakeForegroundService(),
+  } satisfies PlatformAdapters;
+}
