@@ -1,0 +1,112 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { noop, omitBy } from 'es-toolkit';
+import type { TFunction } from 'i18next';
+import { BACKEND_CONFIG_PATH } from '../../dev/backendConfig';
+import { generateDemoSecrets } from '../../dev/demo/demoSecrets';
+import type { Backend } from '../../dev/startBackend';
+import { startBackend } from '../../dev/startBackend';
+import { createI18n } from '../../src/i18n/createI18n';
+import type { englishResources } from '../../src/i18n/locales/en';
+import type { Relay } from '../../test/support/startRelay';
+import { startRelay } from '../../test/support/startRelay';
+import type { AppDriver } from './createAppDriver';
+import { createAppDriver } from './createAppDriver';
+import type { CaptureScreen } from './createCaptureScreen';
+import { createCaptureScreen } from './createCaptureScreen';
+import { loopbackSockets } from './loopbackSockets';
+import type { Presentation } from './presentation';
+import { DEFAULT_PRESENTATION } from './presentation';
+
+export { expect };
+
+export type Translate = TFunction<['common', ...(keyof typeof englishResources)[]]>;
+
+interface TestFixtures extends Presentation {
+  /** Whether `app.openDemo` also opens a few sessions, as `npm run dev` does. */
+  shouldOpenSessions: boolean;
+  app: AppDriver;
+  backend: Backend;
+  relay: Relay;
+  captureScreen: CaptureScreen;
+  /** The app's own translations in the test's `language`, for selectors. */
+  t: Translate;
+  /** Uncaught errors of the page. A test fails unless this is empty when it ends. */
+  pageErrors: Error[];
+}
+
+interface WorkerFixtures {
+  /** Tests share it, because it is slow to start and each install is a separate device to it. */
+  workerRelay: Relay;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  appearance: [DEFAULT_PRESENTATION.appearance, { option: true }],
+  language: [DEFAULT_PRESENTATION.language, { option: true }],
+  viewportName: [DEFAULT_PRESENTATION.viewportName, { option: true }],
+  shouldOpenSessions: [false, { option: true }],
+
+  workerRelay: [
+    async ({}, provide) => {
+      const relay = await startRelay();
+      await provide(relay);
+      await relay.kill();
+    },
+    { scope: 'worker' },
+  ],
+
+  async relay({ workerRelay }, provide) {
+    // An earlier test may have stopped it.
+    await fetch(`${workerRelay.url}/health`).catch(() => workerRelay.restart());
+    await provide(workerRelay);
+  },
+
+  async backend({ baseURL, relay }, provide) {
+    const backend = await startBackend({
+      allowedOrigins: [new URL(String(baseURL)).origin],
+      sockets: loopbackSockets,
+      relayUrl: relay.url,
+      secrets: generateDemoSecrets(),
+    });
+    await provide(backend);
+    await backend.stop();
+  },
+
+  async context({ backend, context, shouldOpenSessions, baseURL }, provide) {
+    const json = { ...backend.config, shouldOpenSessions };
+    await context.route(BACKEND_CONFIG_PATH, (route) => route.fulfill({ json }));
+    if (process.env.E2E_APP_URL) {
+      // Metro's sockets stay unconnected, so that an edit cannot reload the page during a test.
+      await context.routeWebSocket(({ host }) => host === new URL(String(baseURL)).host, noop);
+    }
+    await provide(context);
+  },
+
+  pageErrors: [
+    async ({ page }, provide) => {
+      const pageErrors: Error[] = [];
+      page.on('pageerror', (error) => pageErrors.push(error));
+      await provide(pageErrors);
+      const stackTraces = pageErrors.map((error) => error.stack || error.message);
+      expect(stackTraces, 'uncaught page errors').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  async app({ page, appearance, language, viewportName }, provide) {
+    const settings = omitBy(
+      { appearance, language },
+      (value, key) => value === DEFAULT_PRESENTATION[key],
+    );
+    const app = await createAppDriver(page, settings);
+    await app.setViewport(viewportName);
+    await provide(app);
+  },
+
+  async captureScreen({ page, app, appearance, language, viewportName }, provide) {
+    await provide(createCaptureScreen(page, app, { appearance, language, viewportName }));
+  },
+
+  async t({ language }, provide) {
+    await provide(createI18n().getFixedT(language) as Translate);
+  },
+});

@@ -1,0 +1,54 @@
+import { defineConfig } from '@playwright/test';
+import type { Presentation } from './e2e/support/presentation';
+import { presentationSchema } from './e2e/support/presentation';
+import { findProgram } from './test/support/findProgram';
+
+const { CI, E2E_APP_URL, E2E_EXPORT_URL } = process.env;
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Playwright copies the named group to E2E_EXPORT_URL before the workers load this file. */
+const exportServer = {
+  command: 'npx expo export --platform web --no-minify && npx tsx ../e2e/support/serveExport.ts',
+  cwd: 'dev',
+  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  wait: { stdout: /Serving (?<e2e_export_url>http\S+)/ },
+  timeout: 900_000,
+};
+
+export default defineConfig<Presentation>({
+  fullyParallel: true,
+  forbidOnly: Boolean(CI),
+  workers: 2,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 45_000 },
+  webServer: E2E_APP_URL ? undefined : exportServer,
+  use: {
+    baseURL: E2E_APP_URL ?? E2E_EXPORT_URL,
+    actionTimeout: 45_000,
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-US',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: CHROMIUM_NAMES.map(findProgram).find(Boolean),
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts', testIgnore: '**/e2e/screenshots/**' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      use: {
+        deviceScaleFactor: 2,
+        ...presentationSchema.parse({
+          appearance: process.env.SCREENSHOT_APPEARANCE,
+          language: process.env.SCREENSHOT_LANGUAGE,
+          viewportName: process.env.SCREENSHOT_VIEWPORT,
+        }),
+      },
+    },
+  ],
+});
