@@ -1,0 +1,36 @@
+import type { PlatformAdapters } from '../platformAdapters.types';
+import { nativeAppState } from './nativeAppState';
+import { nativeCryptoProvider } from './nativeCrypto';
+import {
+  nativeClipboard,
+  nativeDeviceInfo,
+  nativeExternalApps,
+  nativeHaptics,
+} from './nativeDevice';
+import { nativeFilePicker, nativeFileStore } from './nativeFiles';
+import { createNativeForegroundService } from './nativeForegroundService';
+import { createNativeNetwork } from './nativeNetwork';
+import { nativeSecureStore, nativeStorage } from './nativeStorage';
+import { connectTcp } from './nativeTcp';
+import { openDatagramSocket } from './nativeUdp';
+import { connectWebSocket } from './nativeWebSocket';
+
+export function createNativeAdapters(): PlatformAdapters {
+  return {
+    connectTcp,
+    connectWebSocket,
+    openDatagramSocket,
+    crypto: nativeCryptoProvider,
+    storage: nativeStorage,
+    secureStore: nativeSecureStore,
+    network: createNativeNetwork(nativeAppState),
+    appState: nativeAppState,
+    device: nativeDeviceInfo,
+    haptics: nativeHaptics,
+    clipboard: nativeClipboard,
+    externalApps: nativeExternalApps,
+    filePicker: nativeFilePicker,
+    fileStore: nativeFileStore,
+    foregroundService: createNativeForegroundService(),
+  };
+}
