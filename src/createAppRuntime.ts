@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from './platform/platformAdapters.types';
+import { createBackgroundRuntime } from './runtime/createBackgroundRuntime';
 import { createConnectionRuntime } from './runtime/createConnectionRuntime';
 import { createCoreRuntime } from './runtime/createCoreRuntime';
 import { createHostRuntime } from './runtime/createHostRuntime';
@@ -19,6 +20,7 @@ export function createAppRuntime(adapters: PlatformAdapters) {
     ...connections,
     ...hosts,
     ...sessions,
+    ...createBackgroundRuntime(core, sessions.sessionService),
     ...createTerminalRuntime(core, sessions.sessionService),
   };
 }

@@ -9,6 +9,7 @@ import type {
   NetworkMonitor,
 } from './device.types';
 import type { FilePicker, FileStore } from './files.types';
+import type { ForegroundService } from './foregroundService.types';
 import type { KeyValueStorage, SecureStore } from './storage.types';
 
 /** Everything that services know about the device. An entry point supplies it. */
@@ -27,4 +28,5 @@ export interface PlatformAdapters {
   externalApps: ExternalApps;
   filePicker: FilePicker;
   fileStore: FileStore;
+  foregroundService: ForegroundService;
 }

@@ -10,6 +10,7 @@ import {
   createFakeNetwork,
 } from './fakeDevice';
 import { createFakeFilePicker, createFakeFileStore } from './fakeFiles';
+import { createFakeForegroundService } from './fakeForegroundService';
 import { createFakeSecureStore, createFakeStorage } from './fakeStorage';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
@@ -44,5 +45,6 @@ export function createFakeAdapters() {
     externalApps: createFakeExternalApps(),
     filePicker: createFakeFilePicker(),
     fileStore: createFakeFileStore(),
+    foregroundService: createFakeForegroundService(),
   } satisfies PlatformAdapters;
 }

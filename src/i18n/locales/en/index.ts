@@ -1,3 +1,4 @@
+import background from './background.json';
 import common from './common.json';
 import coreErrors from './errors.core.json';
 import envelopeErrors from './errors.envelope.json';
@@ -15,6 +16,7 @@ import sessions from './sessions.json';
 import terminal from './terminal.json';
 
 export const englishResources = {
+  background,
   common,
   errors: {
     ...coreErrors,
