@@ -2,10 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type { Host } from '../types/host.types';
+import { AppError } from '../utils/appError';
 import { useAction } from './useAction';
 import { useAppRuntime } from './useAppRuntime';
+import { useIsOnline } from './useIsOnline';
 import { useOpenSession } from './useOpenSession';
 import { useSessionListingStore } from './useSessionListingStore';
+
+const OFFLINE_ERROR = new AppError('noNetwork', 'the OS reports no network');
 
 export type HostListing = ReturnType<typeof useHostListing>;
 
@@ -14,6 +18,7 @@ export function useHostListing(host: Host) {
   const { sessionListingService, adapters } = useAppRuntime();
   const openSession = useOpenSession();
   const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
   const listing = useSessionListingStore((state) => state.listingsByHostId.get(host.id));
   const {
     data: freshListing,
@@ -44,5 +49,5 @@ export function useHostListing(host: Host) {
   const hasFreshListing = freshListing !== undefined;
   useEffect(() => createSessionIfNone(), [hasFreshListing]);
 
-  return { listing, error, refresh, defaultSession };
+  return { listing, error: isOnline ? error : OFFLINE_ERROR, refresh, defaultSession };
 }

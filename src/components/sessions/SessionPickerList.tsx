@@ -11,6 +11,7 @@ import { useSheetSubject } from '../../hooks/useSheetSubject';
 import { spacing } from '../../theme/tokens';
 import type { Host } from '../../types/host.types';
 import type { RemoteSession, SessionTarget } from '../../types/session.types';
+import { hasErrorCode } from '../../utils/appError';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { ListGroup, ListGroupItem } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -46,6 +47,11 @@ export function SessionPickerList({ host }: SessionPickerListProps) {
   const menu = useSheetSubject<SessionTarget>();
   const hostListing = useHostListing(host);
   const { listing, error, refresh } = hostListing;
+  const retryAction = {
+    label: t('common:retry'),
+    isLoading: refresh.isPending,
+    onPress: refresh.runAction,
+  };
   const multiplexer =
     listing?.multiplexers.find(({ kind }) => kind === host.multiplexer) ?? listing?.multiplexers[0];
 
@@ -70,11 +76,7 @@ export function SessionPickerList({ host }: SessionPickerListProps) {
             {listing && error && (
               <ErrorNotice
                 error={error}
-                action={{
-                  label: t('common:retry'),
-                  isLoading: refresh.isPending,
-                  onPress: refresh.runAction,
-                }}
+                action={hasErrorCode(error, 'noNetwork') ? undefined : retryAction}
               />
             )}
             {listing && multiplexer && (
