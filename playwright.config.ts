@@ -29,6 +29,8 @@ export default defineConfig<Presentation>({
     hasTouch: true,
     isMobile: true,
     locale: 'en-US',
+    // A tap on a sheet that is still sliding in makes Playwright scroll the sheet's container.
+    contextOptions: { reducedMotion: 'reduce' },
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -3,6 +3,7 @@ import { createElement } from 'react';
 import { App } from '../src/App';
 import { createAppRuntime } from '../src/createAppRuntime';
 import { BACKEND_CONFIG_PATH, backendConfigSchema } from './backendConfig';
+import { openDemoSessions } from './demo/openDemoSessions';
 import { seedDemo } from './demo/seedDemo';
 import { exposeDevControls } from './devControls';
 import { createStandInAdapters } from './standIns/createStandInAdapters';
@@ -14,9 +15,15 @@ async function startPreview(): Promise<void> {
   const adapters = createStandInAdapters(config);
   const runtime = createAppRuntime(adapters);
   const context = { config, adapters, runtime };
-  await seedDemo(context);
+  const isNewDemo = await seedDemo(context);
 
-  const onReady = () => exposeDevControls(context);
+  function onReady(): void {
+    if (isNewDemo && config.shouldOpenSessions) {
+      openDemoSessions(context);
+    }
+    exposeDevControls(context);
+  }
+
   registerRootComponent(() =>
     createElement(App, { runtime, components: standInComponents, onReady }),
   );

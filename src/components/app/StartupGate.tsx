@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 import type { ReactNode } from 'react';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { fontAssets } from '../../theme/fontAssets';
 import { ErrorState } from '../ui/ErrorState';
 
 interface StartupGateProps {
-  /** Called when there is something to show. */
+  /** Called when the first screen or the error has mounted. */
   onReady?: () => void;
   children: ReactNode;
 }
@@ -21,10 +21,16 @@ export function StartupGate({ onReady, children }: StartupGateProps) {
     error,
   } = useMutation({
     mutationFn: () => Promise.all([loadFonts(fontAssets), lifecycle.startRuntime()]),
-    onSettled: () => onReady?.(),
   });
+  const isSettled = isSuccess || error !== null;
+  const reportReady = useEffectEvent(() => onReady?.());
 
   useEffect(() => startApp(), [startApp]);
+  useEffect(() => {
+    if (isSettled) {
+      reportReady();
+    }
+  }, [isSettled]);
 
   if (error) {
     return <ErrorState error={error} onRetry={startApp} />;
