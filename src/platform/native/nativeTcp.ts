@@ -17,7 +17,8 @@ export const connectTcp: ConnectTcp = async ({ host, port, ...limits }) => {
 
   function closeSocket(error?: AppError): void {
     isOpen = false;
-    if (!socket.destroyed) {
+    // Android can miss a destroy during the connect, so a pending socket waits for its result.
+    if (!socket.pending && !socket.destroyed) {
       // Delivers the bytes that the library held back during a pause.
       socket.resume();
       socket.destroy();
@@ -39,8 +40,7 @@ export const connectTcp: ConnectTcp = async ({ host, port, ...limits }) => {
   socket.on('error', (error) => closeSocket(toAppError(error, 'connectionLost')));
   // A close by the peer is `end` on Android and `close` on iOS.
   socket.on('end', () => closeSocket()).on('close', () => closeSocket());
-  // Android ignores a destroy that arrives before its connect has started.
-  socket.on('connect', () => (isOpen ? socket.setNoDelay(true) : socket.end()));
+  socket.on('connect', () => (isOpen ? socket.setNoDelay(true) : closeSocket()));
 
   const connecting = new Promise<void>((resolve, reject) => {
     const connectTimeout = limits.timeoutMs + NATIVE_TIMEOUT_MARGIN_MS;

@@ -1,0 +1,120 @@
+import { DeviceEventEmitter, NativeModules } from 'react-native';
+
+jest.mock('react-native-quick-base64', () => jest.requireActual('base64-js'));
+
+const methodNames = ['connect', 'write', 'pause', 'resume', 'end', 'destroy', 'setNoDelay'];
+const nativeModule = Object.fromEntries(
+  [...methodNames, 'addListener', 'removeListeners'].map((name) => [name, jest.fn()]),
+);
+NativeModules.TcpSockets = nativeModule;
+const { connectTcp } = jest.requireActual('./nativeTcp');
+
+const OPTIONS = { host: 'studio.test', port: 22, timeoutMs: 60_000 };
+const ADDRESSES = { remoteAddress: '192.0.2.1', localAddress: '192.0.2.2' };
+
+function getSocketId() {
+  return nativeModule.connect.mock.lastCall[0];
+}
+
+function emitNativeEvent(name, fields = {}) {
+  DeviceEventEmitter.emit(name, { id: getSocketId(), ...fields });
+}
+
+async function openStream() {
+  const connecting = connectTcp(OPTIONS);
+  emitNativeEvent('connect', { connection: ADDRESSES });
+  const stream = await connecting;
+  const events = [];
+  stream.setHandlers({
+    onData: (bytes) => events.push(bytes),
+    onClose: (error) => events.push(error?.code ?? 'closed'),
+  });
+  return { stream, events };
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+it('reports the addresses of both ends', async () => {
+  expect((await openStream()).stream).toMatchObject(ADDRESSES);
+});
+
+it('sets TCP_NODELAY', async () => {
+  await openStream();
+
+  expect(nativeModule.setNoDelay).toHaveBeenCalledWith(getSocketId(), true);
+});
+
+it('delivers received data as a plain Uint8Array', async () => {
+  const { events } = await openStream();
+
+  emitNativeEvent('data', { data: 'AP8Q' });
+
+  expect(events).toStrictEqual([Uint8Array.of(0, 255, 16)]);
+});
+
+it('writes only the bytes of a view', async () => {
+  const { stream } = await openStream();
+
+  stream.write(Uint8Array.of(9, 0, 255, 16, 9).subarray(1, 4));
+
+  expect(nativeModule.write).toHaveBeenCalledWith(getSocketId(), 'AP8Q', 0);
+});
+
+it.each(['end', 'close'])('delivers data held by a pause before the %s event', async (name) => {
+  const { stream, events } = await openStream();
+  stream.pause();
+
+  emitNativeEvent('data', { data: 'AQ==' });
+  emitNativeEvent(name);
+
+  expect(events).toEqual([Uint8Array.of(1), 'closed']);
+});
+
+it('reports an error on an open socket once, as connectionLost', async () => {
+  const { events } = await openStream();
+
+  emitNativeEvent('error', { error: 'Connection reset' });
+  emitNativeEvent('close');
+
+  expect(events).toEqual(['connectionLost']);
+});
+
+it.each(['write', 'pause', 'resume'])('does not %s a released socket', async (methodName) => {
+  const { stream } = await openStream();
+  emitNativeEvent('end');
+
+  stream[methodName](Uint8Array.of(1));
+
+  expect(nativeModule[methodName]).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['nodename nor servname provided, or not known', 'dnsLookupFailed'],
+  ['Unable to resolve host "studio.test": No address associated with hostname', 'dnsLookupFailed'],
+  ['isConnected failed: ECONNREFUSED (Connection refused)', 'connectionRefused'],
+  ['No route to host', 'hostUnreachable'],
+])('rejects "%s" with the code %s', async (error, code) => {
+  const connecting = connectTcp(OPTIONS);
+
+  emitNativeEvent('error', { error });
+
+  await expect(connecting).rejects.toMatchObject({ code });
+});
+
+it('rejects after timeoutMs', async () => {
+  const connecting = connectTcp({ ...OPTIONS, timeoutMs: 1 });
+
+  await expect(connecting).rejects.toMatchObject({ code: 'connectTimeout' });
+});
+
+it('ends a connection that completes after it was cancelled', async () => {
+  const abortController = new AbortController();
+  abortController.abort();
+  const connecting = connectTcp({ ...OPTIONS, signal: abortController.signal });
+  await expect(connecting).rejects.toMatchObject({ code: 'cancelled' });
+  nativeModule.destroy.mockClear();
+
+  emitNativeEvent('connect', { connection: ADDRESSES });
+
+  expect(nativeModule.destroy).toHaveBeenCalledWith(getSocketId());
+});
