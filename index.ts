@@ -1,0 +1,16 @@
+import './src/platform/native/installRandomValues';
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { createAppRuntime } from './src/createAppRuntime';
+import { createNativeAdapters } from './src/platform/native/createNativeAdapters';
+import { nativeComponents } from './src/platform/native/nativeComponents';
+
+// One runtime per process: it outlives Android's activity, and background tasks share it.
+const runtime = createAppRuntime(createNativeAdapters());
+
+SplashScreen.preventAutoHideAsync().catch(runtime.errorReporter.reportError);
+registerRootComponent(() =>
+  createElement(App, { runtime, components: nativeComponents, onReady: SplashScreen.hide }),
+);
