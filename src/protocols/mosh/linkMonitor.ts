@@ -22,6 +22,7 @@ interface LinkMonitorOptions {
 /** Decides when the link is down, and how often to probe it. */
 export function createLinkMonitor({ onLinkChange, onSilence, replaceSocket }: LinkMonitorOptions) {
   let isUp = true;
+  let isDisposed = false;
   let lastContactAtMs = Date.now();
   let lastAcknowledgementAtMs = performance.now();
   // The first instruction is a probe too.
@@ -30,7 +31,7 @@ export function createLinkMonitor({ onLinkChange, onSilence, replaceSocket }: Li
 
   function restartTimer(callback: () => void, delayMs: number): void {
     clearTimeout(timer);
-    timer = setTimeout(callback, delayMs);
+    timer = isDisposed ? undefined : setTimeout(callback, delayMs);
   }
 
   function reportLink(newIsUp: boolean): void {
@@ -73,10 +74,10 @@ export function createLinkMonitor({ onLinkChange, onSilence, replaceSocket }: Li
     return PROBE_SCHEDULE.find(({ untilMs }) => elapsedMs < untilMs)?.intervalMs ?? Infinity;
   }
 
-  return {
-    startProbing,
-    recordInstruction,
-    getProbeIntervalMs,
-    dispose: () => clearTimeout(timer),
-  };
+  function dispose(): void {
+    isDisposed = true;
+    clearTimeout(timer);
+  }
+
+  return { startProbing, recordInstruction, getProbeIntervalMs, dispose };
 }
