@@ -1,8 +1,9 @@
 import javascript from '@eslint/js';
-import { defineConfig } from 'eslint/config';
+import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
 export default defineConfig([
+  globalIgnores(['dist']),
   javascript.configs.recommended,
   typescriptEslint.configs.strict,
   {

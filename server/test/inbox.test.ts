@@ -88,6 +88,14 @@ describe('GET /inbox', () => {
     expect((await phone.readInbox(cursor)).items).toMatchObject([{ id }]);
   });
 
+  it('returns older items after a request that started from the newest cursor', async () => {
+    const { phone, helper } = await createPairedClients(await startTestRelay());
+    const { id } = await helper.postEvent();
+    await phone.readInbox((await phone.readInbox()).cursor);
+
+    expect((await phone.readInbox(0)).items).toMatchObject([{ id }]);
+  });
+
   it('returns an item again when it gets an outcome', async () => {
     const { phone, helper } = await createPairedClients(await startTestRelay());
     const { id } = await helper.postEvent();

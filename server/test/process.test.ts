@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startRelay } from '../../test/support/startRelay';
 import { createPairedClients, registerPhone } from './support/clients';
@@ -24,6 +24,15 @@ describe('relay process', () => {
     expect((await phone.readInbox()).items).toMatchObject([
       { id, status: 'decided', eventEnvelope: envelope },
     ]);
+  });
+
+  it('closes the database on SIGTERM, which removes the write-ahead log', async () => {
+    const databasePath = createDatabasePath();
+    const relay = await startRelayProcess(databasePath);
+
+    await relay.stop();
+
+    expect(existsSync(`${databasePath}-wal`)).toBe(false);
   });
 
   it('creates the database with mode 0600', async () => {

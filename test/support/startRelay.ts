@@ -1,9 +1,12 @@
-import { type ChildProcess, spawn } from 'node:child_process';
+import { type ChildProcess, execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+/** The arguments of the `start` script in server/package.json. */
+const NODE_ARGUMENTS = ['--heap-growing-percent=30', 'dist/main.js'];
 const LISTENING_LOG_PATTERN = /"port":(\d+).*"relay listening"/;
 /** Every local client has the same address, so the per-address limits must not apply. */
 const UNREACHABLE_LIMIT = String(Number.MAX_SAFE_INTEGER);
@@ -32,7 +35,7 @@ export interface Relay {
 }
 
 async function spawnRelay(options: RelayOptions, logLines: string[]) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
     cwd: SERVER_DIRECTORY,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
@@ -76,8 +79,9 @@ async function terminateProcess(child: ChildProcess, signal: NodeJS.Signals): Pr
   }
 }
 
-/** Starts the real relay from server/ as a child process. */
+/** Builds and starts the real relay from server/ as a child process. */
 export async function startRelay(options: RelayOptions = {}): Promise<Relay> {
+  await promisify(execFile)(process.execPath, ['build.js'], { cwd: SERVER_DIRECTORY });
   const logLines: string[] = [];
   let run = await spawnRelay(options, logLines);
   const { port } = run;

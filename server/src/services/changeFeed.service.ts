@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { Op } from 'sequelize';
 import type { Database } from '../database/database';
 import type { InboxItem } from '../database/models/inboxItem';
@@ -5,6 +6,7 @@ import { createKeyedMutex } from '../utils/keyedMutex';
 import type { LongPollService, PollOptions } from './longPoll.service';
 
 const PAGE_ITEM_COUNT = 25;
+const MAX_CACHED_CURSORS = 50_000;
 
 export interface ChangePage {
   items: InboxItem[];
@@ -17,11 +19,14 @@ export type ChangeFeedService = Awaited<ReturnType<typeof createChangeFeedServic
 /** Orders the changes to each device's items by cursor, and serves them in pages. */
 export async function createChangeFeedService(database: Database, longPolls: LongPollService) {
   const deviceMutex = createKeyedMutex();
+  /** An upper bound on each device's cursors. A poll that starts from it needs no query. */
+  const maxCursorByDeviceId = new LRUCache<string, number>({ max: MAX_CACHED_CURSORS });
   let lastCursor = (await database.InboxItem.max<number | null, InboxItem>('cursor')) ?? 0;
 
   /** Cursors follow the clock, so they keep increasing after rows are deleted or restored. */
-  function allocateCursor(): number {
+  function allocateCursor(deviceId: string): number {
     lastCursor = Math.max(lastCursor + 1, Date.now());
+    maxCursorByDeviceId.set(deviceId, lastCursor);
     return lastCursor;
   }
 
@@ -30,7 +35,9 @@ export async function createChangeFeedService(database: Database, longPolls: Lon
     deviceId: string,
     writeItem: (cursor: number) => Promise<Result>,
   ): Promise<Result> {
-    const result = await deviceMutex.runExclusive(deviceId, () => writeItem(allocateCursor()));
+    const result = await deviceMutex.runExclusive(deviceId, () =>
+      writeItem(allocateCursor(deviceId)),
+    );
     longPolls.publishChange(`device:${deviceId}`);
     return result;
   }
@@ -48,13 +55,24 @@ export async function createChangeFeedService(database: Database, longPolls: Lon
       : null;
   }
 
+  async function readPageIfChanged(deviceId: string, since: number): Promise<ChangePage | null> {
+    if (since >= (maxCursorByDeviceId.get(deviceId) ?? Infinity)) {
+      return null;
+    }
+    const page = await readPage(deviceId, since);
+    if (!page && !maxCursorByDeviceId.has(deviceId)) {
+      maxCursorByDeviceId.set(deviceId, since);
+    }
+    return page;
+  }
+
   async function pollPage(
     deviceId: string,
     since: number,
     options: PollOptions,
   ): Promise<ChangePage> {
     const page = await longPolls.waitForResult(`device:${deviceId}`, options, () =>
-      readPage(deviceId, since),
+      readPageIfChanged(deviceId, since),
     );
     return page ?? { items: [], cursor: since, hasMore: false };
   }

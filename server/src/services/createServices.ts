@@ -26,16 +26,17 @@ export async function createServices(config: Config, database: Database, logger:
   const longPolls = createLongPollService();
   const changeFeed = await createChangeFeedService(database, longPolls);
   const inbox = createInboxService({ database, changeFeed, longPolls, push });
+  const devices = createDeviceService(database, longPolls);
 
   return {
     push,
     longPolls,
     changeFeed,
     inbox,
+    devices,
     claims: createClaimService(database, longPolls),
-    devices: createDeviceService(database, longPolls),
     pairings: createPairingService({ database, inbox, longPolls }),
-    retention: createRetentionService(database, logger),
+    retention: createRetentionService(database, devices, logger),
     telemetry: createTelemetryService(database),
     checkDatabase: () => database.sequelize.authenticate(),
   };

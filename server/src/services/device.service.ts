@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { literal } from 'sequelize';
+import { LRUCache } from 'lru-cache';
+import { type Attributes, literal, type WhereOptions } from 'sequelize';
 import type { Schemas } from '../api.types';
 import { ApiError } from '../apiError';
 import type { Database } from '../database/database';
@@ -10,6 +11,7 @@ import { formatUtcDay } from '../utils/time';
 import type { LongPollService } from './longPoll.service';
 
 const DEVICE_TOKEN_BYTES = 32;
+const MAX_CACHED_DEVICES = 20_000;
 const CIPHERTEXT_LENGTH_SQL = ['event_envelope', 'decision_envelope', 'outcome_envelope']
   .map((column) => `COALESCE(OCTET_LENGTH(${column}), 0)`)
   .join(' + ');
@@ -18,6 +20,13 @@ export type DeviceService = ReturnType<typeof createDeviceService>;
 export type DeviceRecords = Awaited<ReturnType<DeviceService['listRecords']>>;
 
 export function createDeviceService(database: Database, longPolls: LongPollService) {
+  // Saves a query on every long poll. Each deletion of a device must remove its entry.
+  const deviceByTokenHash = new LRUCache<string, Device>({
+    max: MAX_CACHED_DEVICES,
+    fetchMethod: async (tokenHash) =>
+      (await database.Device.findOne({ where: { tokenHash } })) ?? undefined,
+  });
+
   async function registerDevice(): Promise<Schemas['DeviceRegistration']> {
     const deviceToken = randomBytes(DEVICE_TOKEN_BYTES).toString('base64url');
     const device = await database.Device.create({ tokenHash: hashText(deviceToken) });
@@ -25,7 +34,7 @@ export function createDeviceService(database: Database, longPolls: LongPollServi
   }
 
   async function authenticateDevice(deviceToken: string): Promise<Device> {
-    const device = await database.Device.findOne({ where: { tokenHash: hashText(deviceToken) } });
+    const device = await deviceByTokenHash.fetch(hashText(deviceToken));
     if (!device) {
       throw new ApiError('device_not_found', 'deviceToken matches no device');
     }
@@ -55,10 +64,18 @@ export function createDeviceService(database: Database, longPolls: LongPollServi
     return { device, pushRegistration, pairings, claims, items };
   }
 
-  /** Foreign keys cascade the deletion to every other row of the device. */
+  /** Foreign keys cascade the deletion to every other row of the matching devices. */
+  async function deleteDeviceRows(where: WhereOptions<Attributes<Device>>): Promise<void> {
+    const devices = await database.Device.findAll({ where });
+    await database.Device.destroy({ where });
+    for (const { tokenHash } of devices) {
+      deviceByTokenHash.delete(tokenHash);
+    }
+  }
+
   async function deleteDevice(device: Device): Promise<void> {
     const pairings = await database.Pairing.findAll({ where: { deviceId: device.id } });
-    await device.destroy();
+    await deleteDeviceRows({ id: device.id });
     await database.truncateWriteAheadLog();
 
     const message = 'device was deleted';
@@ -68,5 +85,5 @@ export function createDeviceService(database: Database, longPolls: LongPollServi
     }
   }
 
-  return { registerDevice, authenticateDevice, listRecords, deleteDevice };
+  return { registerDevice, authenticateDevice, listRecords, deleteDeviceRows, deleteDevice };
 }

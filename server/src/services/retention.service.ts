@@ -3,6 +3,7 @@ import { Op } from 'sequelize';
 import type { Database } from '../database/database';
 import { ERASED_ENVELOPES } from '../database/models/inboxItem';
 import { DAY_MS, formatUtcDay, getDateFromNow, MINUTE_MS } from '../utils/time';
+import type { DeviceService } from './device.service';
 
 const CLEANUP_INTERVAL_MS = MINUTE_MS;
 /** While an expired item's row exists, a late decision gets 410 instead of 404. */
@@ -11,7 +12,7 @@ const UNUSED_DEVICE_RETENTION_MS = DAY_MS;
 const INACTIVE_DEVICE_RETENTION_MS = 180 * DAY_MS;
 const TELEMETRY_RETENTION_MS = 90 * DAY_MS;
 
-export function createRetentionService(database: Database, logger: Logger) {
+export function createRetentionService(database: Database, devices: DeviceService, logger: Logger) {
   let timer: NodeJS.Timeout | undefined;
   let lastCleanup = Promise.resolve();
 
@@ -32,7 +33,7 @@ export function createRetentionService(database: Database, logger: Logger) {
     const inactiveFilter = {
       lastSeenOn: { [Op.lt]: formatUtcDay(getDateFromNow(-INACTIVE_DEVICE_RETENTION_MS)) },
     };
-    await database.Device.destroy({ where: { [Op.or]: [unusedFilter, inactiveFilter] } });
+    await devices.deleteDeviceRows({ [Op.or]: [unusedFilter, inactiveFilter] });
   }
 
   async function eraseExpiredData(): Promise<void> {
