@@ -12,6 +12,7 @@ export const hasPrivateAccounts = spawnSync('unshare', ['--mount', 'true']).stat
 const MOUNT_SCRIPT = `
 mount --bind "$1/passwd" /etc/passwd
 mount --bind "$1/shadow" /etc/shadow
+mount --bind "$1/pam.d" /etc/pam.d
 mount -t tmpfs -o mode=755 tmpfs /var
 mount -t tmpfs -o mode=755 tmpfs /run
 mkdir -m 755 /run/sshd /var/empty /var/log
@@ -19,10 +20,19 @@ touch /var/log/lastlog
 shift
 exec "$@"`;
 
+export const PAM_NOTICE = 'This is a test account';
+const PAM_CONFIG = `auth optional pam_echo.so ${PAM_NOTICE}
+auth required pam_unix.so nodelay
+account required pam_permit.so
+session required pam_permit.so
+`;
+
 export interface LoginSandboxOptions {
   shell?: 'bash' | 'zsh' | 'fish' | 'sh';
   /** Requires `hasPrivateAccounts`. */
   password?: string;
+  /** ssh-keygen arguments that select the type of the authorized key. */
+  userKeyArgs?: string[];
   /** Added to the environment of each login. */
   environment?: Record<string, string>;
 }
@@ -48,7 +58,7 @@ export async function createLoginSandbox(options: LoginSandboxOptions) {
   const homeDirectory = path.join(directory, 'home');
   const authorizedKeysPath = path.join(homeDirectory, '.ssh', 'authorized_keys');
   const username = hasPrivateAccounts ? 'tester' : userInfo().username;
-  const userKey = await generateKeyFile(path.join(directory, 'user_key'));
+  const userKey = await generateKeyFile(path.join(directory, 'user_key'), options.userKeyArgs);
 
   await mkdir(path.dirname(authorizedKeysPath), { recursive: true, mode: 0o700 });
   await writeFile(authorizedKeysPath, `${userKey.publicKeyLine}\n`, { mode: 0o600 });
@@ -62,6 +72,8 @@ export async function createLoginSandbox(options: LoginSandboxOptions) {
     path.join(directory, 'shadow'),
     `${username}:${password === undefined ? '*' : hashPassword(password)}:20000::::::\n`,
   );
+  await mkdir(path.join(directory, 'pam.d'));
+  await writeFile(path.join(directory, 'pam.d', 'sshd'), PAM_CONFIG);
 
   return {
     ...userKey,

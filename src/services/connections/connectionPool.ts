@@ -1,4 +1,4 @@
-import { noop, remove } from 'es-toolkit';
+import { noop, partition, remove } from 'es-toolkit';
 import type { SshConnection } from '../../protocols/ssh/ssh.types';
 import type { Host } from '../../types/host.types';
 import { AppError, hasErrorCode } from '../../utils/appError';
@@ -104,8 +104,14 @@ export function createConnectionPool(poolOptions: ConnectionPoolOptions) {
   /** Dials a replacement during the probe, so that it is ready if the old address is gone. */
   async function handleNetworkChange(): Promise<void> {
     const controller = new AbortController();
+    const [busyConnections, idleConnections] = partition(
+      connections.filter((pooled) => !pooled.wasInteractive),
+      (pooled) => pooled.hasChannels(),
+    );
+    // Dialling again costs the next caller less than waiting for a probe to time out.
+    idleConnections.forEach((pooled) => pooled.close());
     const probing = probeConnections();
-    if (connections.some((pooled) => pooled.hasChannels() && !pooled.wasInteractive)) {
+    if (busyConnections.length > 0) {
       // The next caller dials again and receives the error.
       attempt.joinAttempt({ canPrompt: false, signal: controller.signal }).catch(noop);
     }

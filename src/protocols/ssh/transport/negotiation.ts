@@ -1,7 +1,9 @@
 import { concatBytes, randomBytes } from '@noble/hashes/utils.js';
+import { mapValues } from 'es-toolkit';
 import { AppError } from '../../../utils/appError';
 import { MessageType } from '../messageType';
 import { encodeFields, WireReader } from '../wire';
+import type { CipherSuite } from './packetCiphers';
 import { CIPHER_ALGORITHMS, MAC_ALGORITHMS } from './packetCiphers';
 
 const COOKIE_BYTES = 16;
@@ -33,6 +35,13 @@ export function selectAlgorithm<Selected extends Algorithm>(
     );
   }
   return selected;
+}
+
+export function selectCipherSuite(cipherNames: string[], macNames: string[]): CipherSuite {
+  const cipher = selectAlgorithm(CIPHER_ALGORITHMS, cipherNames);
+  return cipher.mode === 'ctr'
+    ? { ...cipher, mac: selectAlgorithm(MAC_ALGORITHMS, macNames) }
+    : cipher;
 }
 
 export function encodeClientKexInit(
@@ -69,6 +78,9 @@ export function parseServerKexInit(payload: Uint8Array) {
   for (const compressionNames of Object.values(readDirectionalLists())) {
     selectAlgorithm(COMPRESSION_ALGORITHMS, compressionNames);
   }
+  const suites = mapValues(cipherNames, (names, direction) =>
+    selectCipherSuite(names, macNames[direction]),
+  );
   const isStrictKex = kexNames.includes(STRICT_KEX_SERVER);
-  return { payload, kexNames, hostKeyNames, cipherNames, macNames, isStrictKex };
+  return { payload, kexNames, hostKeyNames, suites, isStrictKex };
 }

@@ -25,7 +25,7 @@ export interface PacketCipher {
   openBody: (sequenceNumber: number, header: Uint8Array, sealed: Uint8Array) => Uint8Array;
 }
 
-export interface MacAlgorithm {
+interface MacAlgorithm {
   name: string;
   hash: HashAlgorithm;
   digestBytes: number;
@@ -37,14 +37,13 @@ export type KeyPurpose = 'iv' | 'encryption' | 'integrity';
 interface CipherContext {
   crypto: CryptoProvider;
   deriveKey: (purpose: KeyPurpose, byteCount: number) => Uint8Array;
-  /** An AEAD cipher never calls this, so it works with a server that shares no MAC. */
-  negotiateMac: () => MacAlgorithm;
 }
 
-export interface CipherAlgorithm {
-  name: string;
-  createCipher: (context: CipherContext) => PacketCipher;
-}
+type AeadAlgorithm = { mode: 'gcm' | 'chacha'; name: string; keyBytes: number };
+type CtrAlgorithm = { mode: 'ctr'; name: string; keyBytes: number };
+
+/** An AEAD cipher needs no MAC, so it works with a server that has none in common. */
+export type CipherSuite = AeadAlgorithm | (CtrAlgorithm & { mac: MacAlgorithm });
 
 export const PLAINTEXT_CIPHER: PacketCipher = {
   blockBytes: MIN_BLOCK_BYTES,
@@ -88,9 +87,11 @@ function createGcmCipher({ crypto, deriveKey }: CipherContext, keyBytes: number)
 }
 
 /** RFC 4344 with the MACs of RFC 6668, or their encrypt-then-MAC forms from OpenSSH. */
-function createCtrCipher(context: CipherContext, keyBytes: number): PacketCipher {
-  const { crypto, deriveKey } = context;
-  const { hash, digestBytes, isEncryptThenMac } = context.negotiateMac();
+function createCtrCipher(
+  { crypto, deriveKey }: CipherContext,
+  keyBytes: number,
+  { hash, digestBytes, isEncryptThenMac }: MacAlgorithm,
+): PacketCipher {
   const macKey = deriveKey('integrity', digestBytes);
   const aes = crypto.createAesCtrCipher(
     deriveKey('encryption', keyBytes),
@@ -132,8 +133,8 @@ function createCtrCipher(context: CipherContext, keyBytes: number): PacketCipher
 }
 
 /** OpenSSH's PROTOCOL.chacha20poly1305: block 0 keys Poly1305, and the body starts at block 1. */
-function createChachaCipher({ deriveKey }: CipherContext): PacketCipher {
-  const keys = deriveKey('encryption', 2 * CHACHA_KEY_BYTES);
+function createChachaCipher({ deriveKey }: CipherContext, keyBytes: number): PacketCipher {
+  const keys = deriveKey('encryption', keyBytes);
   const bodyKey = keys.subarray(0, CHACHA_KEY_BYTES);
   const headerKey = keys.subarray(CHACHA_KEY_BYTES);
 
@@ -166,13 +167,24 @@ function createChachaCipher({ deriveKey }: CipherContext): PacketCipher {
   };
 }
 
+export function createPacketCipher(suite: CipherSuite, context: CipherContext): PacketCipher {
+  switch (suite.mode) {
+    case 'gcm':
+      return createGcmCipher(context, suite.keyBytes);
+    case 'ctr':
+      return createCtrCipher(context, suite.keyBytes, suite.mac);
+    case 'chacha':
+      return createChachaCipher(context, suite.keyBytes);
+  }
+}
+
 /** In order of preference: AES runs natively on the phone, and ChaCha20 in JavaScript. */
-export const CIPHER_ALGORITHMS: readonly CipherAlgorithm[] = [
-  { name: 'aes256-gcm@openssh.com', createCipher: (context) => createGcmCipher(context, 32) },
-  { name: 'aes128-gcm@openssh.com', createCipher: (context) => createGcmCipher(context, 16) },
-  { name: 'aes256-ctr', createCipher: (context) => createCtrCipher(context, 32) },
-  { name: 'aes128-ctr', createCipher: (context) => createCtrCipher(context, 16) },
-  { name: 'chacha20-poly1305@openssh.com', createCipher: createChachaCipher },
+export const CIPHER_ALGORITHMS: readonly (AeadAlgorithm | CtrAlgorithm)[] = [
+  { name: 'aes256-gcm@openssh.com', mode: 'gcm', keyBytes: 32 },
+  { name: 'aes128-gcm@openssh.com', mode: 'gcm', keyBytes: 16 },
+  { name: 'aes256-ctr', mode: 'ctr', keyBytes: 32 },
+  { name: 'aes128-ctr', mode: 'ctr', keyBytes: 16 },
+  { name: 'chacha20-poly1305@openssh.com', mode: 'chacha', keyBytes: 2 * CHACHA_KEY_BYTES },
 ];
 
 export const MAC_ALGORITHMS: readonly MacAlgorithm[] = [

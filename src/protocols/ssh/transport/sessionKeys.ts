@@ -5,9 +5,8 @@ import type { CryptoProvider } from '../../cryptoProvider.types';
 import type { WireField } from '../wire';
 import { encodeFields } from '../wire';
 import type { Direction, ServerProposal } from './negotiation';
-import { selectAlgorithm } from './negotiation';
 import type { KeyPurpose, PacketCipher } from './packetCiphers';
-import { CIPHER_ALGORITHMS, MAC_ALGORITHMS } from './packetCiphers';
+import { createPacketCipher } from './packetCiphers';
 
 const KEY_LABELS: Record<Direction, Record<KeyPurpose, string>> = {
   clientToServer: { iv: 'A', encryption: 'C', integrity: 'E' },
@@ -30,17 +29,16 @@ function deriveKey(material: KeyMaterial, label: string, byteCount: number): Uin
   return key.slice(0, byteCount);
 }
 
-/** Selects the cipher and MAC of `direction`, and keys them from `material`. */
+/** Keys the negotiated cipher suite of `direction` from `material`. */
 export function createSessionCipher(
   crypto: CryptoProvider,
   proposal: ServerProposal,
   material: KeyMaterial,
   direction: Direction,
 ): PacketCipher {
-  return selectAlgorithm(CIPHER_ALGORITHMS, proposal.cipherNames[direction]).createCipher({
+  return createPacketCipher(proposal.suites[direction], {
     crypto,
     deriveKey: (purpose, byteCount) =>
       deriveKey(material, KEY_LABELS[direction][purpose], byteCount),
-    negotiateMac: () => selectAlgorithm(MAC_ALGORITHMS, proposal.macNames[direction]),
   });
 }
