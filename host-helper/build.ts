@@ -1,14 +1,16 @@
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { BuildOptions } from 'esbuild';
 import { buildSync } from 'esbuild';
-import writeFileAtomic from 'write-file-atomic';
 import { version as appVersion } from '../package.json';
+import { writeIfChanged } from '../scripts/writeIfChanged';
 
-/** The bundled CommonJS packages load Node's modules with `require`. */
-const BANNER =
-  "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);";
+/** The globals that the bundled CommonJS packages use. */
+const BANNER = [
+  "import { createRequire } from 'node:module';",
+  'const require = createRequire(import.meta.url);',
+  'const __filename = process.argv[1];',
+].join('\n');
 
 function bundleEntryPoint(relativePath: string, options: BuildOptions = {}): string {
   const { outputFiles } = buildSync({
@@ -37,22 +39,13 @@ function bundleHelper(version: string): string {
   });
 }
 
-/** Skips an identical file, so that Metro does not reload the app. */
-function writeIfChanged(relativePath: string, content: string): void {
-  const filePath = path.join(__dirname, relativePath);
-  if (!existsSync(filePath) || readFileSync(filePath, 'utf8') !== content) {
-    mkdirSync(path.dirname(filePath), { recursive: true });
-    writeFileAtomic.sync(filePath, content);
-  }
-}
-
 const contentHash = createHash('sha256').update(bundleHelper(appVersion)).digest('hex');
 const version = `${appVersion}+${contentHash.slice(0, 8)}`;
 const source = bundleHelper(version);
 
-writeIfChanged('dist/helper.mjs', source);
+writeIfChanged(path.join(__dirname, 'dist/helper.mjs'), source);
 writeIfChanged(
-  '../src/generated/hostHelperBundle.ts',
+  path.join(__dirname, '../src/generated/hostHelperBundle.ts'),
   `export const hostHelperVersion: string = ${JSON.stringify(version)};\n` +
     `export const hostHelperSource: string = ${JSON.stringify(source)};\n`,
 );

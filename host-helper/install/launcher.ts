@@ -9,7 +9,7 @@ import { BUNDLE_PATH, LAUNCHER_PATH, STATE_DIRECTORY } from '../paths';
  */
 export function installLauncher(): void {
   createPrivateDirectory(STATE_DIRECTORY);
-  const source = readFileSync(new URL(import.meta.url), 'utf8');
+  const source = readFileSync(__filename, 'utf8');
   if (readTextFile(BUNDLE_PATH) !== source) {
     writeFileAtomic.sync(BUNDLE_PATH, source, { mode: 0o600 });
   }
