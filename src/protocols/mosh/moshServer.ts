@@ -26,8 +26,9 @@ print_identity() {
 } 2>/dev/null
 is_running() { [ -n "$2" ] && [ "$(print_identity "$1")" = "$2" ]; }`;
 
+/** A host that hides its processes gives an empty identity, which proves nothing. */
 const CHECK_SERVER_SCRIPT = `${IDENTITY_FUNCTIONS}
-is_running "$1" "$2" || echo ended`;
+[ -z "$2" ] || is_running "$1" "$2" || echo ended`;
 
 const END_SERVER_SCRIPT = `${IDENTITY_FUNCTIONS}
 if is_running "$1" "$2"; then kill "$1"; fi`;

@@ -14,6 +14,7 @@ import { createHeadlessScreen } from '../createHeadlessScreen';
 import type { Impairments } from '../createImpairedNetwork';
 import { createImpairedNetwork } from '../createImpairedNetwork';
 import { createLocalRunCommand } from '../createLocalRunCommand';
+import { waitUntil } from '../waitUntil';
 
 const CONNECT_TIMEOUT_MS = 45_000;
 
@@ -102,3 +103,7 @@ export function createMoshHost() {
 
 export type MoshHost = ReturnType<typeof createMoshHost>;
 export type MoshTestClient = Awaited<ReturnType<MoshHost['connectClient']>>;
+
+export function waitForText({ screen }: MoshTestClient, text: string) {
+  return waitUntil(() => screen.readText().includes(text));
+}
