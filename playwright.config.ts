@@ -3,8 +3,8 @@ import type { Presentation } from './e2e/support/presentation';
 import { presentationSchema } from './e2e/support/presentation';
 import { findProgram } from './test/support/findProgram';
 
-const { CI, E2E_APP_URL, E2E_EXPORT_URL } = process.env;
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference: the headless shell needs half the CPU time of the full browser. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Playwright copies the named group to E2E_EXPORT_URL before the workers load this file. */
 const exportServer = {
@@ -17,14 +17,14 @@ const exportServer = {
 
 export default defineConfig<Presentation>({
   fullyParallel: true,
-  forbidOnly: Boolean(CI),
+  forbidOnly: Boolean(process.env.CI),
   workers: 2,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 45_000 },
-  webServer: E2E_APP_URL ? undefined : exportServer,
+  webServer: process.env.E2E_APP_URL ? undefined : exportServer,
   use: {
-    baseURL: E2E_APP_URL ?? E2E_EXPORT_URL,
+    baseURL: process.env.E2E_APP_URL ?? process.env.E2E_EXPORT_URL,
     actionTimeout: 45_000,
     hasTouch: true,
     isMobile: true,

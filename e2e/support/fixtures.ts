@@ -46,6 +46,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   shouldOpenSessions: [false, { option: true }],
 
   workerRelay: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide) => {
       const relay = await startRelay();
       await provide(relay);
