@@ -6,7 +6,9 @@ export const STATE_DIRECTORY = path.join(HOME_DIRECTORY, '.holdfast');
 export const BUNDLE_PATH = path.join(STATE_DIRECTORY, 'helper.mjs');
 export const LAUNCHER_PATH = path.join(STATE_DIRECTORY, 'helper');
 export const CONFIG_PATH = path.join(STATE_DIRECTORY, 'config.json');
-export const SOCKET_PATH = path.join(STATE_DIRECTORY, 'daemon.sock');
+/** Opened from STATE_DIRECTORY, because the path of a Unix socket is limited to 104 bytes. */
+export const SOCKET_NAME = 'daemon.sock';
+export const SOCKET_PATH = path.join(STATE_DIRECTORY, SOCKET_NAME);
 export const LOG_PATH = path.join(STATE_DIRECTORY, 'daemon.log');
 export const JOURNAL_DIRECTORY = path.join(STATE_DIRECTORY, 'journal');
 export const TRANSCRIPTS_PATH = path.join(STATE_DIRECTORY, 'transcripts.json');

@@ -144,5 +144,7 @@ export function createCodexWatcher(broker: RequestBroker) {
       subscriptions.set(thread.threadId, subscription);
       return subscription;
     },
+
+    isWatching: () => subscriptions.size > 0,
   };
 }

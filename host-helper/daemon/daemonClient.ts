@@ -4,7 +4,14 @@ import type { Socket } from 'node:net';
 import { connect } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { AgentEvent } from '../../src/protocols/envelope/payloads';
-import { BUNDLE_PATH, CONFIG_PATH, LOG_PATH, SOCKET_PATH, STATE_DIRECTORY } from '../paths';
+import {
+  BUNDLE_PATH,
+  CONFIG_PATH,
+  LOG_PATH,
+  SOCKET_NAME,
+  SOCKET_PATH,
+  STATE_DIRECTORY,
+} from '../paths';
 import type { DaemonCall } from './daemonProtocol';
 import { ACCEPTED_LINE, createLineReader } from './daemonProtocol';
 
@@ -13,8 +20,12 @@ const CONNECT_INTERVAL_MS = 10;
 
 /** Resolves with undefined if no daemon is running. */
 export function connectToDaemon(): Promise<Socket | undefined> {
+  if (!existsSync(SOCKET_PATH)) {
+    return Promise.resolve(undefined);
+  }
+  process.chdir(STATE_DIRECTORY);
   return new Promise((resolve) => {
-    const socket = connect(SOCKET_PATH, () => resolve(socket));
+    const socket = connect(SOCKET_NAME, () => resolve(socket));
     socket.on('error', () => resolve(undefined));
   });
 }

@@ -5,15 +5,19 @@ import { createServer } from 'node:net';
 import { createCodexWatcher } from '../agents/codexThread';
 import { logError } from '../errors';
 import { createPrivateDirectory, runWithStateLock } from '../files';
-import { BUNDLE_PATH, JOURNAL_DIRECTORY, SOCKET_PATH, STATE_DIRECTORY } from '../paths';
+import {
+  BUNDLE_PATH,
+  JOURNAL_DIRECTORY,
+  SOCKET_NAME,
+  SOCKET_PATH,
+  STATE_DIRECTORY,
+} from '../paths';
 import { createRelayRetrier } from '../relay/relayRetrier';
 import { createRequestBroker } from '../requests/requestBroker';
 import { connectToDaemon } from './daemonClient';
 import { handleConnection } from './handleConnection';
 
 const IDLE_TIMEOUT_MS = 30 * 60_000;
-/** An updated bundle takes over at the first pause of this length. */
-const OUTDATED_IDLE_TIMEOUT_MS = 2_000;
 const EXIT_CHECK_INTERVAL_MS = 1_000;
 
 /** Changes when the file is replaced or deleted. */
@@ -23,32 +27,32 @@ function getModifiedAtMs(filePath: string): number | undefined {
 
 function serveHooks(server: Server): void {
   const broker = createRequestBroker(createRelayRetrier());
-  const services = {
-    broker,
-    codexWatcher: createCodexWatcher(broker),
-    exitDaemon: () => process.exit(),
-  };
+  const codexWatcher = createCodexWatcher(broker);
+  const services = { broker, codexWatcher, exitDaemon: () => process.exit() };
   const socketModifiedAtMs = getModifiedAtMs(SOCKET_PATH);
   const bundleModifiedAtMs = getModifiedAtMs(BUNDLE_PATH);
-  let lastActivityAtMs = Date.now();
+  let activeCallCount = 0;
+  let lastCallAtMs = Date.now();
 
   broker.reportInterruptedRequests().catch(logError);
   server.on('connection', (socket) => {
-    lastActivityAtMs = Date.now();
+    activeCallCount += 1;
     socket.on('error', logError);
     handleConnection(socket, services)
-      .finally(() => socket.end())
+      .finally(() => {
+        activeCallCount -= 1;
+        lastCallAtMs = Date.now();
+        socket.end();
+      })
       .catch(logError);
   });
 
   setInterval(() => {
-    if (broker.hasOpenRequests()) {
-      lastActivityAtMs = Date.now();
-    }
+    const isBusy = activeCallCount > 0 || broker.hasOpenRequests() || codexWatcher.isWatching();
     const isOutdated = getModifiedAtMs(BUNDLE_PATH) !== bundleModifiedAtMs;
-    const idleTimeoutMs = isOutdated ? OUTDATED_IDLE_TIMEOUT_MS : IDLE_TIMEOUT_MS;
+    const hasTimedOut = Date.now() - lastCallAtMs > IDLE_TIMEOUT_MS;
     const isReachable = getModifiedAtMs(SOCKET_PATH) === socketModifiedAtMs;
-    if (!isReachable || Date.now() - lastActivityAtMs > idleTimeoutMs) {
+    if (!isReachable || (!isBusy && (isOutdated || hasTimedOut))) {
       services.exitDaemon();
     }
   }, EXIT_CHECK_INTERVAL_MS);
@@ -66,7 +70,8 @@ export async function runDaemon(): Promise<void> {
     chmodSync(STATE_DIRECTORY, 0o700);
     createPrivateDirectory(JOURNAL_DIRECTORY);
     rmSync(SOCKET_PATH, { force: true });
-    const server = createServer().listen(SOCKET_PATH);
+    process.chdir(STATE_DIRECTORY);
+    const server = createServer().listen(SOCKET_NAME);
     await once(server, 'listening');
     serveHooks(server);
   });

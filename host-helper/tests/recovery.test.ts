@@ -1,3 +1,4 @@
+import { connect } from 'node:net';
 import { range } from 'es-toolkit';
 import { pairTestPhone } from '../../test/support/pairTestPhone';
 import { setUpPairedHelper } from '../../test/support/setUpPairedHelper';
@@ -79,4 +80,32 @@ it('serves requests that race to start the daemon', async () => {
   }
 
   expect(await Promise.all(results)).toMatchObject(Array(3).fill({ exitCode: 0 }));
+});
+
+describe('after an update of the bundle', () => {
+  async function updateDuringRequest() {
+    const { helper, phone } = fixture;
+    const { result } = startRequest();
+    const item = await phone.receiveItem();
+    await helper.writeFile('.holdfast/helper.mjs', await helper.readFile('.holdfast/helper.mjs'));
+    await phone.answerItem(item, { action: 'approve' });
+    return result;
+  }
+
+  function getConnectErrorCode() {
+    return new Promise((resolve) => {
+      const socket = connect(fixture.helper.resolvePath('.holdfast/daemon.sock'));
+      socket.on('error', (error) => resolve(error.code)).on('close', () => resolve(undefined));
+      socket.resume().end();
+    });
+  }
+
+  it('finishes the open request, and then the old daemon exits', async () => {
+    const { exitCode } = await updateDuringRequest();
+
+    expect(exitCode).toBe(0);
+    expect(await waitUntil(async () => (await getConnectErrorCode()) === 'ECONNREFUSED')).toBe(
+      true,
+    );
+  });
 });

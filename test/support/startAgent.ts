@@ -8,6 +8,7 @@ import { waitUntil } from './waitUntil';
 
 const PROFILES = { codex: codexProfile, opencode: opencodeProfile };
 const SESSION_NAME = 'agent';
+const PANE_TIMEOUT_MS = 100_000;
 
 export const FINAL_MESSAGE = 'The scripted turn has ended.';
 export type RunningAgent = Awaited<ReturnType<typeof startAgent>>;
@@ -49,11 +50,12 @@ export async function startAgent(agent: keyof typeof PROFILES, helper: HostHelpe
   const sendKeys = (...keys: string[]) => runTmux('send-keys', '-t', SESSION_NAME, ...keys);
 
   async function waitForText(text: string, isExpected = true): Promise<void> {
-    await waitUntil(async () => (await capturePane()).includes(text) === isExpected).catch(
-      async () => {
-        throw new Error(`pane includes "${text}" is not ${isExpected}:\n${await capturePane()}`);
-      },
-    );
+    await waitUntil(
+      async () => (await capturePane()).includes(text) === isExpected,
+      PANE_TIMEOUT_MS,
+    ).catch(async () => {
+      throw new Error(`pane includes "${text}" is not ${isExpected}:\n${await capturePane()}`);
+    });
   }
 
   async function stop(): Promise<void> {
