@@ -9,7 +9,7 @@ import { waitUntil } from '../support/waitUntil';
 
 const SLOW_LINK = { delayMs: 50 };
 const LOSSY_LINK = { delayMs: 30, jitterMs: 40, lossRate: 0.1, duplicationRate: 0.1 };
-const SHELL_SCRIPT = 'PS1="ready> " exec bash --norc';
+const SHELL_SCRIPT = 'HISTFILE= PS1="ready> " exec bash --norc';
 const TMUX_SCRIPT = `exec tmux -u new-session '${SHELL_SCRIPT}' \\; set status off`;
 /** Only narrow text wraps: tmux 3.3a itself erases a wide character that wraps as it scrolls. */
 const PRINT_LINES_COMMAND =

@@ -96,6 +96,12 @@ describe('nonces', () => {
     expect(server.clientSequenceNumbers).toEqual([]);
   });
 
+  it('are not used by an attempt that was cancelled before its save resolved', async () => {
+    await getConnectError(1_000, { signal: AbortSignal.abort() });
+
+    expect(server.clientSequenceNumbers).toEqual([]);
+  });
+
   it('end at the reserved limit', async () => {
     const sequenceRange = { start: 0, limit: 5 };
 
@@ -132,7 +138,10 @@ describe('connecting', () => {
   });
 
   it('closes its socket when it is cancelled', async () => {
-    const error = await getConnectError(0, { signal: AbortSignal.abort() });
+    const controller = new AbortController();
+    setTimeout(() => controller.abort(), 10);
+
+    const error = await getConnectError(10, { signal: controller.signal });
 
     expect(error).toMatchObject({ code: 'cancelled' });
     expect(server.openSockets.size).toBe(0);

@@ -28,6 +28,10 @@ export async function connectMosh(options: MoshConnectOptions): Promise<MoshTran
   const { timeoutMs = start === 0 ? FIRST_CONNECT_TIMEOUT_MS : RESUME_TIMEOUT_MS } = options;
   const sequenceRange = { start, limit: start + RESERVED_SEQUENCE_COUNT };
   await saveRecord({ ...record, sequenceLimit: sequenceRange.limit });
+  // The attempt that replaces a cancelled one may have read `record` before that save completed.
+  if (signal?.aborted) {
+    throw new AppError('cancelled', 'signal aborted before the first datagram');
+  }
 
   let onConnect: () => void = noop;
   const connected = new Promise<void>((resolve) => {
