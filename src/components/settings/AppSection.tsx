@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+
+export function AppSection() {
+  const { t } = useTranslation('settings');
+  const navigation = useAppNavigation();
+
+  return (
+    <Section title={t('sections.app')}>
+      <ListGroup>
+        <ListRow
+          icon="sliders"
+          title={t('general.title')}
+          hasChevron
+          onPress={() => navigation.navigate('General')}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

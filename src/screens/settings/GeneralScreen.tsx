@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { ChoiceRow } from '../../components/ui/ChoiceRow';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { useSettingsStore } from '../../hooks/useSettingsStore';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings';
+
+const APPEARANCE_OPTIONS = [
+  { value: 'dark', icon: 'moon', tone: 'violet' },
+  { value: 'light', icon: 'sun', tone: 'warning' },
+  { value: 'system', icon: 'smartphone', tone: 'primary' },
+] as const;
+
+export function GeneralScreen() {
+  const { t } = useTranslation('settings');
+  const appearance = useSettingsStore((settings) => settings.appearance);
+  const usageSharing = useSettingsStore((settings) => settings.usageSharing);
+  const updateSettings = useUpdateSettings();
+
+  return (
+    <Screen>
+      <Section title={t('general.appearance')}>
+        <ListGroup>
+          {APPEARANCE_OPTIONS.map(({ value, icon, tone }) => (
+            <ChoiceRow
+              key={value}
+              icon={icon}
+              tone={tone}
+              title={t(`general.appearances.${value}`)}
+              isSelected={value === appearance}
+              onPress={() => updateSettings({ appearance: value })}
+            />
+          ))}
+        </ListGroup>
+      </Section>
+      <Section title={t('general.sharing')} footer={t('general.usageSharingFooter')}>
+        <ListGroup>
+          <SwitchRow
+            icon="activity"
+            tone="cyan"
+            title={t('general.usageSharing')}
+            isOn={usageSharing}
+            onChange={(isOn) => updateSettings({ usageSharing: isOn })}
+          />
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+}
