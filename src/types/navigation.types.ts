@@ -4,6 +4,10 @@ export type RootStackParamList = {
   Hosts: undefined;
   HostEditor: { hostId?: string } | undefined;
   SessionPicker: { hostId: string };
+  Settings: undefined;
+  General: undefined;
+  Keys: undefined;
+  KeyDetail: { keyId: string };
   /** Shows the session service's active session. */
   Terminal: undefined;
 };

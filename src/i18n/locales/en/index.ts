@@ -13,6 +13,7 @@ import tunnelErrors from './errors.tunnel.json';
 import hosts from './hosts.json';
 import keys from './keys.json';
 import sessions from './sessions.json';
+import settings from './settings.json';
 import terminal from './terminal.json';
 
 export const englishResources = {
@@ -33,5 +34,6 @@ export const englishResources = {
   hosts,
   keys,
   sessions,
+  settings,
   terminal,
 };
