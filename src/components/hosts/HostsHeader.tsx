@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
 
 const MAX_FONT_SCALE = 1.3;
 
 export function HostsHeader() {
-  const { t } = useTranslation('hosts');
+  const { t } = useTranslation(['hosts', 'settings']);
+  const navigation = useAppNavigation();
 
   return (
     <View style={styles.header}>
@@ -19,6 +22,11 @@ export function HostsHeader() {
       >
         {t('title')}
       </AppText>
+      <IconButton
+        icon="settings"
+        label={t('settings:title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
     </View>
   );
 }
