@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { DiffFile } from '../../services/diff/diff.types';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+
+type DiffStatsProps = Pick<DiffFile, 'addedCount' | 'removedCount'>;
+
+export function DiffStats({ addedCount, removedCount }: DiffStatsProps) {
+  const { t } = useTranslation('diff');
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('stats', { addedCount, removedCount })}
+      style={styles.stats}
+    >
+      {addedCount > 0 && (
+        <AppText isMono variant="footnote" color="success">
+          +{addedCount}
+        </AppText>
+      )}
+      {removedCount > 0 && (
+        <AppText isMono variant="footnote" color="danger">
+          -{removedCount}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stats: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,25 @@
+import type { CodeLine } from './diff.types';
+
+/** One native text view lays out slowly, or not at all, with a whole minified file in it. */
+const MAX_ROW_LENGTH = 2_000;
+const ROW_PATTERN = new RegExp(`[^]{1,${MAX_ROW_LENGTH}}`, 'gu');
+
+/** Splits a line over MAX_ROW_LENGTH into rows, of which only the first has the line number. */
+export function splitLongLine(line: CodeLine): CodeLine[] {
+  const parts = line.text.length > MAX_ROW_LENGTH && line.text.match(ROW_PATTERN);
+  if (!parts) {
+    return [line];
+  }
+  const { kind, lineNumber } = line;
+  return parts.map((text, index) => (index === 0 ? { kind, text, lineNumber } : { kind, text }));
+}
+
+/** Returns the numbered rows of plain `text`. A carriage return stays part of its line. */
+export function toCodeLines(text: string): CodeLine[] {
+  return text
+    .replace(/\n$/, '')
+    .split('\n')
+    .flatMap((line, index) =>
+      splitLongLine({ kind: 'context', text: line, lineNumber: index + 1 }),
+    );
+}

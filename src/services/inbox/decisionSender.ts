@@ -1,0 +1,70 @@
+import type { InboxItem } from '../../types/inbox.types';
+import type { RelayService } from '../relay/relay.service';
+import { hasRelayCode, isRelayFailure } from '../relay/relayClient';
+import type { RetryLoop, RetryLoopDependencies } from '../relay/retryLoop';
+import { createRetryLoop } from '../relay/retryLoop';
+import type { InboxCache } from './inboxCache';
+import { applyConflict, applyExpiry, isAwaitingOutcome, updateDecision } from './itemTransitions';
+
+type Transition = (item: InboxItem) => InboxItem;
+
+interface DecisionSenderDependencies extends RetryLoopDependencies {
+  relayService: RelayService;
+  cache: InboxCache;
+}
+
+/** Posts each stored decision, always as the same bytes, until its item has an outcome or expires. */
+export function createDecisionSender(dependencies: DecisionSenderDependencies): RetryLoop {
+  const { adapters, relayService, cache } = dependencies;
+
+  /** Resolves with the transition that the relay's response calls for. */
+  async function postDecision(
+    id: string,
+    envelope: string,
+    signal: AbortSignal,
+  ): Promise<Transition> {
+    try {
+      await relayService.sendDeviceRequest(
+        (api) => api.POST('/inbox/{id}/decision', { params: { path: { id } }, body: { envelope } }),
+        { signal },
+      );
+      return (item) => updateDecision(item, { delivery: 'sent' });
+    } catch (error) {
+      if (hasRelayCode(error, 'item_expired')) {
+        return applyExpiry;
+      }
+      if (hasRelayCode(error, 'item_already_decided')) {
+        return applyConflict;
+      }
+      // This includes `item_not_found`: the host helper posts a lost item again.
+      if (isRelayFailure(error)) {
+        return (item) => item;
+      }
+      throw error;
+    }
+  }
+
+  async function sendDecision(itemId: string, signal: AbortSignal): Promise<void> {
+    await cache.updateItem(itemId, (item) => updateDecision(item, { wasAttempted: true }));
+    const decision = cache.findItem(itemId)?.decision;
+    if (!decision?.wasAttempted) {
+      return;
+    }
+    const transition = await postDecision(itemId, decision.envelope, signal);
+    // The outcome can arrive before the response does.
+    await cache.updateItem(itemId, (item) =>
+      isAwaitingOutcome(item) && item.decision?.envelope === decision.envelope
+        ? transition(item)
+        : item,
+    );
+  }
+
+  return createRetryLoop(dependencies, async (signal) => {
+    // Offline is not an attempt, so the decisions can still be undone.
+    if (adapters.network.isOnline()) {
+      const items = cache.listItems().filter(isAwaitingOutcome);
+      await Promise.all(items.map(({ id }) => sendDecision(id, signal)));
+    }
+    return cache.listItems().some(isAwaitingOutcome) ? 'retry' : 'done';
+  });
+}

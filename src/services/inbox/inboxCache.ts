@@ -1,0 +1,91 @@
+import { isEqual, Mutex, orderBy } from 'es-toolkit';
+import { createNanoEvents } from 'nanoevents';
+import type { InboxItem } from '../../types/inbox.types';
+import { inboxItemSchema } from '../../types/inbox.types';
+import type { Unsubscribe } from '../../types/subscription.types';
+import { runExclusive } from '../../utils/runExclusive';
+import type { PairingRegistry } from '../pairing/pairingRegistry';
+import type { Database } from '../storage/database';
+import { listEvictedItems } from './eviction';
+
+type SaveItem = (item: InboxItem) => Promise<void>;
+
+/** The stored items. Reads omit those whose pairing has no keys, since nothing can open them. */
+export interface InboxCache {
+  /** Newest first. Returns the same array until a change. */
+  listItems: () => readonly InboxItem[];
+  findItem: (itemId: string) => InboxItem | undefined;
+  /** Runs `task` with no other write in between, and reports its writes as one change. */
+  runBatch: (task: (saveItem: SaveItem) => Promise<void>) => Promise<void>;
+  /** Applies `transition` to the newest version of the item, unless it was removed. */
+  updateItem: (itemId: string, transition: (item: InboxItem) => InboxItem) => Promise<void>;
+  /** Removes the items that exceed the cache's limits, and those of removed pairings. */
+  pruneItems: () => Promise<void>;
+  /** Call it after a change of the pairings or their keys. */
+  invalidateItems: () => void;
+  onChange: (listener: () => void) => Unsubscribe;
+}
+
+export function createInboxCache(database: Database, pairingRegistry: PairingRegistry): InboxCache {
+  const repository = database.openRepository({
+    collection: 'inboxItems',
+    version: 1,
+    schema: inboxItemSchema,
+  });
+  const events = createNanoEvents<{ change: () => void }>();
+  const mutex = new Mutex();
+  let sortedItems: readonly InboxItem[] = [];
+  let readableItems: readonly InboxItem[] = [];
+
+  function invalidateItems(): void {
+    sortedItems = orderBy(repository.getAll(), ['createdAt'], ['desc']);
+    readableItems = sortedItems.filter((item) => pairingRegistry.hasKeys(item.pairingId));
+    events.emit('change');
+  }
+
+  function findItem(itemId: string): InboxItem | undefined {
+    const item = repository.findById(itemId);
+    return item && pairingRegistry.hasKeys(item.pairingId) ? item : undefined;
+  }
+
+  async function saveItem(item: InboxItem): Promise<void> {
+    if (!isEqual(item, repository.findById(item.id))) {
+      await repository.saveRecord(item);
+    }
+  }
+
+  function runBatch(task: (saveItem: SaveItem) => Promise<void>): Promise<void> {
+    return runExclusive(mutex, async () => {
+      const previousItems = repository.getAll();
+      try {
+        await task(saveItem);
+      } finally {
+        if (repository.getAll() !== previousItems) {
+          invalidateItems();
+        }
+      }
+    });
+  }
+
+  return {
+    listItems: () => readableItems,
+    findItem,
+    runBatch,
+    invalidateItems,
+    onChange: (listener) => events.on('change', listener),
+    updateItem: (itemId, transition) =>
+      runBatch(async () => {
+        const item = findItem(itemId);
+        if (item) {
+          await saveItem(transition(item));
+        }
+      }),
+    pruneItems: () =>
+      runBatch(async () => {
+        const orphans = sortedItems.filter((item) => !pairingRegistry.findPairing(item.pairingId));
+        for (const { id } of [...orphans, ...listEvictedItems(sortedItems, Date.now())]) {
+          await repository.removeRecord(id);
+        }
+      }),
+  };
+}

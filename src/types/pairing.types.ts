@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+export const pairingSchema = z.object({
+  /** The relay's `pairingId`. */
+  id: z.string(),
+  /** Absent until the user picks the host of a computer that was paired by QR code. */
+  hostId: z.uuid().optional(),
+  computerName: z.string(),
+  /**
+   * `pending`: the computer has not confirmed. `revoked`: the computer removed this phone.
+   * `stale`: the secret is gone, after an OS restore or a change of relay.
+   */
+  state: z.enum(['pending', 'active', 'revoked', 'stale']),
+  /** The device under which the relay last accepted the pairing. */
+  relayDeviceId: z.string().optional(),
+  helperVersion: z.string().optional(),
+  pairedAt: z.iso.datetime(),
+});
+
+export type Pairing = z.infer<typeof pairingSchema>;
