@@ -3,6 +3,8 @@ import { createBackgroundRuntime } from './runtime/createBackgroundRuntime';
 import { createConnectionRuntime } from './runtime/createConnectionRuntime';
 import { createCoreRuntime } from './runtime/createCoreRuntime';
 import { createHostRuntime } from './runtime/createHostRuntime';
+import { createInboxRuntime } from './runtime/createInboxRuntime';
+import { createPairingRuntime } from './runtime/createPairingRuntime';
 import { createSessionRuntime } from './runtime/createSessionRuntime';
 import { createTerminalRuntime } from './runtime/createTerminalRuntime';
 
@@ -14,13 +16,18 @@ export function createAppRuntime(adapters: PlatformAdapters) {
   const connections = createConnectionRuntime(core);
   const hosts = createHostRuntime(core, connections.connectionService);
   const sessions = createSessionRuntime(core, connections.connectionService);
+  const background = createBackgroundRuntime(core, sessions.sessionService);
+  const inbox = createInboxRuntime(core, background.backgroundActivityService);
+  const pairing = createPairingRuntime(core, inbox, connections.connectionService);
 
   return {
     ...core,
     ...connections,
     ...hosts,
     ...sessions,
-    ...createBackgroundRuntime(core, sessions.sessionService),
+    ...background,
+    ...inbox,
+    ...pairing,
     ...createTerminalRuntime(core, sessions.sessionService),
   };
 }

@@ -16,6 +16,7 @@ import {
   SECURE_STORE_KEY_PREFIX,
   STORAGE_KEY_PREFIX,
 } from './browserStorage';
+import { createStandInFetch } from './standInFetch';
 import { createStandInNetwork } from './standInNetwork';
 
 export type StandInAdapters = ReturnType<typeof createStandInAdapters>;
@@ -25,6 +26,8 @@ export function createStandInAdapters(config: BackendConfig) {
 
   return {
     ...createBridgeSockets({ createWebSocket: () => new WebSocket(config.bridgeUrl), network }),
+    fetch: createStandInFetch(network),
+    defaultRelayUrl: config.relayUrl,
     crypto: browserCryptoProvider,
     storage: createBrowserStorage(STORAGE_KEY_PREFIX),
     secureStore: createBrowserStorage(SECURE_STORE_KEY_PREFIX),

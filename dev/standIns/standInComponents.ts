@@ -1,8 +1,10 @@
 import { TextInput } from 'react-native';
 import type { PlatformComponents } from '../../src/platform/platformComponents.types';
 import { IframeTerminalWebView } from './IframeTerminalWebView';
+import { StandInQrCamera } from './StandInQrCamera';
 
 export const standInComponents: PlatformComponents = {
+  QrCamera: StandInQrCamera,
   // BottomSheetTextInput throws on blur under react-native-web.
   SheetTextInput: TextInput,
   TerminalWebView: IframeTerminalWebView,

@@ -10,6 +10,7 @@ import type {
 } from './device.types';
 import type { FilePicker, FileStore } from './files.types';
 import type { ForegroundService } from './foregroundService.types';
+import type { Fetch } from './http.types';
 import type { KeyValueStorage, SecureStore } from './storage.types';
 
 /** Everything that services know about the device. An entry point supplies it. */
@@ -17,6 +18,9 @@ export interface PlatformAdapters {
   connectTcp: ConnectTcp;
   connectWebSocket: ConnectWebSocket;
   openDatagramSocket: OpenDatagramSocket;
+  fetch: Fetch;
+  /** The relay address of this build, if it has one. */
+  defaultRelayUrl?: string;
   crypto: CryptoProvider;
   storage: KeyValueStorage;
   secureStore: SecureStore;

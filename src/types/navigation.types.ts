@@ -10,6 +10,12 @@ export type RootStackParamList = {
   KeyDetail: { keyId: string };
   /** Shows the session service's active session. */
   Terminal: undefined;
+  Inbox: undefined;
+  Request: { itemId: string };
+  PairedComputers: undefined;
+  /** Without a `hostId`, it first asks which host to pair. */
+  PairComputer: { hostId?: string } | undefined;
+  ScanPairingCode: undefined;
 };
 
 export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -30,10 +30,15 @@ const unreachableSockets: SocketAdapters = {
   openDatagramSocket: rejectConnection,
 };
 
+const unreachableHttp: Pick<PlatformAdapters, 'fetch' | 'defaultRelayUrl'> = {
+  fetch: () => Promise.reject(new TypeError('the fake adapters have no HTTP client')),
+};
+
 /** An in-memory phone that reaches no host. Spread `nodeSockets` over it for real connections. */
 export function createFakeAdapters() {
   return {
     ...unreachableSockets,
+    ...unreachableHttp,
     crypto: nodeCryptoProvider,
     storage: createFakeStorage(),
     secureStore: createFakeSecureStore(),

@@ -20,6 +20,8 @@ export function createNativeAdapters(): PlatformAdapters {
     connectTcp,
     connectWebSocket,
     openDatagramSocket,
+    fetch,
+    defaultRelayUrl: process.env.EXPO_PUBLIC_RELAY_URL,
     crypto: nativeCryptoProvider,
     storage: nativeStorage,
     secureStore: nativeSecureStore,

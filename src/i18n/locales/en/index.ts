@@ -1,8 +1,10 @@
 import background from './background.json';
 import common from './common.json';
+import diff from './diff.json';
 import coreErrors from './errors.core.json';
 import envelopeErrors from './errors.envelope.json';
 import etErrors from './errors.et.json';
+import inboxErrors from './errors.inbox.json';
 import keyErrors from './errors.keys.json';
 import moshErrors from './errors.mosh.json';
 import sessionErrors from './errors.sessions.json';
@@ -11,7 +13,9 @@ import sshErrors from './errors.ssh.json';
 import terminalErrors from './errors.terminal.json';
 import tunnelErrors from './errors.tunnel.json';
 import hosts from './hosts.json';
+import inbox from './inbox.json';
 import keys from './keys.json';
+import pairing from './pairing.json';
 import sessions from './sessions.json';
 import settings from './settings.json';
 import terminal from './terminal.json';
@@ -19,10 +23,12 @@ import terminal from './terminal.json';
 export const englishResources = {
   background,
   common,
+  diff,
   errors: {
     ...coreErrors,
     ...envelopeErrors,
     ...etErrors,
+    ...inboxErrors,
     ...keyErrors,
     ...moshErrors,
     ...sessionErrors,
@@ -32,7 +38,9 @@ export const englishResources = {
     ...tunnelErrors,
   },
   hosts,
+  inbox,
   keys,
+  pairing,
   sessions,
   settings,
   terminal,
