@@ -28,6 +28,7 @@ export function createLocalRunCommand(options: LocalRunCommandOptions = {}) {
     SHELL: shell,
     TMUX_TMPDIR: homeDirectory,
     XDG_RUNTIME_DIR: homeDirectory,
+    ZELLIJ_SOCKET_DIR: path.join(homeDirectory, 'zellij'),
     ...options.environment,
   };
   const runningProcessIds = new Set<number>();

@@ -1,3 +1,5 @@
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import type { MultiplexerHost } from '../../../test/support/sessions/createMultiplexerHost';
 import { createMultiplexerHost } from '../../../test/support/sessions/createMultiplexerHost';
 import { requireSuccess } from '../remoteCommand/requireSuccess';
@@ -48,6 +50,16 @@ it('lists a session whose details cannot be read', () => {
   expect(herdrAdapter.parseSessions(['agents\t\t{"error":'])).toEqual([
     { name: 'agents', titles: [] },
   ]);
+});
+
+it("finds a program that only the login profile's PATH contains", async () => {
+  await createSession('agents');
+  const { homeDirectory } = host;
+  mkdirSync(path.join(homeDirectory, 'tools'));
+  renameSync(path.join(host.environment.PATH, kind), path.join(homeDirectory, 'tools', kind));
+  writeFileSync(path.join(homeDirectory, '.profile'), 'printf Welcome; export PATH=$PATH:~/tools');
+
+  expect(requireSuccess(await attachSession('agents'))).toBe('attached to agents\n');
 });
 
 it('attaches to a running session', async () => {

@@ -30,3 +30,9 @@ export interface MultiplexerAdapter {
   attachScript: string;
   endScript: string;
 }
+
+export interface RemoteHistory {
+  /** A negative `lineCount` scrolls up. Resolves with whether the pane now shows history. */
+  scrollLines: (lineCount: number, signal: AbortSignal) => Promise<boolean>;
+  scrollToBottom: (signal: AbortSignal) => Promise<void>;
+}

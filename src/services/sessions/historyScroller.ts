@@ -1,7 +1,7 @@
 import { Mutex, noop } from 'es-toolkit';
 import { hasErrorCode } from '../../utils/appError';
 import { runExclusive } from '../../utils/runExclusive';
-import type { RemoteHistory } from './backend/sessionBackend.types';
+import type { RemoteHistory } from '../multiplexers/multiplexer.types';
 
 /** The longest that typed input waits for the pane to return to its live screen. */
 const MAX_INPUT_DELAY_MS = 3_000;

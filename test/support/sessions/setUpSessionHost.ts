@@ -1,12 +1,11 @@
 import type { Host, MultiplexerKind } from '../../../src/types/host.types';
 import type { FakeAdapters } from '../../fakes/createFakeAdapters';
-import type { SshServerOptions } from '../startSshServer';
-import type { SessionHost } from './startSessionHost';
+import type { SessionHost, SessionHostOptions } from './startSessionHost';
 import { startSessionHost } from './startSessionHost';
 import { startTestPhone } from './startTestPhone';
 
 /** Gives the enclosing Jest suite one host, and removes each test's phones and sessions. */
-export function setUpSessionHost(options?: SshServerOptions) {
+export function setUpSessionHost(options?: SessionHostOptions) {
   const cleanupTasks: (() => unknown)[] = [];
   let host: SessionHost;
   let sessionCount = 0;

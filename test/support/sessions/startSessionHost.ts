@@ -8,6 +8,7 @@ import { requireSuccess } from '../../../src/services/remoteCommand/requireSucce
 import type { MultiplexerKind } from '../../../src/types/host.types';
 import { createLocalRunCommand } from '../createLocalRunCommand';
 import { startEtServer } from '../et/startEtServer';
+import type { startDropbearServer } from '../ssh/startDropbearServer';
 import type { SshServerOptions } from '../startSshServer';
 import { startSshServer } from '../startSshServer';
 
@@ -17,13 +18,20 @@ const ZELLIJ_FILES = {
   'layouts/default.kdl': 'layout {\n  pane\n}\n',
 };
 
+export interface SessionHostOptions extends SshServerOptions {
+  startServer?: typeof startSshServer | typeof startDropbearServer;
+}
+
 export type SessionHost = Awaited<ReturnType<typeof startSessionHost>>;
 
 /** A computer with sshd and etserver, whose logins find this process's PATH. */
-export async function startSessionHost(options: SshServerOptions = {}) {
+export async function startSessionHost({
+  startServer = startSshServer,
+  ...options
+}: SessionHostOptions = {}) {
   const etServer = await startEtServer();
   const searchPath = [etServer.binDirectory, process.env.PATH].join(path.delimiter);
-  const sshServer = await startSshServer({
+  const sshServer = await startServer({
     ...options,
     environment: { PATH: searchPath, ...options.environment },
   });

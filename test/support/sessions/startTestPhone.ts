@@ -22,6 +22,7 @@ async function launchApp(overrides: Partial<FakeAdapters>) {
   const runtime = createAppRuntime(adapters);
   const { connectionService, sessionService } = runtime;
   const screen = createHeadlessScreen();
+  let transportCount = 0;
   connectionService.onChange(() => {
     const [prompt] = connectionService.getPrompts();
     if (prompt?.kind === 'unknownHostKey') {
@@ -29,11 +30,14 @@ async function launchApp(overrides: Partial<FakeAdapters>) {
     }
   });
   sessionService.addOutputListener({
-    onTransportStart: () => screen.write(RESET_TERMINAL),
+    onTransportStart() {
+      transportCount += 1;
+      screen.write(RESET_TERMINAL);
+    },
     onOutput: (_sessionId, bytes) => screen.write(bytes),
   });
   await runtime.lifecycle.startRuntime();
-  return { adapters, runtime, screen };
+  return { adapters, runtime, screen, getTransportCount: () => transportCount };
 }
 
 /** The app on a faulty network, with `sessionHost` saved. It shows one session at a time. */
@@ -93,6 +97,8 @@ export async function startTestPhone(
     network,
     getRuntime: () => app.runtime,
     getAdapters: () => app.adapters,
+    /** Counts the transports of the current launch. */
+    getTransportCount: () => app.getTransportCount(),
     getSession,
     readScreen: () => app.screen.readText(),
     waitForText,
@@ -111,9 +117,12 @@ export async function startTestPhone(
       app.runtime.sessionService.writeInput(getSession().id, encodeUtf8(text)),
     emitNetworkChange: () => app.adapters.network.setOnline(true),
     /** Nothing that the app does from here on reaches the host or the next launch's storage. */
-    async killAndRelaunch(): Promise<void> {
+    async killAndRelaunch(
+      prepareSecureStore?: (secureStore: FakeAdapters['secureStore']) => void,
+    ): Promise<void> {
       const storage = createFakeStorage(new Map(app.adapters.storage.entries));
       const secureStore = createFakeSecureStore(new Map(app.adapters.secureStore.entries));
+      prepareSecureStore?.(secureStore);
       network.setBlackhole(true);
       app.runtime.lifecycle.disposeRuntime();
       await network.changeAddress();

@@ -10,6 +10,7 @@ import type { OpenDatagramSocket } from '../../../protocols/socket.types';
 import type { TransportEnd } from '../../../protocols/terminalTransport.types';
 import { AppError } from '../../../utils/appError';
 import type { SecretStorage } from '../../storage/secretStorage';
+import { isRetryableSessionError } from '../sessionErrors';
 import type { DiagnosisOptions } from './linkWatchdog';
 import { openWithWatchdog, waitForRecovery } from './linkWatchdog';
 import { createMoshRecordStorage } from './moshRecordStorage';
@@ -42,6 +43,14 @@ export interface MoshResumeResult {
 
 export interface MoshLauncher extends ServerLauncher {
   resumeTransport: (request: TransportRequest) => Promise<MoshResumeResult>;
+}
+
+/** A transient network error is no reason to replace a server that may hold the user's shell. */
+function rethrowIfRetryable(error: unknown): undefined {
+  if (isRetryableSessionError(error)) {
+    throw error;
+  }
+  return undefined;
 }
 
 /** Calls must not overlap: two connects from one stored record would reuse nonces. */
@@ -115,7 +124,9 @@ export function createMoshLauncher(
     const minimumDuration = delay(MIN_RESUME_DURATION_MS, { signal }).catch(noop);
     try {
       return await Promise.race([
-        connect(record, request, { signal, timeoutMs: RESUME_TIMEOUT_MS }).catch(() => undefined),
+        connect(record, request, { signal, timeoutMs: RESUME_TIMEOUT_MS }).catch(
+          rethrowIfRetryable,
+        ),
         delay(RESUME_DIAGNOSIS_DELAY_MS, { signal })
           .then(() => diagnoseSilence(record, { signal, canPrompt: true }))
           .catch(async (error: unknown) => {

@@ -13,6 +13,10 @@ function buildListing(...names: string[]): SessionListing {
   };
 }
 
+function buildQueries(refreshListing: () => Promise<SessionListing>, recordedStatus?: number) {
+  return { refreshListing, readExitStatus: async () => recordedStatus };
+}
+
 const listRunning = async () => buildListing('work');
 const listSimilarName = async () => buildListing('work-old');
 const listNoMultiplexer = async () => ({ ...buildListing(), multiplexers: [] });
@@ -27,7 +31,7 @@ it.each([
   ['the host is unreachable', 0, rejectUnreachable, 'detached'],
   ['a listing would need a prompt', undefined, rejectPrompt, 'detached'],
 ])('resolves when %s after exitStatus %s', async (_title, exitStatus, list, expectedReason) => {
-  expect(await resolveExit(TARGET, exitStatus, list)).toBe(expectedReason);
+  expect(await resolveExit(TARGET, exitStatus, buildQueries(list))).toBe(expectedReason);
 });
 
 it.each([
@@ -36,11 +40,17 @@ it.each([
   ['the multiplexer is missing', 127, listNoMultiplexer, 'multiplexerMissing'],
   ['the host is unreachable', undefined, rejectUnreachable, 'hostUnreachable'],
 ])('rejects when %s after exitStatus %s', async (_title, exitStatus, list, code) => {
-  await expect(resolveExit(TARGET, exitStatus, list)).rejects.toMatchObject({ code });
+  await expect(resolveExit(TARGET, exitStatus, buildQueries(list))).rejects.toMatchObject({ code });
+});
+
+it('uses the recorded exit status if the transport reports none', async () => {
+  const resolving = resolveExit(TARGET, undefined, buildQueries(listRunning, 129));
+
+  await expect(resolving).rejects.toMatchObject({ code: 'connectionLost' });
 });
 
 it('reports a plain shell as ended without a listing', async () => {
   const target = { hostId: 'host', multiplexerName: '' };
 
-  expect(await resolveExit(target, 1, rejectUnreachable)).toBe('ended');
+  expect(await resolveExit(target, 1, buildQueries(rejectUnreachable))).toBe('ended');
 });

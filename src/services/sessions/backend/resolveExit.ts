@@ -6,19 +6,25 @@ import { findRemoteSession } from '../sessionTarget';
 
 const SIGNAL_EXIT_STATUS_BASE = 128;
 
-/** A multiplexer client exits with status 0 in either case, so only a listing shows an end. */
+interface ExitQueries {
+  refreshListing: () => Promise<SessionListing>;
+  readExitStatus: () => Promise<number | undefined>;
+}
+
+/** A client exits with status 0 after both a detach and an end, so only a listing shows which. */
 export async function resolveExit(
   target: SessionTarget,
-  exitStatus: number | undefined,
-  refreshListing: () => Promise<SessionListing>,
+  reportedExitStatus: number | undefined,
+  { refreshListing, readExitStatus }: ExitQueries,
 ): Promise<DetachReason> {
   const { multiplexerKind } = target;
   if (!multiplexerKind) {
     return 'ended';
   }
   let listing: SessionListing;
+  let exitStatus = reportedExitStatus;
   try {
-    listing = await refreshListing();
+    [listing, exitStatus] = await Promise.all([refreshListing(), exitStatus ?? readExitStatus()]);
   } catch (error) {
     // A host that is shutting down ends its clients first. The next attach shows what is left.
     if (exitStatus !== 0 && isRetryableSessionError(error)) {

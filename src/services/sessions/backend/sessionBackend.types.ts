@@ -7,6 +7,7 @@ import type {
 import type { Host, Protocol } from '../../../types/host.types';
 import type { DetachReason, OpenSession } from '../../../types/session.types';
 import type { GetConnectionOptions, HostConnection } from '../../connections/connection.types';
+import type { RemoteHistory } from '../../multiplexers/multiplexer.types';
 
 export interface SessionTransport extends TerminalTransport {
   /** Present if the transport keeps the screen in memory, as mosh does. */
@@ -28,12 +29,6 @@ export type TransportDescription = Pick<
 
 export interface OpenedTransport extends TransportDescription {
   transport: SessionTransport;
-}
-
-export interface RemoteHistory {
-  /** A negative `lineCount` scrolls up. Resolves with whether the pane now shows history. */
-  scrollLines: (lineCount: number, signal: AbortSignal) => Promise<boolean>;
-  scrollToBottom: (signal: AbortSignal) => Promise<void>;
 }
 
 /** Everything that one session does on its host, whatever the protocol and the multiplexer. */

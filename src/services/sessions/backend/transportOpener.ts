@@ -15,21 +15,21 @@ import type {
 } from './sessionBackend.types';
 
 interface TransportOpenerOptions {
-  context: LauncherContext;
   launchers: { mosh: MoshLauncher; et: ServerLauncher };
   findHost: () => Host | undefined;
-  /** Starts a plain shell over SSH. With `undefined`, the server starts its own. */
-  getSshShellCommand: () => RemoteCommand | undefined;
+  getConnection: LauncherContext['getConnection'];
+  /** With `undefined`, the server starts the login shell. */
+  getSshCommand: () => RemoteCommand | undefined;
   /** Called after a mosh resume, which makes no SSH connection. */
   onResume: () => void;
 }
 
 /** Opens the host's protocol, and continues over SSH if that protocol is unavailable. */
 export function createTransportOpener({
-  context,
   launchers,
   findHost,
-  getSshShellCommand,
+  getConnection,
+  getSshCommand,
   onResume,
 }: TransportOpenerOptions): Pick<SessionBackend, 'openTransport' | 'releaseServers'> {
   // An aborted attempt has to finish before the next one reads the stored mosh record.
@@ -37,10 +37,14 @@ export function createTransportOpener({
 
   async function openSshTransport(
     connection: HostConnection,
-    { getSize, handlers }: TransportRequest,
+    { getSize, handlers, signal }: TransportRequest,
     fallbackReason: AppError | undefined,
   ): Promise<OpenedTransport> {
-    const startupCommand = context.startupCommand ?? getSshShellCommand();
+    if (signal.aborted) {
+      // An attach that runs late would remove the client of the next attempt.
+      throw new AppError('cancelled', 'signal aborted the attempt before the attach');
+    }
+    const startupCommand = getSshCommand();
     const commandLine = startupCommand && buildCommandLine(startupCommand);
     const transport = await connection.openTerminal({ commandLine, size: getSize() }, handlers);
     const isViaTunnel = connection.route === 'tunnel';
@@ -59,7 +63,7 @@ export function createTransportOpener({
       onResume();
       return { transport: resumed.transport, activeProtocol: protocol, isViaTunnel: false };
     }
-    const connection = await context.getConnection({ signal: request.signal });
+    const connection = await getConnection({ signal: request.signal });
     // The tunnel route has no address: it carries one TCP stream, to the SSH server.
     const address = connection.remoteAddress;
     if (protocol === 'ssh' || !address || resumed.fallbackReason) {
