@@ -14,14 +14,14 @@ const BANNER = [
 
 function bundleEntryPoint(relativePath: string, options: BuildOptions = {}): string {
   const { outputFiles } = buildSync({
-    ...options,
     absWorkingDir: __dirname,
     entryPoints: [relativePath],
     bundle: true,
-    write: false,
     format: 'esm',
     platform: 'node',
     target: 'node20',
+    ...options,
+    write: false,
   });
   return outputFiles.map((outputFile) => outputFile.text).join('');
 }
@@ -34,6 +34,7 @@ function bundleHelper(version: string): string {
     banner: { js: BANNER },
     define: {
       HELPER_VERSION: JSON.stringify(version),
+      HOOK_CLIENT_SOURCE: JSON.stringify(bundleEntryPoint('hookMain.ts', { format: 'cjs' })),
       OPENCODE_PLUGIN_SOURCE: JSON.stringify(bundleEntryPoint('agents/opencodePlugin.ts')),
     },
   });

@@ -1,8 +1,9 @@
-// Agents wait for this program on every hook. Only the hook client is imported statically, so that
-// a hook does not evaluate zod, the ciphers or the HTTP client.
+// Most commands are imported on demand, so that a request to the daemon does not first evaluate
+// zod, the ciphers and the HTTP client.
 import { Argument, Command, InvalidArgumentError } from 'commander';
 import type { Agent } from '../src/protocols/envelope/payloads';
-import { handleHook, requestApproval } from './commands/handleHook';
+import { handleHook } from './commands/handleHook';
+import { requestApproval } from './commands/requestApproval';
 import { stopDaemon } from './daemon/daemonClient';
 import { getErrorMessage } from './errors';
 

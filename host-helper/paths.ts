@@ -4,6 +4,7 @@ import path from 'node:path';
 export const HOME_DIRECTORY = homedir();
 export const STATE_DIRECTORY = path.join(HOME_DIRECTORY, '.holdfast');
 export const BUNDLE_PATH = path.join(STATE_DIRECTORY, 'helper.mjs');
+export const HOOK_CLIENT_PATH = path.join(STATE_DIRECTORY, 'hook.cjs');
 export const LAUNCHER_PATH = path.join(STATE_DIRECTORY, 'helper');
 export const CONFIG_PATH = path.join(STATE_DIRECTORY, 'config.json');
 /** Opened from STATE_DIRECTORY, because the path of a Unix socket is limited to 104 bytes. */

@@ -1,15 +1,12 @@
 import { text } from 'node:stream/consumers';
-import type { Agent } from '../../src/protocols/envelope/payloads';
-import type { ScriptRequest } from '../agents/script';
 import { submitHook } from '../daemon/daemonClient';
 import { ACCEPTED_LINE, createLineReader } from '../daemon/daemonProtocol';
 import { logError } from '../errors';
 
 const PARENT_CHECK_INTERVAL_MS = 500;
-const APPROVAL_OUTPUT = JSON.stringify({ action: 'approve' });
 
 /** Resolves with false if the reader of stdout has gone. */
-function printLine(line: string): Promise<boolean> {
+export function printLine(line: string): Promise<boolean> {
   return new Promise((resolve) => {
     process.stdout.on('error', logError).write(`${line}\n`, (error) => resolve(!error));
   });
@@ -34,7 +31,7 @@ async function handlePluginEvent(): Promise<void> {
 }
 
 /** Any failure leaves stdout empty and the exit status 0, which agents read as no decision. */
-export async function handleHook(agent: Agent): Promise<void> {
+export async function handleHook(agent: string): Promise<void> {
   exitWithParent();
   try {
     if (agent === 'opencode') {
@@ -46,21 +43,4 @@ export async function handleHook(agent: Agent): Promise<void> {
     logError(error);
   }
   process.stdin.destroy();
-}
-
-export async function requestApproval(
-  command: string,
-  options: { description?: string; timeout: number },
-): Promise<void> {
-  const request: ScriptRequest = {
-    directory: process.cwd(),
-    command,
-    description: options.description,
-    lifetimeMs: options.timeout * 1_000,
-  };
-  process.exitCode = 1;
-  await submitHook('script', JSON.stringify(request), (output) => {
-    process.exitCode = output === APPROVAL_OUTPUT ? 0 : 1;
-    return printLine(output);
-  });
 }

@@ -57,11 +57,11 @@ export async function revokeDevice(idOrName: string, options: { yes?: boolean })
   const device = selectDevice(idOrName);
   await unpairDevice(device.pairingId);
   console.log(`Revoked ${device.deviceName}. It can no longer receive or answer requests.`);
+  await deleteRelayPairing(device);
 
   await runWithPrompt(async (askUser) => {
     const askConfirmation = options.yes ? () => Promise.resolve(true) : askUser;
     await offerKeyRemoval(device, askConfirmation);
     await offerDisconnection(device, askConfirmation);
   });
-  await deleteRelayPairing(device);
 }

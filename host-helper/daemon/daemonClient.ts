@@ -3,7 +3,6 @@ import { existsSync, openSync } from 'node:fs';
 import type { Socket } from 'node:net';
 import { connect } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
-import type { AgentEvent } from '../../src/protocols/envelope/payloads';
 import {
   BUNDLE_PATH,
   CONFIG_PATH,
@@ -58,18 +57,20 @@ function sendCall(socket: Socket, call: DaemonCall): Promise<string | undefined>
   return createLineReader(socket)();
 }
 
-/** Hands `input` to the daemon, and calls `applyOutput` if a phone answers. */
+/** Hands `input` to the daemon, and resolves with whether a phone's answer was applied. */
 export async function submitHook(
-  agent: AgentEvent['agent'],
+  agent: string,
   input: string,
   applyOutput: (output: string) => Promise<boolean>,
-): Promise<void> {
+): Promise<boolean> {
   const socket = (await connectToDaemon()) ?? (await startDaemon());
   const output = await sendCall(socket, { type: 'hook', agent, input, environment: process.env });
-  if (output !== undefined && (await applyOutput(output))) {
+  const isApplied = output !== undefined && (await applyOutput(output));
+  if (isApplied) {
     await new Promise((resolve) => socket.write(`${ACCEPTED_LINE}\n`, resolve));
   }
   socket.destroy();
+  return isApplied;
 }
 
 export async function stopDaemon(): Promise<void> {

@@ -26,7 +26,7 @@ const HOOK_PARSERS: Record<AgentEvent['agent'], (input: string) => HookAction> =
   script: parseScriptRequest,
 };
 
-const callSchema: z.ZodType<DaemonCall> = z.discriminatedUnion('type', [
+const callSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('hook'),
     agent: eventSchema.shape.agent,
@@ -34,7 +34,7 @@ const callSchema: z.ZodType<DaemonCall> = z.discriminatedUnion('type', [
     environment: z.record(z.string(), z.string()),
   }),
   z.object({ type: z.literal('stop') }),
-]);
+]) satisfies z.ZodType<DaemonCall>;
 
 interface DaemonServices {
   broker: RequestBroker;

@@ -7,7 +7,8 @@ import { waitUntil } from '../../test/support/waitUntil';
 const fixture = setUpPairedHelper('suite');
 
 function startHook(fields = {}, { agent = 'claude', environment = {} } = {}) {
-  return fixture.helper.startCommand(['handle-hook', agent], {
+  const launcherPath = fixture.helper.resolvePath('.holdfast/helper');
+  return fixture.helper.startProcess(launcherPath, ['handle-hook', agent], {
     stdin: buildHookInput(fields),
     environment,
   });
@@ -74,6 +75,16 @@ describe('handle-hook', () => {
     const { hook, item } = await startRequest();
 
     hook.child.kill('SIGKILL');
+
+    expect((await fixture.phone.waitForOutcome(item)).status).toBe('resolvedExternally');
+  });
+
+  it('withdraws the request when only the shell around the hook is killed', async () => {
+    const script = '~/.holdfast/helper handle-hook claude || true';
+    const shell = fixture.helper.startProcess('sh', ['-c', script], { stdin: buildHookInput() });
+    const item = await fixture.phone.receiveItem('approval');
+
+    shell.child.kill('SIGKILL');
 
     expect((await fixture.phone.waitForOutcome(item)).status).toBe('resolvedExternally');
   });
