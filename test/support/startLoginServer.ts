@@ -5,7 +5,6 @@ import { rm } from 'node:fs/promises';
 import net from 'node:net';
 import { attempt } from 'es-toolkit';
 import type { LoginSandbox } from './loginSandbox';
-import { hasPrivateAccounts } from './loginSandbox';
 import { waitUntil } from './waitUntil';
 
 export async function findFreePort(): Promise<number> {
@@ -46,22 +45,25 @@ export async function startLoginServer(
   readyPattern: RegExp,
 ) {
   const child = spawn(program, args, {
-    env: { PATH: process.env.PATH } as NodeJS.ProcessEnv,
+    env: { PATH: process.env.PATH, NODE_ENV: process.env.NODE_ENV },
     stdio: ['ignore', 'ignore', 'pipe'],
   });
   const exited = once(child, 'exit');
   let log = '';
   child.stderr.on('data', (chunk) => (log += chunk));
   await waitUntil(() => readyPattern.test(log) || child.stderr.readableEnded);
-  const mountNamespace = hasPrivateAccounts ? readProcessLink(child.pid, 'ns/mnt') : '';
   let isStopped = false;
 
   /** Daemons such as tmux and mosh-server leave the server's process tree. */
-  function belongsToServer(pid: number): boolean {
-    return (
-      pid === child.pid ||
-      (mountNamespace !== '' && readProcessLink(pid, 'ns/mnt') === mountNamespace) ||
-      readProcessLink(pid, 'cwd').startsWith(sandbox.directory)
+  function findOwnedProcesses(): number[] {
+    const serverPid = child.exitCode === null && child.signalCode === null ? child.pid : undefined;
+    const namespace = readProcessLink(serverPid, 'ns/mnt');
+    const isNamespacePrivate = !['', readProcessLink(process.pid, 'ns/mnt')].includes(namespace);
+    return findProcessTrees(
+      (pid) =>
+        pid === serverPid ||
+        (isNamespacePrivate && readProcessLink(pid, 'ns/mnt') === namespace) ||
+        readProcessLink(pid, 'cwd').startsWith(sandbox.directory),
     );
   }
 
@@ -84,7 +86,7 @@ export async function startLoginServer(
     async stop() {
       if (!isStopped) {
         isStopped = true;
-        killProcesses(findProcessTrees(belongsToServer));
+        killProcesses(findOwnedProcesses());
         await removeSandbox();
       }
     },

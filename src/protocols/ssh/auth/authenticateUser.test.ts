@@ -33,6 +33,9 @@ function offerThenRepeat(methodName: string, ...reply: Parameters<typeof repeatR
   return script;
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('asks for another password after a refusal', async () => {
   const getPassword = jest.fn(async (attemptIndex: number) => ['wrong', 'secret'][attemptIndex]);
 

@@ -116,7 +116,7 @@ export function parseOpenSshKey(privateKeyText: string): PrivateKey {
 
 export function encodeKeyPair(key: PrivateKey, rawComment: string): SshKeyPair {
   // A line break in the comment would add a second entry to authorized_keys.
-  const comment = rawComment.replace(/[\p{Cc}\s]+/gu, ' ').trim();
+  const comment = rawComment.replace(/[\s\x00-\x1f\x7f-\x9f]+/g, ' ').trim();
   const publicKeyBlob = encodePublicKey(key);
   const keyFields = [getKeyType(key), ...getPrivateKeyFields(key)];
   const content = encodeFields(CHECK_VALUE, CHECK_VALUE, ...keyFields, comment);
