@@ -35,6 +35,17 @@ export function readPreviewLines(grid: TextGrid, multiplexerKind?: MultiplexerKi
     .slice(-PREVIEW_LINE_COUNT);
 }
 
+/** Removes padding, and in zellij the pane frame, where a row that reaches it is a wrapped one. */
+export function cleanSelectedText(text: string, multiplexerKind?: MultiplexerKind): string {
+  const content =
+    multiplexerKind === 'zellij' ? text.replace(/(\S)│\n│/g, '$1').replace(/^│|│$/gm, '') : text;
+  return content
+    .split('\n')
+    .map((line) => line.trimEnd())
+    .join('\n')
+    .trimEnd();
+}
+
 /** Returns a space for a blank cell, and nothing for the second cell of a wide character. */
 function readCell({ buffer, cols }: TextGrid, index: number): string {
   const row = Math.floor(index / cols);

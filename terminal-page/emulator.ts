@@ -1,6 +1,7 @@
 import { FitAddon } from '@xterm/addon-fit';
 import { Terminal } from '@xterm/xterm';
 import { throttle } from 'es-toolkit';
+import { xtermUnicodeProvider } from '../src/protocols/characterWidth';
 import type { AppMessageOf } from '../src/services/terminal/pageMessages';
 import { decodeBase64, encodeBase64, encodeUtf8 } from '../src/utils/encoding';
 import { appendElement } from './appendElement';
@@ -8,7 +9,6 @@ import { postToApp } from './bridge';
 import { readPreviewLines } from './bufferText';
 import { CLIPBOARD_OSC_ID, parseClipboardWrite } from './clipboardSequence';
 import { createScreenSerializer } from './screenSerializer';
-import { unicodeProvider } from './unicodeProvider';
 
 const SCROLLBACK_LINE_COUNT = 5_000;
 const PREVIEW_INTERVAL_MS = 1_000;
@@ -73,8 +73,8 @@ export function createEmulator({
   // Keeps focus and screen readers away from xterm.js's own text area.
   container.inert = true;
   terminal.loadAddon(fitAddon);
-  terminal.unicode.register(unicodeProvider);
-  terminal.unicode.activeVersion = unicodeProvider.version;
+  terminal.unicode.register(xtermUnicodeProvider);
+  terminal.unicode.activeVersion = xtermUnicodeProvider.version;
   terminal.onData((text) => postReport(encodeBase64(encodeUtf8(text))));
   terminal.onBinary((binaryText) => postReport(btoa(binaryText)));
   terminal.parser.registerOscHandler(CLIPBOARD_OSC_ID, (payload) => {

@@ -29,8 +29,12 @@ function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.clientX - second.clientX, first.clientY - second.clientY);
 }
 
+/** Also keeps the last sample before the window, because a busy page gets few move events. */
 function getRecentSamples(samples: PointerEvent[], event: PointerEvent): PointerEvent[] {
-  return samples.filter((sample) => event.timeStamp - sample.timeStamp < VELOCITY_WINDOW_MS);
+  const windowStartMs = event.timeStamp - VELOCITY_WINDOW_MS;
+  return samples.filter(
+    (_sample, index) => (samples[index + 1] ?? event).timeStamp > windowStartMs,
+  );
 }
 
 function getReleaseVelocity(samples: PointerEvent[], release: PointerEvent): number {

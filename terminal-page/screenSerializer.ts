@@ -25,8 +25,10 @@ export function createScreenSerializer(terminal: Terminal): () => ScreenSnapshot
 
   return () => {
     const { cursorX, cursorY } = terminal.buffer.active;
-    // Setting the region moves the cursor to the first cell.
-    const suffix = scrollRegion && `${scrollRegion}\x1b[${cursorY + 1};${cursorX + 1}H`;
+    // Setting the region moves the cursor, and the addon's position is wrong after a full row.
+    // Only the addon can restore a cursor that is about to wrap, though.
+    const isAboutToWrap = cursorX === terminal.cols && scrollRegion === '';
+    const suffix = isAboutToWrap ? '' : `${scrollRegion}\x1b[${cursorY + 1};${cursorX + 1}H`;
     return {
       data: addon.serialize() + suffix,
       size: { columns: terminal.cols, rows: terminal.rows },

@@ -4,7 +4,7 @@ import type { ViewState } from '../src/services/terminal/pageMessages';
 import { DEFAULT_FONT_SIZE, MAX_FONT_SIZE, MIN_FONT_SIZE } from '../src/types/host.types';
 import { appendElement } from './appendElement';
 import { postToApp } from './bridge';
-import { findLink } from './bufferText';
+import { cleanSelectedText, findLink } from './bufferText';
 import type { Emulator } from './emulator';
 import { addGestureListeners } from './gestures';
 import type { Point } from './gridGeometry';
@@ -111,7 +111,7 @@ export function createView(
       saveFontSize();
     },
     copySelection(): void {
-      const text = terminal.getSelection().replace(/ +$/gm, '').trimEnd();
+      const text = cleanSelectedText(terminal.getSelection(), emulator.multiplexerKind);
       if (text !== '') {
         postToApp({ type: 'copy', text });
       }

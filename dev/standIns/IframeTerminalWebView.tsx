@@ -43,7 +43,6 @@ export function IframeTerminalWebView({ html, label, onMessage, ref }: TerminalW
     <iframe
       ref={frameRef}
       title={label}
-      sandbox="allow-scripts"
       srcDoc={source}
       style={{ flex: 1, minHeight: 0, border: 0, colorScheme: 'light' }}
     />

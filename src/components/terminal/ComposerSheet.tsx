@@ -1,16 +1,20 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import type { PasteRequest } from '../../hooks/useTerminalPaste';
 import { revertSmartPunctuation } from '../../services/terminal/smartPunctuation';
-import { spacing } from '../../theme/tokens';
+import { MOTION_DURATION_MS, spacing } from '../../theme/tokens';
 import type { OpenSession } from '../../types/session.types';
 import { Button } from '../ui/Button';
 import type { SheetControlProps } from '../ui/Sheet';
 import { Sheet } from '../ui/Sheet';
 import { SheetTitle } from '../ui/SheetTitle';
 import { TextField } from '../ui/TextField';
+
+/** A field that gets focus while the sheet slides in makes the sheet stop too high. */
+const FOCUS_DELAY_MS = 2 * MOTION_DURATION_MS;
 
 interface ComposerSheetProps extends SheetControlProps {
   session: OpenSession;
@@ -37,8 +41,14 @@ function ComposerForm({ session, onSend, onClose }: ComposerSheetProps) {
   const { t } = useTranslation('terminal');
   const { terminalInputService } = useAppRuntime();
   const [text, setText] = useState(terminalInputService.getDraft(session.id));
+  const fieldRef = useRef<TextInput>(null);
   const isLive = session.state === 'live';
   const buttonProps = { isDisabled: !isLive || text === '', style: styles.button };
+
+  useEffect(() => {
+    const timer = setTimeout(() => fieldRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function handleChangeText(newText: string): void {
     setText(newText);
@@ -57,6 +67,7 @@ function ComposerForm({ session, onSend, onClose }: ComposerSheetProps) {
   return (
     <>
       <TextField
+        ref={fieldRef}
         label={t('composer.fieldLabel')}
         isLabelHidden
         placeholder={t('composer.placeholder')}
@@ -64,7 +75,6 @@ function ComposerForm({ session, onSend, onClose }: ComposerSheetProps) {
         value={text}
         onChangeText={handleChangeText}
         multiline
-        autoFocus
         autoCorrect
       />
       <View style={styles.buttons}>

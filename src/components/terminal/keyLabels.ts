@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import type { Shortcut } from '../../types/shortcut.types';
+import type { KeyPress, Shortcut } from '../../types/shortcut.types';
 
 const CARET_NOTATION_OFFSET = 0x40;
 
@@ -11,13 +11,12 @@ export function formatSequence(sequence: string): string {
   );
 }
 
+export function formatKeyPress({ key, ctrl, alt, shift }: KeyPress): string {
+  const keyName = key.length === 1 ? key.toUpperCase() : key;
+  return compact([ctrl && 'Ctrl', alt && 'Alt', shift && 'Shift', keyName]).join('+');
+}
+
 /** Spells out a single key combination, because a screen reader cannot pronounce its legend. */
 export function getSpokenLabel({ label, steps: [step, ...otherSteps] }: Shortcut): string {
-  if (!step || 'text' in step || otherSteps.length > 0) {
-    return label;
-  }
-  const keyName = step.key.length === 1 ? step.key.toUpperCase() : step.key;
-  return compact([step.ctrl && 'Ctrl', step.alt && 'Alt', step.shift && 'Shift', keyName]).join(
-    '+',
-  );
+  return step && 'key' in step && otherSteps.length === 0 ? formatKeyPress(step) : label;
 }

@@ -81,6 +81,9 @@ export function createShortcutService(database: Database): ShortcutService {
     updateShortcut: (id, draft) => runChange(() => repository.updateRecord(id, addBytes(draft))),
     moveShortcut: (id, targetIndex) => runChange(() => moveShortcut(id, targetIndex)),
     deleteShortcut: (id) => runChange(() => repository.removeRecord(id)),
-    onChange: repository.onChange,
+    onChange(listener) {
+      const unsubscribes = [repository.onChange(listener), flagRepository.onChange(listener)];
+      return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+    },
   };
 }

@@ -1,0 +1,134 @@
+import { createServer } from 'node:net';
+import { BUILD_BOX, HOME_LAB, STUDIO } from '../../dev/demo/demoHostDefinitions';
+import { listenOnLoopback } from '../../dev/loopback';
+import { expect, test } from '../support/terminalFixtures';
+
+test.beforeEach(({ app }) => app.openDemo());
+
+test.describe('with three tabs', () => {
+  test.beforeEach(async ({ terminal }) => {
+    for (const name of ['api', 'web', 'work', 'api']) {
+      await terminal.openSession(STUDIO.id, name);
+    }
+  });
+
+  test('terminal', async ({ captureScreen, terminal, t }) => {
+    await terminal.pressKey(t('terminal:keyBar.ctrl'));
+    await captureScreen('terminal');
+    await captureScreen('terminal', { appearance: 'light' });
+    for (const viewportName of ['small', 'landscape', 'tablet'] as const) {
+      await captureScreen('terminal', { viewportName });
+    }
+  });
+
+  test('terminal menu and composer', async ({ captureScreen, page, t }) => {
+    await page.getByRole('button', { name: t('terminal:menu.label') }).click();
+    await captureScreen('terminal-menu');
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: t('terminal:composer.title') })
+      .click();
+    await page
+      .getByLabel(t('terminal:composer.fieldLabel'))
+      .fill('Add a test for the rate limit, then run the whole suite.');
+    await captureScreen('terminal-composer');
+  });
+
+  test('terminal selection', async ({ captureScreen, terminal }) => {
+    await expect(terminal.screen).toContainText('git status');
+    await terminal.selectWord(await terminal.findRowStart(/git status/));
+    await captureScreen('terminal-selection');
+  });
+
+  test('terminal reconnecting', async ({ app, captureScreen, page, t }) => {
+    await app.setOnline(false);
+    await expect(page.getByText(t('terminal:banner.retryNow'))).toBeVisible();
+    await captureScreen('terminal-reconnecting');
+  });
+});
+
+test('terminal paste confirmation', async ({ app, captureScreen, terminal, t }) => {
+  await terminal.openSession(STUDIO.id);
+  await terminal.runCommand('echo ready; sh');
+  await terminal.waitForLine('ready');
+  await app.evaluate(({ adapters }) =>
+    adapters.clipboard.writeText('git pull\nnpm ci\nnpm test\n'),
+  );
+  await terminal.chooseMenuItem(t('terminal:menu.paste'));
+  await captureScreen('terminal-paste');
+});
+
+test('terminal link', async ({ captureScreen, page, terminal }) => {
+  const url = 'https://example.com/pull/42';
+  await terminal.openSession(STUDIO.id, 'work');
+  await terminal.runCommand(`echo ${url}`);
+  await terminal.waitForLine(url);
+  const { x, y } = await terminal.findRowStart(/^https/);
+  await page.touchscreen.tap(x, y);
+  await captureScreen('terminal-link');
+});
+
+test('terminal scrolled back', async ({ captureScreen, terminal }) => {
+  await terminal.openSession(STUDIO.id);
+  await terminal.runCommand('seq 500');
+  await terminal.waitForLine('500');
+  await terminal.dragFingers([
+    { x: 200, y: 300 },
+    { x: 200, y: 360 },
+  ]);
+  await captureScreen('terminal-scrolled');
+});
+
+for (const [reason, command] of [
+  ['detached', 'tmux detach'],
+  ['ended', 'exit'],
+] as const) {
+  test(`terminal ${reason}`, async ({ captureScreen, page, terminal, t }) => {
+    await terminal.openSession(STUDIO.id, 'work');
+    await terminal.runCommand(command);
+    await expect(page.getByText(t(`terminal:banner.${reason}.action`))).toBeVisible();
+    await captureScreen(`terminal-${reason}`);
+  });
+}
+
+test('terminal via tunnel', async ({ captureScreen, terminal }) => {
+  await terminal.openSession(HOME_LAB.id, 'backup');
+  await captureScreen('terminal-tunnel');
+});
+
+test('terminal after a fallback to SSH', async ({ app, captureScreen, terminal }) => {
+  await app.evaluate(
+    ({ runtime }, id) => runtime.hostRepository.updateRecord(id, { moshServerPath: '/missing' }),
+    BUILD_BOX.id,
+  );
+  await terminal.openSession(BUILD_BOX.id, 'release');
+  await captureScreen('terminal-fallback');
+});
+
+test('terminal failed', async ({ captureScreen, page, terminal, t }) => {
+  await terminal.startSession(STUDIO.id, 'agents', 'herdr');
+  await page.getByRole('button', { name: t('details') }).click();
+  await captureScreen('terminal-failed');
+});
+
+test('terminal connecting', async ({ app, captureScreen, page, terminal }) => {
+  const silentServer = createServer((socket) =>
+    socket.on('error', () => socket.destroy()).resume(),
+  );
+  const target = { id: STUDIO.id, port: await listenOnLoopback(silentServer) };
+  await app.evaluate(
+    ({ runtime }, { id, port }) => runtime.hostRepository.updateRecord(id, { port }),
+    target,
+  );
+  await terminal.startSession(STUDIO.id, 'work');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('terminal-connecting');
+  silentServer.close();
+});
+
+test('terminal with no network', async ({ app, captureScreen, page, terminal, t }) => {
+  await app.setOnline(false);
+  await terminal.startSession(STUDIO.id, 'work');
+  await expect(page.getByRole('alert')).toHaveText(t('errors:noNetwork.title'));
+  await captureScreen('terminal-offline');
+});
