@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
 import packageJson from './package.json';
 
 const APPLICATION_ID = 'app.holdfast.terminal';
@@ -21,7 +22,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    appleTeamId: process.env.APPLE_TEAM_ID,
+    appleTeamId: z.string().optional().parse(process.env.APPLE_TEAM_ID),
     supportsTablet: true,
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Holdfast connects to your computers on this network.',
