@@ -28,7 +28,6 @@
       }
       fieldset {
         display: flex;
-        flex-wrap: wrap;
         gap: 6px;
         margin: 0;
         padding: 6px;
