@@ -77,6 +77,7 @@ const config: ExpoConfig = {
     'react-native-quick-crypto',
     ['./plugins/withAsyncStorageSize', { sizeMegabytes: 256 }],
     './plugins/withForegroundService',
+    './plugins/withKeyCommands',
     './plugins/withLoopbackCleartext',
   ],
 };

@@ -5,8 +5,10 @@ import { createCoreRuntime } from './runtime/createCoreRuntime';
 import { createHostRuntime } from './runtime/createHostRuntime';
 import { createInboxRuntime } from './runtime/createInboxRuntime';
 import { createPairingRuntime } from './runtime/createPairingRuntime';
+import { createSearchRuntime } from './runtime/createSearchRuntime';
 import { createSessionRuntime } from './runtime/createSessionRuntime';
 import { createTerminalRuntime } from './runtime/createTerminalRuntime';
+import { createThemeRuntime } from './runtime/createThemeRuntime';
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;
 
@@ -29,5 +31,7 @@ export function createAppRuntime(adapters: PlatformAdapters) {
     ...inbox,
     ...pairing,
     ...createTerminalRuntime(core, sessions.sessionService),
+    ...createThemeRuntime(core),
+    ...createSearchRuntime(core, sessions.sessionListingService),
   };
 }

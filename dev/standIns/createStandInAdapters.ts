@@ -3,6 +3,7 @@ import { createFakeHaptics } from '../../test/fakes/fakeDevice';
 import { createFakeForegroundService } from '../../test/fakes/fakeForegroundService';
 import type { BackendConfig } from '../backendConfig';
 import { createBridgeSockets } from './bridgeSockets';
+import { readBrowserAsset } from './browserAssets';
 import { browserCryptoProvider } from './browserCryptoProvider';
 import {
   browserClipboard,
@@ -11,6 +12,7 @@ import {
   createBrowserExternalApps,
 } from './browserDevice';
 import { browserFilePicker, browserFileStore } from './browserFiles';
+import { browserHardwareKeyboard } from './browserHardwareKeyboard';
 import {
   createBrowserStorage,
   SECURE_STORE_KEY_PREFIX,
@@ -35,8 +37,10 @@ export function createStandInAdapters(config: BackendConfig) {
     appState: createBrowserAppState(),
     device: createBrowserDeviceInfo(),
     haptics: createFakeHaptics(),
+    hardwareKeyboard: browserHardwareKeyboard,
     clipboard: browserClipboard,
     externalApps: createBrowserExternalApps(),
+    readAsset: readBrowserAsset,
     filePicker: browserFilePicker,
     fileStore: browserFileStore,
     foregroundService: createFakeForegroundService(),

@@ -1,5 +1,6 @@
 import type { CryptoProvider } from '../protocols/cryptoProvider.types';
 import type { ConnectTcp, ConnectWebSocket, OpenDatagramSocket } from '../protocols/socket.types';
+import type { ReadAsset } from './assets.types';
 import type {
   AppStateMonitor,
   Clipboard,
@@ -10,6 +11,7 @@ import type {
 } from './device.types';
 import type { FilePicker, FileStore } from './files.types';
 import type { ForegroundService } from './foregroundService.types';
+import type { HardwareKeyboard } from './hardwareKeyboard.types';
 import type { Fetch } from './http.types';
 import type { KeyValueStorage, SecureStore } from './storage.types';
 
@@ -28,8 +30,10 @@ export interface PlatformAdapters {
   appState: AppStateMonitor;
   device: DeviceInfo;
   haptics: Haptics;
+  hardwareKeyboard: HardwareKeyboard;
   clipboard: Clipboard;
   externalApps: ExternalApps;
+  readAsset: ReadAsset;
   filePicker: FilePicker;
   fileStore: FileStore;
   foregroundService: ForegroundService;

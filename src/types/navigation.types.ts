@@ -10,6 +10,11 @@ export type RootStackParamList = {
   KeyDetail: { keyId: string };
   /** Shows the session service's active session. */
   Terminal: undefined;
+  Themes: undefined;
+  /** Saves a new theme, unless `themeId` is one of the user's themes. */
+  ThemeEditor: { themeId?: string } | undefined;
+  Shortcuts: undefined;
+  ShortcutEditor: { shortcutId?: string } | undefined;
   Inbox: undefined;
   Request: { itemId: string };
   PairedComputers: undefined;

@@ -18,6 +18,7 @@ export const settingsSchema = z.object({
   appLockEnabled: z.boolean().default(false),
   defaultThemeId: z.uuid().optional(),
   defaultFontName: z.string().optional(),
+  sidebarCollapsed: z.boolean().default(false),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -11,6 +11,7 @@ import {
 } from './fakeDevice';
 import { createFakeFilePicker, createFakeFileStore } from './fakeFiles';
 import { createFakeForegroundService } from './fakeForegroundService';
+import { createFakeHardwareKeyboard } from './fakeHardwareKeyboard';
 import { createFakeSecureStore, createFakeStorage } from './fakeStorage';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
@@ -46,8 +47,10 @@ export function createFakeAdapters() {
     appState: createFakeAppState(),
     device: createFakeDeviceInfo(),
     haptics: createFakeHaptics(),
+    hardwareKeyboard: createFakeHardwareKeyboard(),
     clipboard: createFakeClipboard(),
     externalApps: createFakeExternalApps(),
+    readAsset: (assetId: number) => Promise.resolve(Uint8Array.of(assetId)),
     filePicker: createFakeFilePicker(),
     fileStore: createFakeFileStore(),
     foregroundService: createFakeForegroundService(),

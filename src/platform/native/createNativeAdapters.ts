@@ -1,5 +1,6 @@
 import type { PlatformAdapters } from '../platformAdapters.types';
 import { nativeAppState } from './nativeAppState';
+import { readAsset } from './nativeAssets';
 import { nativeCryptoProvider } from './nativeCrypto';
 import {
   nativeClipboard,
@@ -9,6 +10,7 @@ import {
 } from './nativeDevice';
 import { nativeFilePicker, nativeFileStore } from './nativeFiles';
 import { createNativeForegroundService } from './nativeForegroundService';
+import { createNativeHardwareKeyboard } from './nativeHardwareKeyboard';
 import { createNativeNetwork } from './nativeNetwork';
 import { nativeSecureStore, nativeStorage } from './nativeStorage';
 import { connectTcp } from './nativeTcp';
@@ -29,8 +31,10 @@ export function createNativeAdapters(): PlatformAdapters {
     appState: nativeAppState,
     device: nativeDeviceInfo,
     haptics: nativeHaptics,
+    hardwareKeyboard: createNativeHardwareKeyboard(nativeDeviceInfo.operatingSystem),
     clipboard: nativeClipboard,
     externalApps: nativeExternalApps,
+    readAsset,
     filePicker: nativeFilePicker,
     fileStore: nativeFileStore,
     foregroundService: createNativeForegroundService(),

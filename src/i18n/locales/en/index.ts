@@ -11,14 +11,19 @@ import sessionErrors from './errors.sessions.json';
 import sftpErrors from './errors.sftp.json';
 import sshErrors from './errors.ssh.json';
 import terminalErrors from './errors.terminal.json';
+import themeErrors from './errors.themes.json';
 import tunnelErrors from './errors.tunnel.json';
 import hosts from './hosts.json';
 import inbox from './inbox.json';
 import keys from './keys.json';
 import pairing from './pairing.json';
+import search from './search.json';
 import sessions from './sessions.json';
 import settings from './settings.json';
+import shortcuts from './shortcuts.json';
+import sidebar from './sidebar.json';
 import terminal from './terminal.json';
+import themes from './themes.json';
 
 export const englishResources = {
   background,
@@ -35,13 +40,18 @@ export const englishResources = {
     ...sftpErrors,
     ...sshErrors,
     ...terminalErrors,
+    ...themeErrors,
     ...tunnelErrors,
   },
   hosts,
   inbox,
   keys,
   pairing,
+  search,
   sessions,
   settings,
+  shortcuts,
+  sidebar,
   terminal,
+  themes,
 };
