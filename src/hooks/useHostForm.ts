@@ -14,7 +14,10 @@ export interface HostFormProps {
   form: UseFormReturn<HostFormValues>;
 }
 
-export function useHostForm(savedHost: Host | undefined): HostFormProps['form'] {
+export function useHostForm(
+  savedHost: Host | undefined,
+  initialValues?: Partial<Host>,
+): HostFormProps['form'] {
   const { t } = useTranslation('hosts');
   const { hostRepository, connectionService, errorReporter } = useAppRuntime();
   const keys = useCredentialStore((state) => state.keys);
@@ -22,7 +25,12 @@ export function useHostForm(savedHost: Host | undefined): HostFormProps['form'] 
     toHostFormValues(
       savedHost
         ? { ...savedHost, keyId: keys.find((key) => key.id === savedHost.keyId)?.id }
-        : { id: createId(), createdAt: new Date().toISOString(), keyId: keys[0]?.id },
+        : {
+            ...initialValues,
+            id: createId(),
+            createdAt: new Date().toISOString(),
+            keyId: keys[0]?.id,
+          },
     ),
   );
 

@@ -12,3 +12,9 @@ export function usePairingStore<Selection>(
 export function usePairing(pairingId: string | undefined): Pairing | undefined {
   return usePairingStore(({ pairings }) => pairings.find(({ id }) => id === pairingId));
 }
+
+export function useIsHostPaired(hostId: string): boolean {
+  return usePairingStore(({ pairings }) =>
+    pairings.some((pairing) => pairing.hostId === hostId && pairing.state === 'active'),
+  );
+}

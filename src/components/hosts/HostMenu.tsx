@@ -15,7 +15,7 @@ interface HostMenuProps extends SheetControlProps {
 }
 
 export function HostMenu({ host, isOpen, onClose }: HostMenuProps) {
-  const { t } = useTranslation(['hosts', 'common']);
+  const { t } = useTranslation(['hosts', 'common', 'pairing']);
   const { hostService } = useAppRuntime();
   const navigation = useAppNavigation();
   const deleteConfirmation = useDisclosure();
@@ -34,6 +34,11 @@ export function HostMenu({ host, isOpen, onClose }: HostMenuProps) {
       onPress: () => navigation.navigate('HostEditor', { hostId: host.id }),
     },
     { label: t('common:duplicate'), icon: 'copy', onPress: duplication.runAction },
+    {
+      label: t('pairing:menuItem'),
+      icon: 'inbox',
+      onPress: () => navigation.navigate('PairComputer', { hostId: host.id }),
+    },
     {
       label: t('common:delete'),
       icon: 'trash-2',

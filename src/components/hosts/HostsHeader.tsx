@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme/tokens';
+import { InboxButton } from '../inbox/InboxButton';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
@@ -22,6 +23,7 @@ export function HostsHeader() {
       >
         {t('title')}
       </AppText>
+      <InboxButton />
       <IconButton
         icon="settings"
         label={t('settings:title')}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme/tokens';
+import { WaitingCard } from '../inbox/WaitingCard';
 import { Notice } from '../ui/Notice';
 import { SectionTitle } from '../ui/Section';
 import { OpenSessions } from './OpenSessions';
@@ -14,6 +15,7 @@ export function HostsSummary() {
   return (
     <View style={styles.summary}>
       {!isOnline && <Notice icon="wifi-off" message={t('offline')} />}
+      <WaitingCard />
       <OpenSessions />
       <SectionTitle title={t('savedHosts')} />
     </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useHost } from '../../hooks/useHostStore';
+import { useHasWaitingRequest } from '../../hooks/useInboxStore';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { darkColors, spacing } from '../../theme/tokens';
 import type { OpenSession } from '../../types/session.types';
@@ -17,15 +18,18 @@ interface OpenSessionCardProps {
 }
 
 export function OpenSessionCard({ session }: OpenSessionCardProps) {
-  const { t } = useTranslation('sessions');
+  const { t } = useTranslation(['sessions', 'inbox']);
   const openSession = useOpenSession();
   const hostName = useHost(session.hostId)?.name ?? '';
   const previewLines = useStore(useAppRuntime().terminalPreviewStore, (state) =>
     state.linesBySessionId.get(session.id),
   );
-  const stateLabel = t(`state.${session.state}`);
+  const hasWaitingRequest = useHasWaitingRequest(session);
+  const stateLabel = t(hasWaitingRequest ? 'inbox:needsYou' : `state.${session.state}`);
   const detail =
-    session.state === 'live' ? (session.multiplexerKind ?? t('plainShell')) : stateLabel;
+    session.state === 'live' && !hasWaitingRequest
+      ? (session.multiplexerKind ?? t('plainShell'))
+      : stateLabel;
 
   return (
     <Touchable
@@ -43,7 +47,7 @@ export function OpenSessionCard({ session }: OpenSessionCardProps) {
         </View>
         <View style={styles.caption}>
           <View style={styles.titleLine}>
-            <StatusDot tone={getSessionTone(session)} />
+            <StatusDot tone={hasWaitingRequest ? 'warning' : getSessionTone(session)} />
             <AppText isMono variant="footnote" weight="bold" numberOfLines={1} style={styles.title}>
               {session.title}
             </AppText>

@@ -1,12 +1,21 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { useHasWaitingRequest } from '../../hooks/useInboxStore';
 import { useSessionStore } from '../../hooks/useSessionStore';
 import { formatRelativeTime } from '../../i18n/formatters';
+import { toSessionTarget } from '../../services/sessions/sessionTarget';
 import type { RemoteSession } from '../../types/session.types';
+import { WaitingRequestPill } from '../inbox/WaitingRequestPill';
 import type { ListRowProps } from '../ui/ListRow';
 import { ListRow } from '../ui/ListRow';
 import { SessionStatusPill } from './SessionStatusPill';
 import { getSessionTone } from './sessionTone';
+
+const WAITING_ROW_PROPS: Partial<ListRowProps> = {
+  tone: 'warning',
+  value: undefined,
+  trailing: <WaitingRequestPill />,
+};
 
 interface RemoteSessionRowProps extends Partial<ListRowProps> {
   hostId: string;
@@ -34,6 +43,7 @@ export function RemoteSessionRow({ hostId, session, now, ...rowProps }: RemoteSe
         candidate.state !== 'detached',
     ),
   );
+  const hasWaitingRequest = useHasWaitingRequest(toSessionTarget(hostId, session));
 
   return (
     <ListRow
@@ -47,6 +57,7 @@ export function RemoteSessionRow({ hostId, session, now, ...rowProps }: RemoteSe
         !openSession && lastActivityAt ? formatRelativeTime(i18n, lastActivityAt, now) : undefined
       }
       trailing={openSession && <SessionStatusPill session={openSession} isLatencyHidden />}
+      {...(hasWaitingRequest && WAITING_ROW_PROPS)}
       {...rowProps}
     />
   );

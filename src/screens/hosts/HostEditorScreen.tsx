@@ -38,7 +38,7 @@ function showHiddenFieldError(errors: FieldErrors<HostFormValues>): void {
 export function HostEditorScreen({ navigation, route }: ScreenProps<'HostEditor'>) {
   const { t } = useTranslation(['hosts', 'common']);
   const { hostService } = useAppRuntime();
-  const form = useHostForm(useHost(route.params?.hostId));
+  const form = useHostForm(useHost(route.params?.hostId), route.params?.initialValues);
   const protocol = useWatch({ control: form.control, name: 'protocol' });
   const [isSaved, setIsSaved] = useState(false);
   const testSheet = useSheetSubject<HostDraft>();

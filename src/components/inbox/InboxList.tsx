@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useColors } from '../../hooks/useColors';
+import { useContentStyle } from '../../hooks/useContentStyle';
+import { useInboxStore } from '../../hooks/useInboxStore';
+import { useIsStable } from '../../hooks/useIsStable';
+import { useNow } from '../../hooks/useNow';
+import { spacing } from '../../theme/tokens';
+import { buildHistoryRows, buildWaitingRows } from './buildInboxRows';
+import type { InboxTab } from './EmptyInbox';
+import { EmptyInbox } from './EmptyInbox';
+import { InboxNotices } from './InboxNotices';
+import { InboxRowView } from './InboxRowView';
+
+/** Cards ignore taps for this long after they move, since the tap was aimed at something else. */
+const TAP_GUARD_DURATION_MS = 600;
+
+interface InboxListProps {
+  tab: InboxTab;
+  onReply: (itemId: string) => void;
+}
+
+export function InboxList({ tab, onReply }: InboxListProps) {
+  const { t } = useTranslation('inbox');
+  const colors = useColors();
+  const contentStyle = useContentStyle();
+  const now = useNow();
+  const refresh = useAction(useAppRuntime().inboxService.refreshInbox);
+  const items = useInboxStore((state) => state.items);
+  const waitingItems = useInboxStore((state) => state.waitingItems);
+  const rows = useMemo(
+    () => (tab === 'waiting' ? buildWaitingRows(items, now) : buildHistoryRows(items)),
+    [tab, items, now],
+  );
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const layoutKey = [headerHeight, ...waitingItems.map(({ id }) => id)].join();
+  const isLayoutStable = useIsStable(layoutKey, TAP_GUARD_DURATION_MS);
+  const isEmpty = (tab === 'waiting' ? waitingItems : rows).length === 0;
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ type, item }) => `${type}/${item.id}`}
+      getItemType={({ type }) => type}
+      contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={
+        <RefreshControl
+          refreshing={refresh.isPending}
+          onRefresh={refresh.runAction}
+          tintColor={colors.textTertiary}
+        />
+      }
+      ListHeaderComponent={
+        <View
+          onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+          style={styles.header}
+        >
+          <InboxNotices refresh={refresh} />
+          <View>{isEmpty && <EmptyInbox tab={tab} />}</View>
+        </View>
+      }
+      renderItem={({ item: row }) => (
+        <InboxRowView
+          row={row}
+          now={now}
+          sectionTitle={tab === 'waiting' ? t('sections.earlierToday') : undefined}
+          isInteractive={isLayoutStable}
+          onReply={onReply}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});

@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useContentStyle } from '../../hooks/useContentStyle';
+import { useHostStore } from '../../hooks/useHostStore';
+import { useIsHostPaired } from '../../hooks/usePairingStore';
+import type { Host } from '../../types/host.types';
+import { formatHostAddress, PROTOCOL_TONES } from '../hosts/hostAppearance';
+import { ListGroupItem } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { ScreenFooter } from '../ui/Screen';
+import { SectionTitle } from '../ui/Section';
+import { StatusPill } from '../ui/StatusPill';
+import { PairingHero } from './PairingHero';
+
+interface HostChooserProps {
+  title: string;
+  message: string;
+  /** Fills in the editor of a host that the user adds here. */
+  initialValues?: Partial<Host>;
+  footer: ReactNode;
+  onChoose: (host: Host) => void;
+}
+
+interface HostRowProps extends Pick<HostChooserProps, 'onChoose'> {
+  host: Host;
+}
+
+export function HostChooser({ title, message, initialValues, footer, onChoose }: HostChooserProps) {
+  const { t } = useTranslation('pairing');
+  const navigation = useAppNavigation();
+  const contentStyle = useContentStyle();
+  const hosts = useHostStore((state) => state.hosts);
+
+  return (
+    <>
+      <FlashList
+        data={hosts}
+        keyExtractor={(host) => host.id}
+        contentContainerStyle={contentStyle}
+        ListHeaderComponent={
+          <>
+            <PairingHero title={title} message={message} />
+            <SectionTitle title={t('chooseHost')} />
+          </>
+        }
+        ListFooterComponent={
+          <ListGroupItem isFirst={hosts.length === 0} isLast>
+            <ListRow
+              icon="plus"
+              tone="primary"
+              title={t('addHost')}
+              titleProps={{ color: 'primary' }}
+              onPress={() => navigation.navigate('HostEditor', { initialValues })}
+            />
+          </ListGroupItem>
+        }
+        renderItem={({ item: host, index }) => (
+          <ListGroupItem isFirst={index === 0} isLast={false}>
+            <HostRow host={host} onChoose={onChoose} />
+          </ListGroupItem>
+        )}
+      />
+      <ScreenFooter>{footer}</ScreenFooter>
+    </>
+  );
+}
+
+function HostRow({ host, onChoose }: HostRowProps) {
+  const { t } = useTranslation('pairing');
+  const isPaired = useIsHostPaired(host.id);
+
+  return (
+    <ListRow
+      icon="monitor"
+      tone={PROTOCOL_TONES[host.protocol]}
+      title={host.name}
+      titleProps={{ numberOfLines: 2 }}
+      subtitle={formatHostAddress(host)}
+      subtitleProps={{ isMono: true, variant: 'caption', numberOfLines: 1 }}
+      trailing={isPaired && <StatusPill tone="success" label={t('computers.paired')} />}
+      hasChevron
+      onPress={() => onChoose(host)}
+    />
+  );
+}
