@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BackButton } from '../components/ui/BackButton';
 import { fontFamilies, textVariants } from '../theme/tokens';
 import { renderHostRoutes } from './routes/hostRoutes';
+import { renderInboxRoutes } from './routes/inboxRoutes';
 import { renderSettingsRoutes } from './routes/settingsRoutes';
 import { renderTerminalRoutes } from './routes/terminalRoutes';
 import { Stack } from './stack';
@@ -25,6 +26,7 @@ export function RootNavigator() {
     <Stack.Navigator initialRouteName="Hosts" screenOptions={SCREEN_OPTIONS}>
       {renderHostRoutes(i18n)}
       {renderTerminalRoutes(i18n)}
+      {renderInboxRoutes(i18n)}
       {renderSettingsRoutes(i18n)}
     </Stack.Navigator>
   );

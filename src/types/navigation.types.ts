@@ -1,8 +1,9 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Host } from './host.types';
 
 export type RootStackParamList = {
   Hosts: undefined;
-  HostEditor: { hostId?: string } | undefined;
+  HostEditor: { hostId?: string; initialValues?: Partial<Host> } | undefined;
   SessionPicker: { hostId: string };
   Settings: undefined;
   General: undefined;
@@ -21,6 +22,7 @@ export type RootStackParamList = {
   /** Without a `hostId`, it first asks which host to pair. */
   PairComputer: { hostId?: string } | undefined;
   ScanPairingCode: undefined;
+  AssignHost: { pairingId: string; initialValues?: Partial<Host> };
 };
 
 export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
