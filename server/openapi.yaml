@@ -562,16 +562,6 @@ components:
             - session_reconnected
             - session_failed
             - computer_paired
-            - decision_sent
-            - file_downloaded
-            - theme_imported
-            - backup_exported
-            - backup_restored
-            - search_opened
-            - chat_opened
-            - diff_opened
-            - preview_opened
-            - paywall_opened
 
     CrashEvent:
       type: object

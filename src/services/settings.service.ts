@@ -3,16 +3,23 @@ import { z } from 'zod';
 import type { Settings } from '../types/settings.types';
 import { settingsSchema } from '../types/settings.types';
 import type { Unsubscribe } from '../types/subscription.types';
+import { combineUnsubscribes } from '../utils/combineUnsubscribes';
 import { runExclusive } from '../utils/runExclusive';
-import type { Database } from './storage/database';
+import type { Database, QuarantinedRecord } from './storage/database';
 
 const RECORD_ID = 'current';
 const DEFAULT_SETTINGS = settingsSchema.parse({});
+/** The unreadable record may have had sharing turned off. */
+const SETTINGS_AFTER_QUARANTINE = { ...DEFAULT_SETTINGS, usageSharing: false };
 
 export interface SettingsService {
   getSettings: () => Settings;
   updateSettings: (changes: Partial<Settings>) => Promise<void>;
   onChange: (listener: () => void) => Unsubscribe;
+}
+
+export function isSettingsRecord({ originalKey }: QuarantinedRecord): boolean {
+  return originalKey === `record/settings/${RECORD_ID}`;
 }
 
 export function createSettingsService(database: Database): SettingsService {
@@ -23,8 +30,13 @@ export function createSettingsService(database: Database): SettingsService {
   });
   const updateMutex = new Mutex();
 
+  function getDefaultSettings(): Settings {
+    const wasQuarantined = database.quarantineRepository.getAll().some(isSettingsRecord);
+    return wasQuarantined ? SETTINGS_AFTER_QUARANTINE : DEFAULT_SETTINGS;
+  }
+
   function getSettings(): Settings {
-    return repository.findById(RECORD_ID)?.settings ?? DEFAULT_SETTINGS;
+    return repository.findById(RECORD_ID)?.settings ?? getDefaultSettings();
   }
 
   return {
@@ -33,6 +45,10 @@ export function createSettingsService(database: Database): SettingsService {
       runExclusive(updateMutex, () =>
         repository.saveRecord({ id: RECORD_ID, settings: { ...getSettings(), ...changes } }),
       ),
-    onChange: repository.onChange,
+    onChange: (listener) =>
+      combineUnsubscribes([
+        repository.onChange(listener),
+        database.quarantineRepository.onChange(listener),
+      ]),
   };
 }

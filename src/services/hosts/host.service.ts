@@ -15,6 +15,7 @@ interface HostServiceDependencies {
 export interface HostService {
   /** Keeps a saved secret that the draft omits, and removes one that the host no longer uses. */
   saveHost: (draft: HostDraft) => Promise<void>;
+  readSecrets: (hostId: string) => Promise<Pick<HostDraft, HostSecretKind>>;
   duplicateHost: (host: Host, name: string) => Promise<void>;
   deleteHost: (hostId: string) => Promise<void>;
   forgetPassword: (hostId: string) => Promise<void>;
@@ -28,6 +29,13 @@ export function createHostService({
   async function readSecret(hostId: string, kind: HostSecretKind): Promise<string | undefined> {
     const credential = credentialService.findCredential(kind, hostId);
     return credential && credentialService.readSecret(credential.id);
+  }
+
+  async function readSecrets(hostId: string) {
+    return {
+      password: await readSecret(hostId, 'password'),
+      tunnelSecret: await readSecret(hostId, 'tunnelSecret'),
+    };
   }
 
   async function writeSecret(hostId: string, kind: HostSecretKind, secret: string): Promise<void> {
@@ -70,11 +78,11 @@ export function createHostService({
 
   return {
     saveHost,
+    readSecrets,
     async duplicateHost(host, name) {
       await saveHost({
         host: { ...host, id: createId(), name, createdAt: new Date().toISOString() },
-        password: await readSecret(host.id, 'password'),
-        tunnelSecret: await readSecret(host.id, 'tunnelSecret'),
+        ...(await readSecrets(host.id)),
       });
     },
     async deleteHost(hostId) {
