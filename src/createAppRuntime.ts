@@ -1,12 +1,15 @@
 import type { PlatformAdapters } from './platform/platformAdapters.types';
 import { createBackgroundRuntime } from './runtime/createBackgroundRuntime';
+import { createBackupRuntime } from './runtime/createBackupRuntime';
 import { createConnectionRuntime } from './runtime/createConnectionRuntime';
 import { createCoreRuntime } from './runtime/createCoreRuntime';
 import { createHostRuntime } from './runtime/createHostRuntime';
 import { createInboxRuntime } from './runtime/createInboxRuntime';
 import { createPairingRuntime } from './runtime/createPairingRuntime';
+import { createPrivacyRuntime } from './runtime/createPrivacyRuntime';
 import { createSearchRuntime } from './runtime/createSearchRuntime';
 import { createSessionRuntime } from './runtime/createSessionRuntime';
+import { createTelemetryRuntime } from './runtime/createTelemetryRuntime';
 import { createTerminalRuntime } from './runtime/createTerminalRuntime';
 import { createThemeRuntime } from './runtime/createThemeRuntime';
 
@@ -22,7 +25,7 @@ export function createAppRuntime(adapters: PlatformAdapters) {
   const inbox = createInboxRuntime(core, background.backgroundActivityService);
   const pairing = createPairingRuntime(core, inbox, connections.connectionService);
 
-  return {
+  const areas = {
     ...core,
     ...connections,
     ...hosts,
@@ -33,5 +36,8 @@ export function createAppRuntime(adapters: PlatformAdapters) {
     ...createTerminalRuntime(core, sessions.sessionService),
     ...createThemeRuntime(core),
     ...createSearchRuntime(core, sessions.sessionListingService),
+    ...createPrivacyRuntime(core),
+    ...createTelemetryRuntime(core, inbox, sessions.sessionService),
   };
+  return { ...areas, ...createBackupRuntime(areas) };
 }

@@ -1,6 +1,8 @@
 import type { PlatformAdapters } from '../../src/platform/platformAdapters.types';
+import { createRelayTelemetry } from '../../src/services/telemetry/relayTelemetry';
 import { createFakeHaptics } from '../../test/fakes/fakeDevice';
 import { createFakeForegroundService } from '../../test/fakes/fakeForegroundService';
+import { createFakeDeviceLock, createFakeTrackingPermission } from '../../test/fakes/fakePrivacy';
 import type { BackendConfig } from '../backendConfig';
 import { createBridgeSockets } from './bridgeSockets';
 import { readBrowserAsset } from './browserAssets';
@@ -18,6 +20,7 @@ import {
   SECURE_STORE_KEY_PREFIX,
   STORAGE_KEY_PREFIX,
 } from './browserStorage';
+import { browserUncaughtErrors } from './browserUncaughtErrors';
 import { createStandInFetch } from './standInFetch';
 import { createStandInNetwork } from './standInNetwork';
 
@@ -25,10 +28,11 @@ export type StandInAdapters = ReturnType<typeof createStandInAdapters>;
 
 export function createStandInAdapters(config: BackendConfig) {
   const network = createStandInNetwork(localStorage);
+  const fetch = createStandInFetch(network);
 
   return {
     ...createBridgeSockets({ createWebSocket: () => new WebSocket(config.bridgeUrl), network }),
-    fetch: createStandInFetch(network),
+    fetch,
     defaultRelayUrl: config.relayUrl,
     crypto: browserCryptoProvider,
     storage: createBrowserStorage(STORAGE_KEY_PREFIX),
@@ -36,6 +40,10 @@ export function createStandInAdapters(config: BackendConfig) {
     network,
     appState: createBrowserAppState(),
     device: createBrowserDeviceInfo(),
+    deviceLock: createFakeDeviceLock((promptMessage) => confirm(promptMessage)),
+    trackingPermission: createFakeTrackingPermission(),
+    uncaughtErrors: browserUncaughtErrors,
+    telemetry: createRelayTelemetry({ fetch, network }),
     haptics: createFakeHaptics(),
     hardwareKeyboard: browserHardwareKeyboard,
     clipboard: browserClipboard,

@@ -11,6 +11,10 @@ import { RootNavigator } from './RootNavigator';
 
 const RESTORED_SESSION_STATE = { routes: [{ name: 'Hosts' }, { name: 'Terminal' }] };
 
+interface AppNavigationProps {
+  shouldShowActiveSession: boolean;
+}
+
 function createNavigationTheme(colors: Colors): Theme {
   const font = { fontFamily: fontFamilies.sans.semibold, fontWeight: 'normal' } as const;
   return {
@@ -20,10 +24,12 @@ function createNavigationTheme(colors: Colors): Theme {
   };
 }
 
-export function AppNavigation() {
+export function AppNavigation({ shouldShowActiveSession }: AppNavigationProps) {
   const { sessionService } = useAppRuntime();
   const [initialState] = useState(() =>
-    sessionService.getState().activeSessionId ? RESTORED_SESSION_STATE : undefined,
+    shouldShowActiveSession && sessionService.getState().activeSessionId
+      ? RESTORED_SESSION_STATE
+      : undefined,
   );
   const colors = useColors();
   const theme = useMemo(() => createNavigationTheme(colors), [colors]);

@@ -4,6 +4,7 @@ import { BackButton } from '../components/ui/BackButton';
 import { fontFamilies, textVariants } from '../theme/tokens';
 import { renderHostRoutes } from './routes/hostRoutes';
 import { renderInboxRoutes } from './routes/inboxRoutes';
+import { renderPrivacyRoutes } from './routes/privacyRoutes';
 import { renderSettingsRoutes } from './routes/settingsRoutes';
 import { renderTerminalRoutes } from './routes/terminalRoutes';
 import { Stack } from './stack';
@@ -28,6 +29,7 @@ export function RootNavigator() {
       {renderTerminalRoutes(i18n)}
       {renderInboxRoutes(i18n)}
       {renderSettingsRoutes(i18n)}
+      {renderPrivacyRoutes(i18n)}
     </Stack.Navigator>
   );
 }

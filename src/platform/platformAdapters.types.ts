@@ -13,6 +13,12 @@ import type { FilePicker, FileStore } from './files.types';
 import type { ForegroundService } from './foregroundService.types';
 import type { HardwareKeyboard } from './hardwareKeyboard.types';
 import type { Fetch } from './http.types';
+import type {
+  DeviceLock,
+  Telemetry,
+  TrackingPermission,
+  UncaughtErrorMonitor,
+} from './privacy.types';
 import type { KeyValueStorage, SecureStore } from './storage.types';
 
 /** Everything that services know about the device. An entry point supplies it. */
@@ -29,6 +35,10 @@ export interface PlatformAdapters {
   network: NetworkMonitor;
   appState: AppStateMonitor;
   device: DeviceInfo;
+  deviceLock: DeviceLock;
+  trackingPermission: TrackingPermission;
+  uncaughtErrors: UncaughtErrorMonitor;
+  telemetry: Telemetry;
   haptics: Haptics;
   hardwareKeyboard: HardwareKeyboard;
   clipboard: Clipboard;

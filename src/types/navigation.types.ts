@@ -9,6 +9,11 @@ export type RootStackParamList = {
   General: undefined;
   Keys: undefined;
   KeyDetail: { keyId: string };
+  Privacy: undefined;
+  StoredRecords: { group: 'device' | 'pairings' | 'items' };
+  Relay: undefined;
+  Backup: undefined;
+  Restore: undefined;
   /** Shows the session service's active session. */
   Terminal: undefined;
   Themes: undefined;

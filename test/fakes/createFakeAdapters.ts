@@ -12,6 +12,12 @@ import {
 import { createFakeFilePicker, createFakeFileStore } from './fakeFiles';
 import { createFakeForegroundService } from './fakeForegroundService';
 import { createFakeHardwareKeyboard } from './fakeHardwareKeyboard';
+import {
+  createFakeDeviceLock,
+  createFakeTelemetry,
+  createFakeTrackingPermission,
+  createFakeUncaughtErrors,
+} from './fakePrivacy';
 import { createFakeSecureStore, createFakeStorage } from './fakeStorage';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
@@ -46,6 +52,10 @@ export function createFakeAdapters() {
     network: createFakeNetwork(),
     appState: createFakeAppState(),
     device: createFakeDeviceInfo(),
+    deviceLock: createFakeDeviceLock(),
+    trackingPermission: createFakeTrackingPermission(),
+    uncaughtErrors: createFakeUncaughtErrors(),
+    telemetry: createFakeTelemetry(),
     haptics: createFakeHaptics(),
     hardwareKeyboard: createFakeHardwareKeyboard(),
     clipboard: createFakeClipboard(),

@@ -1,3 +1,4 @@
+import { createRelayTelemetry } from '../../services/telemetry/relayTelemetry';
 import type { PlatformAdapters } from '../platformAdapters.types';
 import { nativeAppState } from './nativeAppState';
 import { readAsset } from './nativeAssets';
@@ -12,12 +13,15 @@ import { nativeFilePicker, nativeFileStore } from './nativeFiles';
 import { createNativeForegroundService } from './nativeForegroundService';
 import { createNativeHardwareKeyboard } from './nativeHardwareKeyboard';
 import { createNativeNetwork } from './nativeNetwork';
+import { nativeDeviceLock, nativeTrackingPermission, nativeUncaughtErrors } from './nativePrivacy';
 import { nativeSecureStore, nativeStorage } from './nativeStorage';
 import { connectTcp } from './nativeTcp';
 import { openDatagramSocket } from './nativeUdp';
 import { connectWebSocket } from './nativeWebSocket';
 
 export function createNativeAdapters(): PlatformAdapters {
+  const network = createNativeNetwork(nativeAppState);
+
   return {
     connectTcp,
     connectWebSocket,
@@ -27,9 +31,13 @@ export function createNativeAdapters(): PlatformAdapters {
     crypto: nativeCryptoProvider,
     storage: nativeStorage,
     secureStore: nativeSecureStore,
-    network: createNativeNetwork(nativeAppState),
+    network,
     appState: nativeAppState,
     device: nativeDeviceInfo,
+    deviceLock: nativeDeviceLock,
+    trackingPermission: nativeTrackingPermission,
+    uncaughtErrors: nativeUncaughtErrors,
+    telemetry: createRelayTelemetry({ fetch, network }),
     haptics: nativeHaptics,
     hardwareKeyboard: createNativeHardwareKeyboard(nativeDeviceInfo.operatingSystem),
     clipboard: nativeClipboard,

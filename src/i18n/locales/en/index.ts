@@ -1,4 +1,5 @@
 import background from './background.json';
+import backup from './backup.json';
 import common from './common.json';
 import diff from './diff.json';
 import coreErrors from './errors.core.json';
@@ -7,6 +8,7 @@ import etErrors from './errors.et.json';
 import inboxErrors from './errors.inbox.json';
 import keyErrors from './errors.keys.json';
 import moshErrors from './errors.mosh.json';
+import privacyErrors from './errors.privacy.json';
 import sessionErrors from './errors.sessions.json';
 import sftpErrors from './errors.sftp.json';
 import sshErrors from './errors.ssh.json';
@@ -17,6 +19,7 @@ import hosts from './hosts.json';
 import inbox from './inbox.json';
 import keys from './keys.json';
 import pairing from './pairing.json';
+import privacy from './privacy.json';
 import search from './search.json';
 import sessions from './sessions.json';
 import settings from './settings.json';
@@ -27,6 +30,7 @@ import themes from './themes.json';
 
 export const englishResources = {
   background,
+  backup,
   common,
   diff,
   errors: {
@@ -36,6 +40,7 @@ export const englishResources = {
     ...inboxErrors,
     ...keyErrors,
     ...moshErrors,
+    ...privacyErrors,
     ...sessionErrors,
     ...sftpErrors,
     ...sshErrors,
@@ -47,6 +52,7 @@ export const englishResources = {
   inbox,
   keys,
   pairing,
+  privacy,
   search,
   sessions,
   settings,
