@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AgentsSection } from '../../components/settings/AgentsSection';
 import { AppSection } from '../../components/settings/AppSection';
 import { TerminalSection } from '../../components/settings/TerminalSection';
 import { AppText } from '../../components/ui/AppText';
@@ -12,6 +13,7 @@ export function SettingsScreen() {
   return (
     <Screen>
       <TerminalSection />
+      <AgentsSection />
       <AppSection />
       <AppText variant="caption" color="textTertiary" align="center">
         {t('version', { version: appVersion })}

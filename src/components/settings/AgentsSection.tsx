@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { PairedComputersRow } from '../pairing/PairedComputersRow';
+import { ListGroup } from '../ui/ListGroup';
+import { Section } from '../ui/Section';
+
+export function AgentsSection() {
+  const { t } = useTranslation('settings');
+
+  return (
+    <Section title={t('sections.agents')}>
+      <ListGroup>
+        <PairedComputersRow />
+      </ListGroup>
+    </Section>
+  );
+}
