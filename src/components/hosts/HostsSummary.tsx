@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme/tokens';
 import { WaitingCard } from '../inbox/WaitingCard';
+import { QuarantineNotice } from '../privacy/QuarantineNotice';
 import { Notice } from '../ui/Notice';
 import { SectionTitle } from '../ui/Section';
 import { OpenSessions } from './OpenSessions';
@@ -15,6 +16,7 @@ export function HostsSummary() {
   return (
     <View style={styles.summary}>
       {!isOnline && <Notice icon="wifi-off" message={t('offline')} />}
+      <QuarantineNotice />
       <WaitingCard />
       <OpenSessions />
       <SectionTitle title={t('savedHosts')} />

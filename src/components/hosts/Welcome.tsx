@@ -2,6 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme/tokens';
+import { RestoreButton } from '../backup/RestoreButton';
+import { QuarantineNotice } from '../privacy/QuarantineNotice';
+import { SharingDisclosure } from '../privacy/SharingDisclosure';
 import { AppLogo } from '../ui/AppLogo';
 import { Button } from '../ui/Button';
 import { FeatureRow } from '../ui/FeatureRow';
@@ -16,13 +19,18 @@ export function Welcome() {
   return (
     <Screen
       footer={
-        <Button
-          icon="plus"
-          label={t('welcome.addFirstHost')}
-          onPress={() => navigation.navigate('HostEditor')}
-        />
+        <>
+          <SharingDisclosure />
+          <Button
+            icon="plus"
+            label={t('welcome.addFirstHost')}
+            onPress={() => navigation.navigate('HostEditor')}
+          />
+          <RestoreButton />
+        </>
       }
     >
+      <QuarantineNotice />
       <View style={styles.content}>
         <AppLogo size={88} />
         <Hero title={t('welcome.title')} message={t('welcome.message')} />

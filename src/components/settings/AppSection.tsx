@@ -5,7 +5,7 @@ import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 
 export function AppSection() {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'privacy']);
   const navigation = useAppNavigation();
 
   return (
@@ -16,6 +16,13 @@ export function AppSection() {
           title={t('general.title')}
           hasChevron
           onPress={() => navigation.navigate('General')}
+        />
+        <ListRow
+          icon="lock"
+          tone="success"
+          title={t('privacy:title')}
+          hasChevron
+          onPress={() => navigation.navigate('Privacy')}
         />
       </ListGroup>
     </Section>
