@@ -1,4 +1,5 @@
 import { createSearchService } from '../services/search/search.service';
+import { createSearchIndexer } from '../services/search/searchIndex';
 import type { SessionListingService } from '../services/sessions/sessionService.types';
 import { createSearchStore } from '../store/searchStore';
 import type { CoreRuntime } from './createCoreRuntime';
@@ -17,5 +18,9 @@ export function createSearchRuntime(core: CoreRuntime, listingService: SessionLi
   lifecycle.onStart(() => lifecycle.onDispose(network.onChange(searchService.refreshListings)));
   lifecycle.onDispose(searchService.closeSearch);
 
-  return { searchService, searchStore: createSearchStore(searchService) };
+  return {
+    searchService,
+    searchStore: createSearchStore(searchService),
+    buildSearchIndex: createSearchIndexer(),
+  };
 }

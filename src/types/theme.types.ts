@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 export const PALETTE_SIZE = 16;
-export const MAX_THEME_NAME_LENGTH = 120;
 
 const hexColorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
 

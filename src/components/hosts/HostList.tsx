@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useHostStore } from '../../hooks/useHostStore';
 import { useNow } from '../../hooks/useNow';
-import { useOpenSession } from '../../hooks/useOpenSession';
+import { useOpenHost } from '../../hooks/useOpenHost';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
 import { spacing } from '../../theme/tokens';
 import type { Host } from '../../types/host.types';
@@ -13,21 +12,12 @@ import { HostMenu } from './HostMenu';
 import { HostsSummary } from './HostsSummary';
 
 export function HostList() {
-  const navigation = useAppNavigation();
-  const openSession = useOpenSession();
+  const openHost = useOpenHost();
   const hosts = useHostStore((state) => state.hosts);
   const now = useNow();
   const menu = useSheetSubject<Host>();
   const contentStyle = useContentStyle();
   const paddingBottom = contentStyle.paddingBottom + ADD_HOST_BUTTON_SIZE + spacing.sm;
-
-  function openHost(host: Host): void {
-    if (host.multiplexer === 'none') {
-      openSession({ hostId: host.id, multiplexerName: '' });
-    } else {
-      navigation.navigate('SessionPicker', { hostId: host.id });
-    }
-  }
 
   return (
     <>

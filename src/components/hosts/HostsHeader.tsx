@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme/tokens';
 import { InboxButton } from '../inbox/InboxButton';
+import { SearchButton } from '../search/SearchButton';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
@@ -23,6 +24,7 @@ export function HostsHeader() {
       >
         {t('title')}
       </AppText>
+      <SearchButton />
       <InboxButton />
       <IconButton
         icon="settings"

@@ -1,18 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCredentialStore } from '../../hooks/useCredentialStore';
+import { useTheme } from '../../hooks/useThemeStore';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 
 export function TerminalSection() {
-  const { t } = useTranslation(['settings', 'keys']);
+  const { t } = useTranslation(['settings', 'keys', 'themes', 'shortcuts']);
   const navigation = useAppNavigation();
+  const themeName = useTheme().name;
   const keyCount = useCredentialStore((state) => state.keys.length);
 
   return (
     <Section title={t('sections.terminal')}>
       <ListGroup>
+        <ListRow
+          icon="droplet"
+          tone="violet"
+          title={t('themes:title')}
+          value={themeName}
+          hasChevron
+          onPress={() => navigation.navigate('Themes')}
+        />
+        <ListRow
+          icon="command"
+          tone="primary"
+          title={t('shortcuts:title')}
+          hasChevron
+          onPress={() => navigation.navigate('Shortcuts')}
+        />
         <ListRow
           icon="key"
           tone="success"

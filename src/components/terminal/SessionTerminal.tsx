@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { usePlatformComponents } from '../../hooks/usePlatformComponents';
+import { useSearchStore } from '../../hooks/useSearchStore';
 import { useTerminalPaste } from '../../hooks/useTerminalPaste';
 import { useTerminalView } from '../../hooks/useTerminalView';
 import type { OpenSession } from '../../types/session.types';
+import { HostAppearanceSheet } from '../themes/HostAppearanceSheet';
 import { ComposerSheet } from './ComposerSheet';
 import { KeyBar } from './KeyBar';
 import { LinkSheet } from './LinkSheet';
@@ -29,13 +31,16 @@ export function SessionTerminal({ session }: SessionTerminalProps) {
   const isScreenFocused = useIsFocused();
   const menu = useDisclosure();
   const composer = useDisclosure();
+  const appearance = useDisclosure();
+  const isSearchOpen = useSearchStore((state) => state.isOpen);
   const [link, setLink] = useState({ isOpen: false, url: '' });
   const { requestPaste, pasteClipboard, confirmation } = useTerminalPaste(session.id);
-  const isSheetOpen = [menu, composer, link, confirmation].some((sheet) => sheet.isOpen);
+  const sheets = [menu, composer, appearance, link, confirmation];
+  const isCovered = isSearchOpen || sheets.some((sheet) => sheet.isOpen);
   const { webViewProps, backgroundColor, hasSelection, isScrolledBack, runCommand } =
     useTerminalView(session, {
       // A session that is connecting may be asking for a password.
-      hasFocus: isScreenFocused && !isSheetOpen && session.state !== 'connecting',
+      hasFocus: isScreenFocused && !isCovered && session.state !== 'connecting',
       onPaste: (text) => requestPaste({ text }),
       onLink: (url) => setLink({ isOpen: true, url }),
     });
@@ -72,7 +77,9 @@ export function SessionTerminal({ session }: SessionTerminalProps) {
         onPaste={pasteClipboard}
         onCompose={composer.onOpen}
         onSelectText={() => runCommand('selectScreen')}
+        onChooseTheme={appearance.onOpen}
       />
+      <HostAppearanceSheet {...appearance} hostId={session.hostId} />
       <ComposerSheet {...composer} session={session} onSend={requestPaste} />
       <PasteConfirmSheet {...confirmation} />
       <LinkSheet {...link} onClose={() => setLink({ ...link, isOpen: false })} />

@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../hooks/useColors';
+import { useIsShortWindow, useIsSidebarVisible } from '../../hooks/useWindowLayout';
 import type { OpenSession } from '../../types/session.types';
 import { SessionTabs } from './SessionTabs';
 import { TerminalHeader } from './TerminalHeader';
-
-/** A phone in landscape is shorter than this. */
-const MIN_REGULAR_HEIGHT = 500;
 
 interface TerminalFrameProps {
   session: OpenSession;
@@ -22,7 +20,8 @@ interface TerminalFrameProps {
 export function TerminalFrame({ session, onOpenMenu, toolbar, children }: TerminalFrameProps) {
   const { border: borderColor } = useColors();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isShort = useIsShortWindow();
+  const isSidebarVisible = useIsSidebarVisible();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const keyboardStyle = useAnimatedStyle(() => ({
@@ -43,7 +42,7 @@ export function TerminalFrame({ session, onOpenMenu, toolbar, children }: Termin
           <TerminalHeader session={session} onOpenMenu={onOpenMenu}>
             {isShort && tabs}
           </TerminalHeader>
-          {!isShort && tabs}
+          {!isShort && !isSidebarVisible && tabs}
         </View>
       )}
       {children}

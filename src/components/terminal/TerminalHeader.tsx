@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHost } from '../../hooks/useHostStore';
+import { useIsTabletWindow } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme/tokens';
 import type { OpenSession } from '../../types/session.types';
 import { SessionStatusPill } from '../sessions/SessionStatusPill';
+import { SidebarToggle } from '../sidebar/SidebarToggle';
 import { AppText } from '../ui/AppText';
 import { BackButton } from '../ui/BackButton';
 import { IconButton } from '../ui/IconButton';
@@ -23,11 +25,12 @@ interface TerminalHeaderProps {
 export function TerminalHeader({ session, onOpenMenu, children }: TerminalHeaderProps) {
   const { t } = useTranslation('terminal');
   const host = useHost(session.hostId);
+  const isTablet = useIsTabletWindow();
   const route = session.isViaTunnel ? t('viaTunnel') : (session.activeProtocol ?? host?.protocol);
 
   return (
     <View style={styles.header}>
-      <BackButton />
+      {isTablet ? <SidebarToggle /> : <BackButton />}
       <View style={children ? styles.narrowTitles : styles.fill}>
         <AppText role="heading" isMono weight="semibold" {...TEXT_LIMITS}>
           {session.title}

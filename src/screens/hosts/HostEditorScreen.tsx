@@ -1,16 +1,16 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AddressFields } from '../../components/hostEditor/AddressFields';
+import { AppearanceRow } from '../../components/hostEditor/AppearanceRow';
 import { ConnectionFields } from '../../components/hostEditor/ConnectionFields';
 import { ConnectionTestSheet } from '../../components/hostEditor/ConnectionTestSheet';
 import { MoshOptionsRow } from '../../components/hostEditor/MoshOptionsRow';
 import { SignInFields } from '../../components/hostEditor/SignInFields';
 import { TunnelRow } from '../../components/hostEditor/TunnelRow';
 import { Button } from '../../components/ui/Button';
-import { DiscardChangesGuard } from '../../components/ui/DiscardChangesGuard';
-import { HeaderButton } from '../../components/ui/HeaderButton';
+import { EditorNavigation } from '../../components/ui/EditorNavigation';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { Screen } from '../../components/ui/Screen';
 import { showToast } from '../../components/ui/showToast';
@@ -35,8 +35,8 @@ function showHiddenFieldError(errors: FieldErrors<HostFormValues>): void {
   }
 }
 
-export function HostEditorScreen({ navigation, route }: ScreenProps<'HostEditor'>) {
-  const { t } = useTranslation(['hosts', 'common']);
+export function HostEditorScreen({ route }: ScreenProps<'HostEditor'>) {
+  const { t } = useTranslation('hosts');
   const { hostService } = useAppRuntime();
   const form = useHostForm(useHost(route.params?.hostId), route.params?.initialValues);
   const protocol = useWatch({ control: form.control, name: 'protocol' });
@@ -46,29 +46,12 @@ export function HostEditorScreen({ navigation, route }: ScreenProps<'HostEditor'
   const testing = useAction(
     form.handleSubmit((values) => testSheet.onOpen(toHostDraft(values)), showHiddenFieldError),
   );
-  const { runAction: saveHost, isPending: isSaving } = useAction(
+  const saveAction = useAction(
     form.handleSubmit(async (values) => {
       await hostService.saveHost(toHostDraft(values));
       setIsSaved(true);
     }, showHiddenFieldError),
   );
-
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerLeft: () => (
-        <HeaderButton label={t('common:cancel')} onPress={() => navigation.goBack()} />
-      ),
-      headerRight: () => (
-        <HeaderButton isPrimary label={t('common:save')} isDisabled={isSaving} onPress={saveHost} />
-      ),
-    });
-  }, [navigation, t, isSaving, saveHost]);
-
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
 
   return (
     <Screen>
@@ -78,6 +61,7 @@ export function HostEditorScreen({ navigation, route }: ScreenProps<'HostEditor'
       <ListGroup>
         {protocol === 'mosh' && <MoshOptionsRow form={form} />}
         <TunnelRow form={form} />
+        <AppearanceRow form={form} />
       </ListGroup>
       <Button
         variant="secondary"
@@ -86,7 +70,11 @@ export function HostEditorScreen({ navigation, route }: ScreenProps<'HostEditor'
         onPress={testing.runAction}
       />
       {testSheet.subject && <ConnectionTestSheet {...testSheet} draft={testSheet.subject} />}
-      <DiscardChangesGuard hasUnsavedChanges={form.formState.isDirty && !isSaved} />
+      <EditorNavigation
+        saveAction={saveAction}
+        isDirty={form.formState.isDirty}
+        isSaved={isSaved}
+      />
     </Screen>
   );
 }

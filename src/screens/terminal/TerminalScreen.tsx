@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { SidebarLayout } from '../../components/sidebar/SidebarLayout';
 import { SessionTerminal } from '../../components/terminal/SessionTerminal';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useSessionStore } from '../../hooks/useSessionStore';
@@ -30,5 +31,5 @@ export function TerminalScreen({ navigation }: ScreenProps<'Terminal'>) {
     [sessionService, terminalService],
   );
 
-  return session && <SessionTerminal session={session} />;
+  return <SidebarLayout>{session && <SessionTerminal session={session} />}</SidebarLayout>;
 }

@@ -1,0 +1,21 @@
+import { useWindowDimensions } from 'react-native';
+import { useBreakpoint } from './useBreakpoint';
+import { useSettingsStore } from './useSettingsStore';
+
+/** A phone in landscape is shorter than this. */
+const MIN_REGULAR_HEIGHT = 500;
+
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+}
+
+/** A phone in landscape is as wide as a tablet, but has no room to spare. */
+export function useIsTabletWindow(): boolean {
+  const isShort = useIsShortWindow();
+  return useBreakpoint() === 'expanded' && !isShort;
+}
+
+export function useIsSidebarVisible(): boolean {
+  const isCollapsed = useSettingsStore((settings) => settings.sidebarCollapsed);
+  return useIsTabletWindow() && !isCollapsed;
+}
