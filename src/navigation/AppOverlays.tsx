@@ -1,4 +1,5 @@
 import { ConnectionPromptSheet } from '../components/connection/ConnectionPromptSheet';
+import { SearchOverlay } from '../components/search/SearchOverlay';
 import { BackgroundTerminal } from '../components/terminal/BackgroundTerminal';
 
 /** Sheets and listeners that belong to no single screen. */
@@ -6,6 +7,7 @@ export function AppOverlays() {
   return (
     <>
       <BackgroundTerminal />
+      <SearchOverlay />
       <ConnectionPromptSheet />
     </>
   );

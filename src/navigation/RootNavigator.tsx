@@ -6,7 +6,9 @@ import { renderHostRoutes } from './routes/hostRoutes';
 import { renderInboxRoutes } from './routes/inboxRoutes';
 import { renderPrivacyRoutes } from './routes/privacyRoutes';
 import { renderSettingsRoutes } from './routes/settingsRoutes';
+import { renderShortcutRoutes } from './routes/shortcutRoutes';
 import { renderTerminalRoutes } from './routes/terminalRoutes';
+import { renderThemeRoutes } from './routes/themeRoutes';
 import { Stack } from './stack';
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = {
@@ -29,6 +31,8 @@ export function RootNavigator() {
       {renderTerminalRoutes(i18n)}
       {renderInboxRoutes(i18n)}
       {renderSettingsRoutes(i18n)}
+      {renderThemeRoutes(i18n)}
+      {renderShortcutRoutes(i18n)}
       {renderPrivacyRoutes(i18n)}
     </Stack.Navigator>
   );
