@@ -5,6 +5,7 @@ import { createAppRuntime } from '../src/createAppRuntime';
 import { BACKEND_CONFIG_PATH, backendConfigSchema } from './backendConfig';
 import { openDemoSessions } from './demo/openDemoSessions';
 import { seedDemo } from './demo/seedDemo';
+import { startDemoAgents } from './demo/startDemoAgents';
 import { exposeDevControls } from './devControls';
 import { createStandInAdapters } from './standIns/createStandInAdapters';
 import { standInComponents } from './standIns/standInComponents';
@@ -20,6 +21,9 @@ async function startPreview(): Promise<void> {
   function onReady(): void {
     if (isNewDemo && config.shouldOpenSessions) {
       openDemoSessions(context);
+    }
+    if (isNewDemo && config.shouldStartAgents) {
+      startDemoAgents(context).catch(runtime.errorReporter.reportError);
     }
     exposeDevControls(context);
   }

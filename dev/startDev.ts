@@ -56,8 +56,10 @@ async function startDev(): Promise<void> {
     }),
   );
   await Promise.all(Object.values(backend.hosts).map((host) => host.provisionHome()));
-  const shouldOpenSessions = findProgram('tmux') !== undefined;
-  await addResource(publishConfig({ ...backend.config, shouldOpenSessions }));
+  const hasTmux = findProgram('tmux') !== undefined;
+  await addResource(
+    publishConfig({ ...backend.config, shouldOpenSessions: hasTmux, shouldStartAgents: hasTmux }),
+  );
 
   const metros = [
     startMetro({

@@ -24,6 +24,8 @@ export type Translate = TFunction<['common', ...(keyof typeof englishResources)[
 interface TestFixtures extends Presentation {
   /** Whether `app.openDemo` also opens a few sessions, as `npm run dev` does. */
   shouldOpenSessions: boolean;
+  /** Whether `app.openDemo` also pairs two hosts and starts their agents, as `npm run dev` does. */
+  shouldStartAgents: boolean;
   app: AppDriver;
   backend: Backend;
   relay: Relay;
@@ -44,6 +46,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   language: [DEFAULT_PRESENTATION.language, { option: true }],
   viewportName: [DEFAULT_PRESENTATION.viewportName, { option: true }],
   shouldOpenSessions: [false, { option: true }],
+  shouldStartAgents: [false, { option: true }],
 
   workerRelay: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
@@ -72,8 +75,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     await backend.stop();
   },
 
-  async context({ backend, context, shouldOpenSessions, baseURL }, provide) {
-    const json = { ...backend.config, shouldOpenSessions };
+  async context({ backend, context, shouldOpenSessions, shouldStartAgents, baseURL }, provide) {
+    const json = { ...backend.config, shouldOpenSessions, shouldStartAgents };
     await context.route(BACKEND_CONFIG_PATH, (route) => route.fulfill({ json }));
     if (process.env.E2E_APP_URL) {
       // Metro's sockets stay unconnected, so that an edit cannot reload the page during a test.
