@@ -1,5 +1,6 @@
 import type { DemoContext } from './demo/demo.types';
 import { DEMO_DISABLED_STATE, DEMO_STATE_KEY } from './demo/demoState';
+import { triggerTestCrash } from './triggerTestCrash';
 
 export type DevControls = ReturnType<typeof createDevControls>;
 
@@ -13,6 +14,7 @@ declare global {
 function createDevControls(context: DemoContext) {
   return {
     ...context,
+    triggerTestCrash: () => triggerTestCrash(context.runtime),
     relaunchApp: () => location.reload(),
     async resetInstall() {
       context.runtime.lifecycle.disposeRuntime();

@@ -92,6 +92,7 @@
     <fieldset aria-label="Dev controls" disabled>
       <label><input id="network" type="checkbox" checked /> Network</label>
       <label><input id="tablet" type="checkbox" /> Tablet size</label>
+      <button id="crash">Test crash</button>
       <button value="relaunchApp">Force-quit</button>
       <button value="resetInstall">Fresh install</button>
       <button value="restoreDemo">Restore demo</button>
@@ -107,7 +108,8 @@
         panel.disabled = false;
         networkSwitch.checked = network.isOnline();
         networkSwitch.onchange = () => network.setOnline(networkSwitch.checked);
-        for (const button of panel.querySelectorAll('button')) {
+        document.querySelector('#crash').onclick = controls.triggerTestCrash;
+        for (const button of panel.querySelectorAll('button[value]')) {
           button.onclick = () => {
             panel.disabled = true;
             controls[button.value]();
