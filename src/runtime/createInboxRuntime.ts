@@ -57,6 +57,7 @@ export function createInboxRuntime(
   lifecycle.onDispose(inbox.dispose);
 
   return {
+    deviceRegistry,
     pairingRegistry,
     relayService,
     relayStore: createDerivedStore([deviceRegistry, settingsService], relayService.getState),
