@@ -3,6 +3,7 @@ import { createBackgroundRuntime } from './runtime/createBackgroundRuntime';
 import { createBackupRuntime } from './runtime/createBackupRuntime';
 import { createConnectionRuntime } from './runtime/createConnectionRuntime';
 import { createCoreRuntime } from './runtime/createCoreRuntime';
+import { createDownloadRuntime } from './runtime/createDownloadRuntime';
 import { createHostRuntime } from './runtime/createHostRuntime';
 import { createInboxRuntime } from './runtime/createInboxRuntime';
 import { createPairingRuntime } from './runtime/createPairingRuntime';
@@ -34,6 +35,11 @@ export function createAppRuntime(adapters: PlatformAdapters) {
     ...inbox,
     ...pairing,
     ...createTerminalRuntime(core, sessions.sessionService),
+    ...createDownloadRuntime(
+      core,
+      connections.connectionService,
+      background.backgroundActivityService,
+    ),
     ...createThemeRuntime(core),
     ...createSearchRuntime(core, sessions.sessionListingService),
     ...createPrivacyRuntime(core),

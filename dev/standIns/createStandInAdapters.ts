@@ -15,6 +15,7 @@ import {
 } from './browserDevice';
 import { browserFilePicker, browserFileStore } from './browserFiles';
 import { browserHardwareKeyboard } from './browserHardwareKeyboard';
+import { createBrowserImagePicker } from './browserImagePicker';
 import {
   createBrowserStorage,
   SECURE_STORE_KEY_PREFIX,
@@ -50,6 +51,7 @@ export function createStandInAdapters(config: BackendConfig) {
     externalApps: createBrowserExternalApps(),
     readAsset: readBrowserAsset,
     filePicker: browserFilePicker,
+    imagePicker: createBrowserImagePicker(),
     fileStore: browserFileStore,
     foregroundService: createFakeForegroundService(),
   } satisfies PlatformAdapters;

@@ -13,6 +13,7 @@ import type { FilePicker, FileStore } from './files.types';
 import type { ForegroundService } from './foregroundService.types';
 import type { HardwareKeyboard } from './hardwareKeyboard.types';
 import type { Fetch } from './http.types';
+import type { ImagePicker } from './imagePicker.types';
 import type {
   DeviceLock,
   Telemetry,
@@ -45,6 +46,7 @@ export interface PlatformAdapters {
   externalApps: ExternalApps;
   readAsset: ReadAsset;
   filePicker: FilePicker;
+  imagePicker: ImagePicker;
   fileStore: FileStore;
   foregroundService: ForegroundService;
 }

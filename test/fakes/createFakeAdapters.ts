@@ -12,6 +12,7 @@ import {
 import { createFakeFilePicker, createFakeFileStore } from './fakeFiles';
 import { createFakeForegroundService } from './fakeForegroundService';
 import { createFakeHardwareKeyboard } from './fakeHardwareKeyboard';
+import { fakeImagePicker } from './fakeImagePicker';
 import {
   createFakeDeviceLock,
   createFakeTelemetry,
@@ -62,6 +63,7 @@ export function createFakeAdapters() {
     externalApps: createFakeExternalApps(),
     readAsset: (assetId: number) => Promise.resolve(Uint8Array.of(assetId)),
     filePicker: createFakeFilePicker(),
+    imagePicker: fakeImagePicker,
     fileStore: createFakeFileStore(),
     foregroundService: createFakeForegroundService(),
   } satisfies PlatformAdapters;

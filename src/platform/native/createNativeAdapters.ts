@@ -12,6 +12,7 @@ import {
 import { nativeFilePicker, nativeFileStore } from './nativeFiles';
 import { createNativeForegroundService } from './nativeForegroundService';
 import { createNativeHardwareKeyboard } from './nativeHardwareKeyboard';
+import { nativeImagePicker } from './nativeImagePicker';
 import { createNativeNetwork } from './nativeNetwork';
 import { nativeDeviceLock, nativeTrackingPermission, nativeUncaughtErrors } from './nativePrivacy';
 import { nativeSecureStore, nativeStorage } from './nativeStorage';
@@ -44,6 +45,7 @@ export function createNativeAdapters(): PlatformAdapters {
     externalApps: nativeExternalApps,
     readAsset,
     filePicker: nativeFilePicker,
+    imagePicker: nativeImagePicker,
     fileStore: nativeFileStore,
     foregroundService: createNativeForegroundService(),
   };

@@ -5,6 +5,7 @@ import diff from './diff.json';
 import coreErrors from './errors.core.json';
 import envelopeErrors from './errors.envelope.json';
 import etErrors from './errors.et.json';
+import fileErrors from './errors.files.json';
 import inboxErrors from './errors.inbox.json';
 import keyErrors from './errors.keys.json';
 import moshErrors from './errors.mosh.json';
@@ -15,6 +16,7 @@ import sshErrors from './errors.ssh.json';
 import terminalErrors from './errors.terminal.json';
 import themeErrors from './errors.themes.json';
 import tunnelErrors from './errors.tunnel.json';
+import files from './files.json';
 import hosts from './hosts.json';
 import inbox from './inbox.json';
 import keys from './keys.json';
@@ -37,6 +39,7 @@ export const englishResources = {
     ...coreErrors,
     ...envelopeErrors,
     ...etErrors,
+    ...fileErrors,
     ...inboxErrors,
     ...keyErrors,
     ...moshErrors,
@@ -48,6 +51,7 @@ export const englishResources = {
     ...themeErrors,
     ...tunnelErrors,
   },
+  files,
   hosts,
   inbox,
   keys,
