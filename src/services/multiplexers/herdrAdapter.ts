@@ -4,7 +4,7 @@ import type { MultiplexerAdapter, ParsedSession } from './multiplexer.types';
 import { REPLACE_CLIENT_SCRIPT } from './replaceClientScript';
 
 /** Stopped sessions are listed too. A name needs no JSON escapes, so sed can extract it. */
-const PRINT_NAMES_SCRIPT = `herdr session list --json | tr -d ' \\n' | tr '}' '\\n' |
+export const PRINT_NAMES_SCRIPT = `herdr session list --json | tr -d ' \\n' | tr '}' '\\n' |
 sed -n '/"running":true/s/.*"name":"\\([^"]*\\)".*/\\1/p'`;
 
 const FIND_SCRIPT = `${PRINT_NAMES_SCRIPT} | grep -Fxq -- "$1"`;
@@ -35,6 +35,7 @@ const workspaceListSchema = jsonTextSchema.pipe(
 );
 
 const paneSchema = z.object({
+  pane_id: z.string(),
   focused: z.boolean().optional(),
   cwd: optionalText,
   foreground_cwd: optionalText,
@@ -43,7 +44,7 @@ const paneSchema = z.object({
   agent: optionalText,
 });
 
-const paneListSchema = jsonTextSchema.pipe(
+export const paneListSchema = jsonTextSchema.pipe(
   z.object({ result: z.object({ panes: z.array(paneSchema) }) }),
 );
 

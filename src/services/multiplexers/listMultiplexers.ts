@@ -13,16 +13,17 @@ function buildDetectScript(kind: MultiplexerKind): string {
   return `command -v ${kind} >/dev/null`;
 }
 
-/** Prints HOME and then one section per kind, separated by NUL. A missing kind's is empty. */
-const LIST_SCRIPT = [
-  [...KINDS.map(buildDetectScript), APPEND_LOGIN_PATH_SCRIPT].join(' || '),
-  'printf %s "$HOME"',
-  ...KINDS.map(
-    (kind) =>
-      `printf '\\000'; ${buildDetectScript(kind)} && (\n${multiplexerAdapters[kind].listScript}\n)`,
-  ),
-  'exit 0',
-].join('\n');
+/** The script prints HOME and one section per kind, separated by NUL. A missing kind's is empty. */
+export function buildListScript(adapters: Record<MultiplexerKind, { listScript: string }>): string {
+  return [
+    [...KINDS.map(buildDetectScript), APPEND_LOGIN_PATH_SCRIPT].join(' || '),
+    'printf %s "$HOME"',
+    ...KINDS.map(
+      (kind) => `printf '\\000'; ${buildDetectScript(kind)} && (\n${adapters[kind].listScript}\n)`,
+    ),
+    'exit 0',
+  ].join('\n');
+}
 
 function abbreviateHome(directory: string, homeDirectory: string): string {
   const isInsideHome = homeDirectory !== '' && `${directory}/`.startsWith(`${homeDirectory}/`);
@@ -47,7 +48,9 @@ export async function listMultiplexers(
   runCommand: RunCommand,
   options?: RunCommandOptions,
 ): Promise<Pick<SessionListing, 'multiplexers' | 'sessions'>> {
-  const output = requireSuccess(await runCommand({ script: LIST_SCRIPT }, options));
+  const output = requireSuccess(
+    await runCommand({ script: buildListScript(multiplexerAdapters) }, options),
+  );
   const [homeDirectory = '', ...sectionTexts] = output.split('\0');
   const sections = KINDS.flatMap((kind, index) => {
     const [versionLine, ...lines] = compact(sectionTexts[index]?.split('\n') ?? []);

@@ -2,11 +2,11 @@ import type { MultiplexerAdapter, ParsedSession } from './multiplexer.types';
 import { REPLACE_CLIENT_SCRIPT } from './replaceClientScript';
 
 /** A login without PAM lacks XDG_RUNTIME_DIR, and would not see the desktop's sessions. */
-const FIND_SOCKETS_SCRIPT = `runtime=\${XDG_RUNTIME_DIR:-/run/user/$(id -u)}
+export const FIND_SOCKETS_SCRIPT = `runtime=\${XDG_RUNTIME_DIR:-/run/user/$(id -u)}
 [ -d "$runtime/zellij" ] && export XDG_RUNTIME_DIR="$runtime"`;
 
 /** Omits EXITED sessions, which an attach would resurrect. */
-const PRINT_NAMES_SCRIPT = `zellij ls -n 2>/dev/null | LC_ALL=C sed -n '/(EXITED[^]]*$/d;s/ \\[Created [^[]*$//p'`;
+export const PRINT_NAMES_SCRIPT = `zellij ls -n 2>/dev/null | LC_ALL=C sed -n '/(EXITED[^]]*$/d;s/ \\[Created [^[]*$//p'`;
 
 /** Prints each name, and `name<TAB>node` for the layout nodes that precede the templates. */
 const LIST_SCRIPT = `${FIND_SOCKETS_SCRIPT}

@@ -1,0 +1,64 @@
+import { compact, uniq } from 'es-toolkit';
+import type { RunCommand, RunCommandOptions } from '../../protocols/remoteCommand.types';
+import { multiplexerKindSchema } from '../../types/host.types';
+import type { SessionTarget } from '../../types/session.types';
+import { requireSuccess } from '../remoteCommand/requireSuccess';
+import { buildListScript, listMultiplexers } from './listMultiplexers';
+import { buildFindScript } from './multiplexerCommands';
+import type { PaneAddress, RemotePane } from './pane.types';
+import { paneAdapters } from './paneAdapters';
+
+interface CaptureOptions extends RunCommandOptions {
+  historyLineCount?: number;
+}
+
+/** Lists the panes of every session of every multiplexer on the host, with one command. */
+export async function listPanes(
+  runCommand: RunCommand,
+  options?: RunCommandOptions,
+): Promise<RemotePane[]> {
+  const output = requireSuccess(
+    await runCommand({ script: buildListScript(paneAdapters) }, options),
+  );
+  const [, ...sections] = output.split('\0');
+  return multiplexerKindSchema.options.flatMap((multiplexerKind, index) =>
+    paneAdapters[multiplexerKind]
+      .parsePanes(compact(sections[index]?.split('\n') ?? []))
+      .map((pane) => ({ ...pane, multiplexerKind })),
+  );
+}
+
+/** Resolves with the text of each pane, with one command. A pane that has closed has no text. */
+export async function capturePanes(
+  runCommand: RunCommand,
+  panes: readonly PaneAddress[],
+  { historyLineCount = 0, ...options }: CaptureOptions = {},
+): Promise<string[]> {
+  if (panes.length === 0) {
+    return [];
+  }
+  const definitions = uniq(panes.map((pane) => pane.multiplexerKind)).map(
+    (kind) =>
+      `capture_${kind}() (\n${buildFindScript(kind)} || exit\n${paneAdapters[kind].captureScript}\n)`,
+  );
+  const script = `${definitions.join('\n')}
+while [ $# -gt 0 ]; do "capture_$1" "$2" "$3" ${historyLineCount}; printf '\\000'; shift 3; done`;
+  const args = panes.flatMap((pane) => [pane.multiplexerKind, pane.multiplexerName, pane.paneId]);
+  return requireSuccess(await runCommand({ script, args }, options)).split('\0', panes.length);
+}
+
+/** Resolves with an absolute path: the home directory if no multiplexer reports another. */
+export async function getActivePaneDirectory(
+  runCommand: RunCommand,
+  { multiplexerKind, multiplexerName }: SessionTarget,
+  options?: RunCommandOptions,
+): Promise<string> {
+  const [homeResult, { sessions }] = await Promise.all([
+    runCommand({ script: 'printf %s "$HOME"' }, options),
+    listMultiplexers(runCommand, options),
+  ]);
+  const directory = sessions.find(
+    (session) => session.multiplexerKind === multiplexerKind && session.name === multiplexerName,
+  )?.directory;
+  return (directory ?? '~').replace(/^~/, () => requireSuccess(homeResult));
+}
