@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import type { Presentation } from './e2e/support/presentation';
-import { presentationSchema } from './e2e/support/presentation';
+import { presentationSchema, VIEWPORTS } from './e2e/support/presentation';
 import { findProgram } from './test/support/findProgram';
 
 /** In order of preference: the headless shell needs half the CPU time of the full browser. */
@@ -26,6 +26,7 @@ export default defineConfig<Presentation>({
   use: {
     baseURL: process.env.E2E_APP_URL ?? process.env.E2E_EXPORT_URL,
     actionTimeout: 45_000,
+    viewport: { width: VIEWPORTS.phone.width, height: VIEWPORTS.phone.height },
     hasTouch: true,
     isMobile: true,
     locale: 'en-US',
