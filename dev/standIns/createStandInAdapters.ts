@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from '../../src/platform/platformAdapters.types';
 import { createRelayTelemetry } from '../../src/services/telemetry/relayTelemetry';
 import { createFakeHaptics } from '../../test/fakes/fakeDevice';
+import { createFakeMicrophone, createFakeTranscriber } from '../../test/fakes/fakeDictation';
 import { createFakeForegroundService } from '../../test/fakes/fakeForegroundService';
 import { createFakeDeviceLock, createFakeTrackingPermission } from '../../test/fakes/fakePrivacy';
 import type { BackendConfig } from '../backendConfig';
@@ -48,6 +49,8 @@ export function createStandInAdapters(config: BackendConfig) {
     haptics: createFakeHaptics(),
     hardwareKeyboard: browserHardwareKeyboard,
     clipboard: browserClipboard,
+    microphone: createFakeMicrophone(),
+    deviceTranscriber: createFakeTranscriber(),
     externalApps: createBrowserExternalApps(),
     readAsset: readBrowserAsset,
     filePicker: browserFilePicker,

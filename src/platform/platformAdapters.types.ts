@@ -9,6 +9,7 @@ import type {
   Haptics,
   NetworkMonitor,
 } from './device.types';
+import type { Microphone, Transcriber } from './dictation.types';
 import type { FilePicker, FileStore } from './files.types';
 import type { ForegroundService } from './foregroundService.types';
 import type { HardwareKeyboard } from './hardwareKeyboard.types';
@@ -43,6 +44,9 @@ export interface PlatformAdapters {
   haptics: Haptics;
   hardwareKeyboard: HardwareKeyboard;
   clipboard: Clipboard;
+  microphone: Microphone;
+  /** The OS's speech recognizer. It never uses the network. */
+  deviceTranscriber: Transcriber;
   externalApps: ExternalApps;
   readAsset: ReadAsset;
   filePicker: FilePicker;

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Host } from './host.types';
+import type { SessionTarget } from './session.types';
 
 export type RootStackParamList = {
   Hosts: undefined;
@@ -21,6 +22,9 @@ export type RootStackParamList = {
   ThemeEditor: { themeId?: string } | undefined;
   Shortcuts: undefined;
   ShortcutEditor: { shortcutId?: string } | undefined;
+  /** Opens at the inbox item `itemId`, if given. `quotedText` is appended to the draft. */
+  Chat: { target: SessionTarget; itemId?: string; quotedText?: string };
+  Dictation: undefined;
   Inbox: undefined;
   Request: { itemId: string };
   PairedComputers: undefined;

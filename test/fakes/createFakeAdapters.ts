@@ -9,6 +9,7 @@ import {
   createFakeHaptics,
   createFakeNetwork,
 } from './fakeDevice';
+import { createFakeMicrophone, createFakeTranscriber } from './fakeDictation';
 import { createFakeFilePicker, createFakeFileStore } from './fakeFiles';
 import { createFakeForegroundService } from './fakeForegroundService';
 import { createFakeHardwareKeyboard } from './fakeHardwareKeyboard';
@@ -60,6 +61,8 @@ export function createFakeAdapters() {
     haptics: createFakeHaptics(),
     hardwareKeyboard: createFakeHardwareKeyboard(),
     clipboard: createFakeClipboard(),
+    microphone: createFakeMicrophone(),
+    deviceTranscriber: createFakeTranscriber(),
     externalApps: createFakeExternalApps(),
     readAsset: (assetId: number) => Promise.resolve(Uint8Array.of(assetId)),
     filePicker: createFakeFilePicker(),

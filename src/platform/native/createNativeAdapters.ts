@@ -13,10 +13,12 @@ import { nativeFilePicker, nativeFileStore } from './nativeFiles';
 import { createNativeForegroundService } from './nativeForegroundService';
 import { createNativeHardwareKeyboard } from './nativeHardwareKeyboard';
 import { nativeImagePicker } from './nativeImagePicker';
+import { nativeMicrophone } from './nativeMicrophone';
 import { createNativeNetwork } from './nativeNetwork';
 import { nativeDeviceLock, nativeTrackingPermission, nativeUncaughtErrors } from './nativePrivacy';
 import { nativeSecureStore, nativeStorage } from './nativeStorage';
 import { connectTcp } from './nativeTcp';
+import { nativeTranscriber } from './nativeTranscriber';
 import { openDatagramSocket } from './nativeUdp';
 import { connectWebSocket } from './nativeWebSocket';
 
@@ -42,6 +44,8 @@ export function createNativeAdapters(): PlatformAdapters {
     haptics: nativeHaptics,
     hardwareKeyboard: createNativeHardwareKeyboard(nativeDeviceInfo.operatingSystem),
     clipboard: nativeClipboard,
+    microphone: nativeMicrophone,
+    deviceTranscriber: nativeTranscriber,
     externalApps: nativeExternalApps,
     readAsset,
     filePicker: nativeFilePicker,

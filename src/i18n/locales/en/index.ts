@@ -1,7 +1,10 @@
 import background from './background.json';
 import backup from './backup.json';
+import chat from './chat.json';
 import common from './common.json';
+import dictation from './dictation.json';
 import diff from './diff.json';
+import chatErrors from './errors.chat.json';
 import coreErrors from './errors.core.json';
 import envelopeErrors from './errors.envelope.json';
 import etErrors from './errors.et.json';
@@ -33,9 +36,12 @@ import themes from './themes.json';
 export const englishResources = {
   background,
   backup,
+  chat,
   common,
+  dictation,
   diff,
   errors: {
+    ...chatErrors,
     ...coreErrors,
     ...envelopeErrors,
     ...etErrors,
