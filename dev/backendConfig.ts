@@ -27,6 +27,8 @@ export const backendConfigSchema = z.object({
   hosts: z.array(demoHostConfigSchema),
   /** Whether a newly seeded demo starts with a few open sessions. */
   shouldOpenSessions: z.boolean().optional(),
+  /** Whether notifications appear over the app. They always appear on the lock screen. */
+  shouldShowBanners: z.boolean().optional(),
   /** Whether a newly seeded demo is paired, and has scripted agents that ask for answers. */
   shouldStartAgents: z.boolean().optional(),
 });

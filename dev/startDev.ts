@@ -58,7 +58,12 @@ async function startDev(): Promise<void> {
   await Promise.all(Object.values(backend.hosts).map((host) => host.provisionHome()));
   const hasTmux = findProgram('tmux') !== undefined;
   await addResource(
-    publishConfig({ ...backend.config, shouldOpenSessions: hasTmux, shouldStartAgents: hasTmux }),
+    publishConfig({
+      ...backend.config,
+      shouldOpenSessions: hasTmux,
+      shouldStartAgents: hasTmux,
+      shouldShowBanners: true,
+    }),
   );
 
   const metros = [
