@@ -1,0 +1,49 @@
+import type { i18n as I18n } from 'i18next';
+import { itemKindSchema } from '../../protocols/envelope/payloads';
+import type { NotificationButton, NotificationConfiguration } from '../../types/notification.types';
+
+/** `opensApp` applies to Approve and Reply: see `mustOpenAppToAnswer`. */
+export function buildConfiguration(i18n: I18n, opensApp: boolean): NotificationConfiguration {
+  const approve: NotificationButton = {
+    type: 'approve',
+    title: i18n.t('inbox:actions.approve'),
+    requiresUnlock: true,
+    opensApp,
+  };
+  const deny: NotificationButton = {
+    type: 'deny',
+    title: i18n.t('inbox:actions.deny'),
+    requiresUnlock: false,
+    opensApp: false,
+  };
+  const review: NotificationButton = {
+    type: 'open',
+    title: i18n.t('inbox:actions.review'),
+    requiresUnlock: true,
+    opensApp: true,
+  };
+  const buildReply = (placeholder: string, submitButtonTitle: string): NotificationButton => ({
+    type: 'reply',
+    title: i18n.t('inbox:actions.reply'),
+    requiresUnlock: true,
+    opensApp,
+    textInput: { placeholder, submitButtonTitle },
+  });
+  const denyWithText = buildReply(
+    i18n.t('inbox:reply.approvalPlaceholder'),
+    i18n.t('inbox:reply.denyAndSend'),
+  );
+  const answer = buildReply(i18n.t('inbox:reply.fieldLabel'), i18n.t('notifications:send'));
+
+  return {
+    categories: [
+      { id: 'approval', buttons: [approve, deny, denyWithText] },
+      { id: 'review', buttons: [review, deny, denyWithText] },
+      { id: 'question', buttons: [answer] },
+    ],
+    channels: itemKindSchema.options.map((id) => ({
+      id,
+      name: i18n.t(`notifications:kinds.${id}.title`),
+    })),
+  };
+}
