@@ -2,6 +2,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { useTranslation } from 'react-i18next';
 import { BackButton } from '../components/ui/BackButton';
 import { fontFamilies, textVariants } from '../theme/tokens';
+import { renderFileRoutes } from './routes/fileRoutes';
 import { renderHostRoutes } from './routes/hostRoutes';
 import { renderInboxRoutes } from './routes/inboxRoutes';
 import { renderPrivacyRoutes } from './routes/privacyRoutes';
@@ -30,6 +31,7 @@ export function RootNavigator() {
       {renderHostRoutes(i18n)}
       {renderTerminalRoutes(i18n)}
       {renderInboxRoutes(i18n)}
+      {renderFileRoutes(i18n)}
       {renderSettingsRoutes(i18n)}
       {renderThemeRoutes(i18n)}
       {renderShortcutRoutes(i18n)}

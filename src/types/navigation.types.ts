@@ -25,6 +25,10 @@ export type RootStackParamList = {
   /** Opens at the inbox item `itemId`, if given. `quotedText` is appended to the draft. */
   Chat: { target: SessionTarget; itemId?: string; quotedText?: string };
   Dictation: undefined;
+  Changes: { target: SessionTarget };
+  /** `path` is absolute. */
+  FileViewer: { hostId: string; path: string };
+  Downloads: undefined;
   Inbox: undefined;
   Request: { itemId: string };
   PairedComputers: undefined;
