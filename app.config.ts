@@ -24,6 +24,11 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     appleTeamId: z.string().optional().parse(process.env.APPLE_TEAM_ID),
     supportsTablet: true,
+    entitlements: {
+      // Also the keychain access group that the notification service extension can read.
+      'com.apple.security.application-groups': [`group.${APPLICATION_ID}`],
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    },
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Holdfast connects to your computers on this network.',
       // A backup cannot hold the secrets, so it holds none of the records that refer to them.
@@ -58,7 +63,14 @@ const config: ExpoConfig = {
     ],
     ['expo-local-authentication', { faceIDPermission }],
     'expo-localization',
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: ACCENT_COLOR,
+        enableBackgroundRemoteNotifications: true,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission }],
     [
       'expo-speech-recognition',
@@ -74,6 +86,7 @@ const config: ExpoConfig = {
           'This tells us how you found Holdfast. Every feature works if you decline.',
       },
     ],
+    '@bacons/apple-targets',
     'react-native-quick-crypto',
     ['./plugins/withAsyncStorageSize', { sizeMegabytes: 256 }],
     './plugins/withForegroundService',

@@ -6,6 +6,7 @@ import { createCoreRuntime } from './runtime/createCoreRuntime';
 import { createDownloadRuntime } from './runtime/createDownloadRuntime';
 import { createHostRuntime } from './runtime/createHostRuntime';
 import { createInboxRuntime } from './runtime/createInboxRuntime';
+import { createNotificationRuntime } from './runtime/createNotificationRuntime';
 import { createPairingRuntime } from './runtime/createPairingRuntime';
 import { createPrivacyRuntime } from './runtime/createPrivacyRuntime';
 import { createSearchRuntime } from './runtime/createSearchRuntime';
@@ -45,5 +46,5 @@ export function createAppRuntime(adapters: PlatformAdapters) {
     ...createPrivacyRuntime(core),
     ...createTelemetryRuntime(core, inbox, sessions.sessionService),
   };
-  return { ...areas, ...createBackupRuntime(areas) };
+  return { ...areas, ...createBackupRuntime(areas), ...createNotificationRuntime(areas) };
 }

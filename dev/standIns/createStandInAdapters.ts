@@ -23,6 +23,7 @@ import {
   STORAGE_KEY_PREFIX,
 } from './browserStorage';
 import { browserUncaughtErrors } from './browserUncaughtErrors';
+import { createStandInPushChannel } from './notifications/standInPushChannel';
 import { createStandInFetch } from './standInFetch';
 import { createStandInNetwork } from './standInNetwork';
 
@@ -31,6 +32,9 @@ export type StandInAdapters = ReturnType<typeof createStandInAdapters>;
 export function createStandInAdapters(config: BackendConfig) {
   const network = createStandInNetwork(localStorage);
   const fetch = createStandInFetch(network);
+  const appState = createBrowserAppState();
+  const device = createBrowserDeviceInfo();
+  const { shouldShowBanners = false } = config;
 
   return {
     ...createBridgeSockets({ createWebSocket: () => new WebSocket(config.bridgeUrl), network }),
@@ -40,8 +44,8 @@ export function createStandInAdapters(config: BackendConfig) {
     storage: createBrowserStorage(STORAGE_KEY_PREFIX),
     secureStore: createBrowserStorage(SECURE_STORE_KEY_PREFIX),
     network,
-    appState: createBrowserAppState(),
-    device: createBrowserDeviceInfo(),
+    appState,
+    device,
     deviceLock: createFakeDeviceLock((promptMessage) => confirm(promptMessage)),
     trackingPermission: createFakeTrackingPermission(),
     uncaughtErrors: browserUncaughtErrors,
@@ -57,5 +61,6 @@ export function createStandInAdapters(config: BackendConfig) {
     imagePicker: createBrowserImagePicker(),
     fileStore: browserFileStore,
     foregroundService: createFakeForegroundService(),
+    pushChannel: createStandInPushChannel({ device, appState, shouldShowBanners }),
   } satisfies PlatformAdapters;
 }

@@ -1,4 +1,5 @@
 import { ConnectionPromptSheet } from '../components/connection/ConnectionPromptSheet';
+import { NotificationRouter } from '../components/notifications/NotificationRouter';
 import { SearchOverlay } from '../components/search/SearchOverlay';
 import { BackgroundTerminal } from '../components/terminal/BackgroundTerminal';
 
@@ -7,6 +8,7 @@ export function AppOverlays() {
   return (
     <>
       <BackgroundTerminal />
+      <NotificationRouter />
       <SearchOverlay />
       <ConnectionPromptSheet />
     </>

@@ -5,6 +5,7 @@ import { fontFamilies, textVariants } from '../theme/tokens';
 import { renderFileRoutes } from './routes/fileRoutes';
 import { renderHostRoutes } from './routes/hostRoutes';
 import { renderInboxRoutes } from './routes/inboxRoutes';
+import { renderNotificationRoutes } from './routes/notificationRoutes';
 import { renderPrivacyRoutes } from './routes/privacyRoutes';
 import { renderSettingsRoutes } from './routes/settingsRoutes';
 import { renderShortcutRoutes } from './routes/shortcutRoutes';
@@ -33,6 +34,7 @@ export function RootNavigator() {
       {renderInboxRoutes(i18n)}
       {renderFileRoutes(i18n)}
       {renderSettingsRoutes(i18n)}
+      {renderNotificationRoutes(i18n)}
       {renderThemeRoutes(i18n)}
       {renderShortcutRoutes(i18n)}
       {renderPrivacyRoutes(i18n)}

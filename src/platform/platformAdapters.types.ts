@@ -21,6 +21,7 @@ import type {
   TrackingPermission,
   UncaughtErrorMonitor,
 } from './privacy.types';
+import type { NotificationResponder, PushChannel } from './push.types';
 import type { KeyValueStorage, SecureStore } from './storage.types';
 
 /** Everything that services know about the device. An entry point supplies it. */
@@ -53,4 +54,7 @@ export interface PlatformAdapters {
   imagePicker: ImagePicker;
   fileStore: FileStore;
   foregroundService: ForegroundService;
+  pushChannel: PushChannel;
+  /** Absent on Android, where a background task runs the JavaScript services. */
+  notificationResponder?: NotificationResponder;
 }

@@ -8,6 +8,7 @@ export type RootStackParamList = {
   SessionPicker: { hostId: string };
   Settings: undefined;
   General: undefined;
+  Notifications: undefined;
   Keys: undefined;
   KeyDetail: { keyId: string };
   Privacy: undefined;

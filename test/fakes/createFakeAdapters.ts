@@ -20,6 +20,7 @@ import {
   createFakeTrackingPermission,
   createFakeUncaughtErrors,
 } from './fakePrivacy';
+import { createFakePushChannel } from './fakePushChannel';
 import { createFakeSecureStore, createFakeStorage } from './fakeStorage';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
@@ -69,5 +70,6 @@ export function createFakeAdapters() {
     imagePicker: fakeImagePicker,
     fileStore: createFakeFileStore(),
     foregroundService: createFakeForegroundService(),
+    pushChannel: createFakePushChannel(),
   } satisfies PlatformAdapters;
 }

@@ -15,7 +15,9 @@ import { createNativeHardwareKeyboard } from './nativeHardwareKeyboard';
 import { nativeImagePicker } from './nativeImagePicker';
 import { nativeMicrophone } from './nativeMicrophone';
 import { createNativeNetwork } from './nativeNetwork';
+import { createNativeNotificationResponder } from './nativeNotificationResponder';
 import { nativeDeviceLock, nativeTrackingPermission, nativeUncaughtErrors } from './nativePrivacy';
+import { createNativePushChannel } from './nativePushChannel';
 import { nativeSecureStore, nativeStorage } from './nativeStorage';
 import { connectTcp } from './nativeTcp';
 import { nativeTranscriber } from './nativeTranscriber';
@@ -52,5 +54,7 @@ export function createNativeAdapters(): PlatformAdapters {
     imagePicker: nativeImagePicker,
     fileStore: nativeFileStore,
     foregroundService: createNativeForegroundService(),
+    pushChannel: createNativePushChannel(nativeDeviceInfo.operatingSystem),
+    notificationResponder: createNativeNotificationResponder(),
   };
 }

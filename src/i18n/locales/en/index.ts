@@ -23,6 +23,7 @@ import files from './files.json';
 import hosts from './hosts.json';
 import inbox from './inbox.json';
 import keys from './keys.json';
+import notifications from './notifications.json';
 import pairing from './pairing.json';
 import privacy from './privacy.json';
 import search from './search.json';
@@ -61,6 +62,7 @@ export const englishResources = {
   hosts,
   inbox,
   keys,
+  notifications,
   pairing,
   privacy,
   search,
