@@ -145,3 +145,17 @@ it('emits only the latest screen after a pause', async () => {
 
   expect(chunks).toEqual([expect.stringContaining('latest')]);
 });
+
+it.each([
+  ['a wrap', ['0123456789ab'], true],
+  ['a wrap after a wide character', ['01234567漢ab'], true],
+  ['a change to both wrapped rows', ['0123456789ab', 'c\x1b[HX'], true],
+  ['a full row and a line break', ['0123456789\r\nab'], false],
+  ['erasing the wrapped row', ['0123456789ab', '\x1b[H\x1b[K'], false],
+])(
+  'after %s, tells the terminal whether row 2 continues row 1',
+  async (_name, outputs, isWrapped) => {
+    const { terminal } = await emulateTerminal(showOutputs(...outputs).chunks);
+    expect(terminal.buffer.active.getLine(1)?.isWrapped).toBe(isWrapped);
+  },
+);

@@ -58,6 +58,7 @@ export function createGridEditor(base: Screen) {
         continue;
       }
       if (columnIndex === columnCount) {
+        cells[columnCount - 1] = { ...(cells.at(-1) ?? BLANK_CELL), isWrapped: true };
         columnIndex = 0;
         feedLine();
         cells = getWritableRow();

@@ -25,14 +25,19 @@ function areRowsEqual(left: Row, right: Row): boolean {
   );
 }
 
+function isRowWrapped(screen: Screen | undefined, rowIndex: number): boolean {
+  return screen?.rows[rowIndex]?.at(-1)?.isWrapped === true;
+}
+
 /** Draws the first `columnCount` cells of `row`, starting with the cursor in the first column. */
-function renderRow(row: Row, columnCount: number): string {
+function renderRow(row: Row, columnCount: number, isContinuation: boolean): string {
   let endIndex = Math.min(row.length, columnCount);
   while (areCellsEqual(BLANK_CELL, row[endIndex - 1])) {
     endIndex -= 1;
   }
   let { style } = BLANK_CELL;
-  let output = `${CSI}${style}m${CSI}K`;
+  // Erasing the line, unlike erasing its cells, also separates it from a wrapped row above.
+  let output = `${CSI}${style}m${CSI}${isContinuation ? `${columnCount}X` : 'K'}`;
   let columnIndex = 0;
   while (columnIndex < endIndex) {
     const cell = row[columnIndex] ?? BLANK_CELL;
@@ -54,8 +59,17 @@ function renderRows(previous: Screen | undefined, next: Screen, size: TerminalSi
   let output = '';
   for (let rowIndex = 0; rowIndex < size.rows; rowIndex++) {
     const row = next.rows[rowIndex] ?? [];
-    if (!previous || !areRowsEqual(row, previous.rows[rowIndex] ?? [])) {
-      output += `${CSI}${rowIndex + 1}H${renderRow(row, size.columns)}`;
+    const isContinuation = isRowWrapped(next, rowIndex - 1);
+    const isNewlyWrapped =
+      rowIndex < size.rows - 1 && isRowWrapped(next, rowIndex) && !isRowWrapped(previous, rowIndex);
+    if (isNewlyWrapped) {
+      // Printing across the margin makes the terminal copy both rows as one line.
+      output += `${CSI}${rowIndex + 1};${size.columns}H  `;
+    }
+    const hasWrapChanged =
+      isNewlyWrapped || isContinuation !== isRowWrapped(previous, rowIndex - 1);
+    if (!previous || hasWrapChanged || !areRowsEqual(row, previous.rows[rowIndex] ?? [])) {
+      output += `${CSI}${rowIndex + 1}H${renderRow(row, size.columns, isContinuation)}`;
     }
   }
   return output;

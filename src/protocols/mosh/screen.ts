@@ -12,6 +12,8 @@ export interface Cell {
   readonly isWide: boolean;
   /** The parameters of an SGR sequence that starts with a reset, such as `0;1;31`. */
   readonly style: string;
+  /** Set on the last cell of a row whose line continues on the next row. */
+  readonly isWrapped?: boolean;
 }
 
 export type Row = readonly Cell[];
