@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { createElement, Fragment } from 'react';
 import { App } from '../src/App';
 import { createAppRuntime } from '../src/createAppRuntime';
 import { BACKEND_CONFIG_PATH, backendConfigSchema } from './backendConfig';
@@ -8,6 +8,7 @@ import { seedDemo } from './demo/seedDemo';
 import { startDemoAgents } from './demo/startDemoAgents';
 import { exposeDevControls } from './devControls';
 import { createStandInAdapters } from './standIns/createStandInAdapters';
+import { SystemOverlay } from './standIns/notifications/SystemOverlay';
 import { standInComponents } from './standIns/standInComponents';
 
 async function startPreview(): Promise<void> {
@@ -29,7 +30,12 @@ async function startPreview(): Promise<void> {
   }
 
   registerRootComponent(() =>
-    createElement(App, { runtime, components: standInComponents, onReady }),
+    createElement(
+      Fragment,
+      null,
+      createElement(App, { runtime, components: standInComponents, onReady }),
+      createElement(SystemOverlay, { channel: adapters.pushChannel }),
+    ),
   );
 }
 

@@ -28,6 +28,7 @@
       }
       fieldset {
         display: flex;
+        flex-wrap: wrap;
         gap: 6px;
         margin: 0;
         padding: 6px;
@@ -91,7 +92,9 @@
     <iframe title="Holdfast"></iframe>
     <fieldset aria-label="Dev controls" disabled>
       <label><input id="network" type="checkbox" checked /> Network</label>
+      <label><input id="permission" type="checkbox" /> Notifications</label>
       <label><input id="tablet" type="checkbox" /> Tablet size</label>
+      <button id="lock">Lock phone</button>
       <button id="crash">Test crash</button>
       <button value="relaunchApp">Force-quit</button>
       <button value="resetInstall">Fresh install</button>
@@ -100,14 +103,22 @@
     <script>
       const frame = document.querySelector('iframe');
       const panel = document.querySelector('fieldset');
+      const permissionSwitch = document.querySelector('#permission');
       const networkSwitch = document.querySelector('#network');
 
       frame.addEventListener('appready', () => {
         const controls = frame.contentWindow.holdfastDev;
-        const { network } = controls.adapters;
+        const { network, pushChannel } = controls.adapters;
         panel.disabled = false;
         networkSwitch.checked = network.isOnline();
         networkSwitch.onchange = () => network.setOnline(networkSwitch.checked);
+        const showPermission = ({ permission }) =>
+          (permissionSwitch.checked = permission === 'granted');
+        showPermission(pushChannel.getState());
+        pushChannel.store.subscribe(showPermission);
+        permissionSwitch.onchange = () =>
+          pushChannel.setPermission(permissionSwitch.checked ? 'granted' : 'denied');
+        document.querySelector('#lock').onclick = () => pushChannel.setLocked(true);
         document.querySelector('#crash').onclick = controls.triggerTestCrash;
         for (const button of panel.querySelectorAll('button[value]')) {
           button.onclick = () => {

@@ -4,6 +4,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useInboxStore } from '../../hooks/useInboxStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePairingStore } from '../../hooks/usePairingStore';
+import { NotificationPermissionNotice } from '../notifications/NotificationPermissionNotice';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Notice } from '../ui/Notice';
 
@@ -17,6 +18,9 @@ export function InboxNotices({ refresh }: InboxNoticesProps) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const syncState = useInboxStore((state) => state.syncState);
+  const isPaired = usePairingStore(({ pairings }) =>
+    pairings.some(({ state }) => state === 'active'),
+  );
   const endedPairing = usePairingStore(({ pairings }) =>
     pairings.find(({ state }) => state !== 'active'),
   );
@@ -44,6 +48,7 @@ export function InboxNotices({ refresh }: InboxNoticesProps) {
           }}
         />
       )}
+      {isPaired && <NotificationPermissionNotice />}
     </>
   );
 }

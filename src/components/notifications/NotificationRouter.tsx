@@ -6,7 +6,7 @@ import { combineUnsubscribes } from '../../utils/combineUnsubscribes';
 
 /** Opens the item of a tapped notification, including the tap that launched the app. */
 export function NotificationRouter() {
-  const { notificationService } = useAppRuntime();
+  const { notificationService, inboxService } = useAppRuntime();
   const container = use(NavigationContainerRefContext);
   const navigation = useAppNavigation();
 
@@ -16,8 +16,14 @@ export function NotificationRouter() {
     }
     const openItem = () => {
       const { itemIdToOpen: itemId } = notificationService.getState();
-      if (itemId !== undefined && container.isReady()) {
-        notificationService.clearItemToOpen();
+      if (itemId === undefined || !container.isReady()) {
+        return;
+      }
+      notificationService.clearItemToOpen();
+      const item = inboxService.readItem(itemId);
+      if (item?.kind === 'question' && item.sessionTarget) {
+        navigation.navigate('Chat', { target: item.sessionTarget, itemId });
+      } else {
         navigation.navigate('Request', { itemId });
       }
     };
@@ -25,7 +31,7 @@ export function NotificationRouter() {
       container.addListener('ready', openItem),
       notificationService.onChange(openItem),
     ]);
-  }, [container, navigation, notificationService]);
+  }, [container, navigation, notificationService, inboxService]);
 
   return null;
 }

@@ -3,6 +3,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Agent } from '../../protocols/envelope/payloads';
 import { AGENT_NAMES } from '../../protocols/envelope/payloads';
+import { NotificationPermissionNotice } from '../notifications/NotificationPermissionNotice';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -25,6 +26,7 @@ export function PairingComplete({ computerName, hookedAgents }: PairingCompleteP
   return (
     <Screen footer={<Button label={t('common:done')} onPress={() => navigation.goBack()} />}>
       <PairingHero title={title} message={t('done.message')} />
+      <NotificationPermissionNotice />
       {hookedAgents && (
         <ListGroup>
           <ListRow icon="check" tone="success" title={t('done.testArrived')} />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { NotificationsRow } from '../notifications/NotificationsRow';
 import { PairedComputersRow } from '../pairing/PairedComputersRow';
 import { ListGroup } from '../ui/ListGroup';
 import { Section } from '../ui/Section';
@@ -10,6 +11,7 @@ export function AgentsSection() {
     <Section title={t('sections.agents')}>
       <ListGroup>
         <PairedComputersRow />
+        <NotificationsRow />
       </ListGroup>
     </Section>
   );

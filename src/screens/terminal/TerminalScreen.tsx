@@ -4,6 +4,7 @@ import { SidebarLayout } from '../../components/sidebar/SidebarLayout';
 import { SessionTerminal } from '../../components/terminal/SessionTerminal';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useSessionStore } from '../../hooks/useSessionStore';
+import { useVisibleSession } from '../../hooks/useVisibleSession';
 import type { ScreenProps } from '../../types/navigation.types';
 
 export function TerminalScreen({ navigation }: ScreenProps<'Terminal'>) {
@@ -12,6 +13,7 @@ export function TerminalScreen({ navigation }: ScreenProps<'Terminal'>) {
     sessions.find(({ id }) => id === activeSessionId),
   );
   const shouldClose = useIsFocused() && !session;
+  useVisibleSession(session?.state === 'live' ? session : undefined);
 
   useEffect(() => {
     if (shouldClose) {
