@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCredentialStore } from '../../hooks/useCredentialStore';
 import { useTheme } from '../../hooks/useThemeStore';
+import { DownloadsSettingsRow } from '../downloads/DownloadsSettingsRow';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
@@ -38,6 +39,7 @@ export function TerminalSection() {
           hasChevron
           onPress={() => navigation.navigate('Keys')}
         />
+        <DownloadsSettingsRow />
       </ListGroup>
     </Section>
   );

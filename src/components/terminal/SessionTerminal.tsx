@@ -9,6 +9,8 @@ import { useSearchStore } from '../../hooks/useSearchStore';
 import { useTerminalPaste } from '../../hooks/useTerminalPaste';
 import { useTerminalView } from '../../hooks/useTerminalView';
 import type { OpenSession } from '../../types/session.types';
+import { AttachmentSheet } from '../attachments/AttachmentSheet';
+import { DownloadSheet } from '../downloads/DownloadSheet';
 import { HostAppearanceSheet } from '../themes/HostAppearanceSheet';
 import { ComposerSheet } from './ComposerSheet';
 import { KeyBar } from './KeyBar';
@@ -18,6 +20,7 @@ import { SelectionBar } from './SelectionBar';
 import { TerminalFrame } from './TerminalFrame';
 import { TerminalMenu } from './TerminalMenu';
 import { TerminalOverlay } from './TerminalOverlay';
+import { useFileTransfers } from './useFileTransfers';
 
 interface SessionTerminalProps {
   session: OpenSession;
@@ -35,7 +38,8 @@ export function SessionTerminal({ session }: SessionTerminalProps) {
   const isSearchOpen = useSearchStore((state) => state.isOpen);
   const [link, setLink] = useState({ isOpen: false, url: '' });
   const { requestPaste, pasteClipboard, confirmation } = useTerminalPaste(session.id);
-  const sheets = [menu, composer, appearance, link, confirmation];
+  const { attachment, downloadSheet, menuActions } = useFileTransfers(session);
+  const sheets = [menu, composer, appearance, link, confirmation, attachment, downloadSheet];
   const isCovered = isSearchOpen || sheets.some((sheet) => sheet.isOpen);
   const { webViewProps, backgroundColor, hasSelection, isScrolledBack, runCommand } =
     useTerminalView(session, {
@@ -73,6 +77,7 @@ export function SessionTerminal({ session }: SessionTerminalProps) {
       </View>
       <TerminalMenu
         {...menu}
+        {...menuActions}
         session={session}
         onPaste={pasteClipboard}
         onCompose={composer.onOpen}
@@ -81,6 +86,8 @@ export function SessionTerminal({ session }: SessionTerminalProps) {
       />
       <HostAppearanceSheet {...appearance} hostId={session.hostId} />
       <ComposerSheet {...composer} session={session} onSend={requestPaste} />
+      <AttachmentSheet attachment={attachment} />
+      <DownloadSheet {...downloadSheet} target={session} />
       <PasteConfirmSheet {...confirmation} />
       <LinkSheet {...link} onClose={() => setLink({ ...link, isOpen: false })} />
     </TerminalFrame>

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { toSessionTarget } from '../../services/sessions/sessionTarget';
 import type { OpenSession } from '../../types/session.types';
 import type { IconName } from '../ui/Icon';
 
@@ -12,6 +14,9 @@ export interface MenuTile {
 
 export interface MenuTileOptions {
   session: OpenSession;
+  onDownload: () => void;
+  onPasteImage: () => void;
+  onPasteFile: () => void;
   onPaste: () => void;
   onCompose: () => void;
   onSelectText: () => void;
@@ -20,15 +25,29 @@ export interface MenuTileOptions {
 
 /** Returns the tiles of the terminal menu, in reading order. */
 export function useMenuTiles({
+  session,
+  onDownload,
+  onPasteImage,
+  onPasteFile,
   onPaste,
   onCompose,
   onSelectText,
   onChooseTheme,
 }: MenuTileOptions): MenuTile[] {
-  const { t } = useTranslation(['terminal', 'search', 'themes']);
+  const { t } = useTranslation(['terminal', 'search', 'themes', 'files']);
   const { searchService } = useAppRuntime();
+  const navigation = useAppNavigation();
+  const target = toSessionTarget(session);
   return [
+    {
+      label: t('files:changes.title'),
+      icon: 'git-branch',
+      onPress: () => navigation.navigate('Changes', { target }),
+    },
     { label: t('search:title'), icon: 'search', onPress: searchService.openSearch },
+    { label: t('files:download.action'), icon: 'download', onPress: onDownload },
+    { label: t('files:attachment.pasteImage'), icon: 'image', onPress: onPasteImage },
+    { label: t('files:attachment.pasteFile'), icon: 'paperclip', onPress: onPasteFile },
     { label: t('menu.paste'), icon: 'clipboard', onPress: onPaste },
     { label: t('composer.title'), icon: 'edit-3', onPress: onCompose },
     { label: t('menu.selectText'), icon: 'copy', onPress: onSelectText },

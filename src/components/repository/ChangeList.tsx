@@ -1,0 +1,69 @@
+import { xor } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { DiffFile } from '../../services/diff/diff.types';
+import { joinPath } from '../../services/files/remotePath';
+import { buildChangeRows, getDefaultExpandedKeys } from '../../services/repository/buildChangeRows';
+import { formatQuote } from '../../services/repository/formatQuote';
+import type { RepositoryChanges } from '../../services/repository/readChanges';
+import type { SessionTarget } from '../../types/session.types';
+import { Button } from '../ui/Button';
+import { ScreenFooter } from '../ui/Screen';
+import { ChangeRowView } from './ChangeRowView';
+import { ChangeSummary } from './ChangeSummary';
+import { RefreshableList } from './RefreshableList';
+
+interface ChangeListProps {
+  target: SessionTarget;
+  changes: RepositoryChanges;
+  refresh: Action<[]>;
+}
+
+export function ChangeList({ target, changes, refresh }: ChangeListProps) {
+  const { t } = useTranslation('files');
+  const navigation = useAppNavigation();
+  const [expandedKeys, setExpandedKeys] = useState(() => getDefaultExpandedKeys(changes));
+  const rows = useMemo(() => buildChangeRows(changes, expandedKeys), [changes, expandedKeys]);
+
+  function quoteFiles(files: DiffFile[]): void {
+    const quotedText = formatQuote(files) || undefined;
+    navigation.navigate('Chat', { target, quotedText }, { pop: true });
+  }
+
+  function quoteExpandedFiles(): void {
+    quoteFiles(rows.flatMap((row) => (row.type === 'header' && row.isExpanded ? [row.file] : [])));
+  }
+
+  function openFile(file: DiffFile): void {
+    const path = joinPath(changes.rootDirectory, file.path);
+    navigation.navigate('FileViewer', { hostId: target.hostId, path });
+  }
+
+  return (
+    <>
+      <RefreshableList
+        data={rows}
+        refresh={refresh}
+        ListHeaderComponent={<ChangeSummary changes={changes} />}
+        renderItem={({ item: row }) => (
+          <ChangeRowView
+            row={row}
+            onToggle={() => setExpandedKeys((keys) => xor(keys, [row.key]))}
+            onOpenFile={openFile}
+            onQuote={quoteFiles}
+          />
+        )}
+      />
+      <ScreenFooter>
+        <Button
+          variant="secondary"
+          icon="message-square"
+          label={t('changes.askAgent')}
+          onPress={quoteExpandedFiles}
+        />
+      </ScreenFooter>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import type { Action } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFileTree } from '../../hooks/useFileTree';
+import type { DirectoryEntry } from '../../services/files/remoteFiles';
+import { EmptyState } from '../ui/EmptyState';
+import { ListGroupItem } from '../ui/ListGroup';
+import { QueryPlaceholder } from './QueryPlaceholder';
+import { RefreshableList } from './RefreshableList';
+import { TreeRowView } from './TreeRowView';
+
+interface FileTreeProps {
+  hostId: string;
+  /** Read once: give the tree a new key for another directory. */
+  directory: string;
+  refresh: Action<[]>;
+}
+
+export function FileTree({ hostId, directory, refresh }: FileTreeProps) {
+  const { t } = useTranslation('files');
+  const navigation = useAppNavigation();
+  const { rootListing, rows, toggleDirectory } = useFileTree(hostId, directory);
+
+  function openEntry({ kind, path }: DirectoryEntry): void {
+    if (kind === 'directory') {
+      toggleDirectory(path);
+    } else {
+      navigation.navigate('FileViewer', { hostId, path });
+    }
+  }
+
+  if (!rootListing.entries) {
+    return <QueryPlaceholder error={rootListing.error} retry={refresh} />;
+  }
+  return (
+    <RefreshableList
+      data={rows}
+      refresh={refresh}
+      ListEmptyComponent={<EmptyState icon="folder" title={t('emptyDirectory')} />}
+      renderItem={({ item: row, index }) => (
+        <ListGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
+          <TreeRowView row={row} onPress={openEntry} />
+        </ListGroupItem>
+      )}
+    />
+  );
+}

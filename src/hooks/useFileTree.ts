@@ -1,0 +1,23 @@
+import { useQueries } from '@tanstack/react-query';
+import { xor } from 'es-toolkit';
+import { useState } from 'react';
+import type { DirectoryListing } from '../services/repository/buildTreeRows';
+import { buildTreeRows } from '../services/repository/buildTreeRows';
+import { useAppRuntime } from './useAppRuntime';
+import { createDirectoryQuery } from './useRemoteFiles';
+
+/** Returns the visible rows under `rootDirectory`. A directory is listed when it is expanded. */
+export function useFileTree(hostId: string, rootDirectory: string) {
+  const { connectionService } = useAppRuntime();
+  const [expandedPaths, setExpandedPaths] = useState([rootDirectory]);
+  const listings = useQueries({
+    queries: expandedPaths.map((path) => createDirectoryQuery(connectionService, hostId, path)),
+  }).map(({ data, error }): DirectoryListing => ({ entries: data, error: error ?? undefined }));
+  const listingsByPath = new Map(expandedPaths.map((path, index) => [path, listings[index] ?? {}]));
+
+  return {
+    rootListing: listingsByPath.get(rootDirectory) ?? {},
+    rows: buildTreeRows(rootDirectory, listingsByPath),
+    toggleDirectory: (path: string) => setExpandedPaths((paths) => xor(paths, [path])),
+  };
+}

@@ -1,0 +1,43 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import type { ConnectionService } from '../services/connections/connection.types';
+import { listRemoteDirectory } from '../services/files/remoteFiles';
+import type { RemoteLocation } from '../services/files/remotePath';
+import { getActivePaneDirectory } from '../services/multiplexers/paneCommands';
+import { requireSuccess } from '../services/remoteCommand/requireSuccess';
+import type { SessionTarget } from '../types/session.types';
+import { useAppRuntime } from './useAppRuntime';
+
+/** The prefix of the key of every query about a host's files, so that they refresh together. */
+export function getFilesQueryKey(hostId: string): string[] {
+  return ['files', hostId];
+}
+
+/** Reads the directory of the session's active pane, and the home directory. */
+export function useRemoteLocation(target: SessionTarget) {
+  const { connectionService } = useAppRuntime();
+  const { hostId, multiplexerKind, multiplexerName } = target;
+
+  return useQuery({
+    queryKey: [...getFilesQueryKey(hostId), 'location', multiplexerKind, multiplexerName],
+    async queryFn({ signal }): Promise<RemoteLocation> {
+      const { runCommand } = connectionService.getRemoteHost(hostId);
+      const [directory, homeResult] = await Promise.all([
+        getActivePaneDirectory(runCommand, target, { signal }),
+        runCommand({ script: 'printf %s "$HOME"' }, { signal }),
+      ]);
+      return { directory, homeDirectory: requireSuccess(homeResult) };
+    },
+  });
+}
+
+export function createDirectoryQuery(
+  connectionService: ConnectionService,
+  hostId: string,
+  directory: string,
+) {
+  return queryOptions({
+    queryKey: [...getFilesQueryKey(hostId), 'directory', directory],
+    queryFn: ({ signal }) =>
+      listRemoteDirectory(connectionService.getRemoteHost(hostId), directory, signal),
+  });
+}

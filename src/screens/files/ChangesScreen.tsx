@@ -1,0 +1,109 @@
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChangeList } from '../../components/repository/ChangeList';
+import { FileTree } from '../../components/repository/FileTree';
+import { NoChanges } from '../../components/repository/NoChanges';
+import { PathTitle } from '../../components/repository/PathTitle';
+import { QueryPlaceholder } from '../../components/repository/QueryPlaceholder';
+import { ErrorNotice } from '../../components/ui/ErrorNotice';
+import { IconButton } from '../../components/ui/IconButton';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { useAction } from '../../hooks/useAction';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useContentStyle } from '../../hooks/useContentStyle';
+import { getFilesQueryKey, useRemoteLocation } from '../../hooks/useRemoteFiles';
+import { abbreviatePath } from '../../services/files/remotePath';
+import { listChangedFiles, readChanges } from '../../services/repository/readChanges';
+import { spacing } from '../../theme/tokens';
+import type { ScreenProps } from '../../types/navigation.types';
+import type { SessionTarget } from '../../types/session.types';
+
+function useRepository(target: SessionTarget) {
+  const { connectionService } = useAppRuntime();
+  const queryClient = useQueryClient();
+  const filesQueryKey = getFilesQueryKey(target.hostId);
+  const { data: location, error: locationError } = useRemoteLocation(target);
+  const { data: changes, error } = useQuery({
+    queryKey: [...filesQueryKey, 'changes', location?.directory],
+    queryFn: location
+      ? ({ signal }) =>
+          readChanges(
+            connectionService.getRemoteHost(target.hostId).runCommand,
+            location.directory,
+            signal,
+          )
+      : skipToken,
+  });
+  const refresh = useAction(() => queryClient.invalidateQueries({ queryKey: filesQueryKey }));
+  return { location, changes, error: locationError ?? error, refresh };
+}
+
+export function ChangesScreen({ navigation, route }: ScreenProps<'Changes'>) {
+  const { target } = route.params;
+  const { t } = useTranslation('files');
+  const { paddingHorizontal } = useContentStyle();
+  const [tab, setTab] = useState<'changes' | 'files'>('changes');
+  const { location, changes, error, refresh } = useRepository(target);
+  const total = changes ? listChangedFiles(changes).length : 0;
+  const title = t(tab === 'changes' ? 'changes.title' : 'changes.filesTab');
+  const path = location ? abbreviatePath(location.directory, location.homeDirectory) : '…';
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerTitle: () => <PathTitle title={title} path={path} />,
+      headerRight: () => (
+        <IconButton
+          icon="refresh-cw"
+          size={20}
+          label={t('changes.refresh')}
+          isDisabled={refresh.isPending}
+          onPress={refresh.runAction}
+        />
+      ),
+    });
+  }, [navigation, t, title, path, refresh.isPending, refresh.runAction]);
+
+  function renderTab() {
+    if (tab === 'files' && location) {
+      const { directory } = location;
+      return (
+        <FileTree key={directory} hostId={target.hostId} directory={directory} refresh={refresh} />
+      );
+    }
+    if (changes === undefined) {
+      return <QueryPlaceholder error={error} retry={refresh} />;
+    }
+    if (changes === null || total === 0) {
+      return <NoChanges branch={changes?.branch} onBrowseFiles={() => setTab('files')} />;
+    }
+    return <ChangeList target={target} changes={changes} refresh={refresh} />;
+  }
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.header, { paddingHorizontal }]}>
+        <SegmentedControl
+          label={t('changes.tabsLabel')}
+          value={tab}
+          onChange={setTab}
+          options={[
+            {
+              value: 'changes',
+              label: total > 0 ? t('changes.tabWithTotal', { total }) : t('changes.title'),
+            },
+            { value: 'files', label: t('changes.filesTab') },
+          ]}
+        />
+        {error && changes !== undefined && <ErrorNotice error={error} />}
+      </View>
+      {renderTab()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { gap: spacing.sm, paddingBottom: spacing.xs },
+});

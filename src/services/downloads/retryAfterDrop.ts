@@ -1,0 +1,61 @@
+import type { PlatformAdapters } from '../../platform/platformAdapters.types';
+import type { Unsubscribe } from '../../types/subscription.types';
+import { rejectOnAbort } from '../../utils/rejectOnAbort';
+import { isRetryableConnectError } from '../connections/connectErrors';
+import { getBackoffDelayMs } from '../sessions/retryBackoff';
+import type { ProgressTracker } from './progressTracker';
+
+/** The total backoff without a new byte. Time in which the app is suspended does not count. */
+const MAX_TOTAL_DELAY_MS = 5 * 60_000;
+
+export interface RetryContext {
+  adapters: Pick<PlatformAdapters, 'network' | 'appState'>;
+  tracker: ProgressTracker;
+  signal: AbortSignal;
+}
+
+/** Resolves with `false` if a network change or the app's return ends the wait early. */
+function waitForBackoff({ adapters, signal }: RetryContext, delayMs: number): Promise<boolean> {
+  const cleanups: Unsubscribe[] = [];
+  const waiting = new Promise<boolean>((resolve) => {
+    const timer = setTimeout(() => resolve(true), delayMs);
+    cleanups.push(
+      () => clearTimeout(timer),
+      adapters.network.onChange(() => resolve(false)),
+      adapters.appState.onChange(() => resolve(false)),
+    );
+  });
+  return rejectOnAbort(waiting, signal).finally(() => cleanups.forEach((cleanup) => cleanup()));
+}
+
+/** Repeats `attempt` while the connection is down. A download that never connected fails at once. */
+export async function retryAfterDrop<Result>(
+  context: RetryContext,
+  attempt: () => Promise<Result>,
+): Promise<Result> {
+  const { getProgress } = context.tracker;
+  let retryCount = 0;
+  let totalDelayMs = 0;
+
+  for (;;) {
+    const initialBytes = getProgress().receivedBytes;
+    try {
+      return await attempt();
+    } catch (error) {
+      const { phase, receivedBytes } = getProgress();
+      if (receivedBytes > initialBytes) {
+        retryCount = 0;
+        totalDelayMs = 0;
+      }
+      const canRetry = phase !== 'connecting' && totalDelayMs < MAX_TOTAL_DELAY_MS;
+      if (!canRetry || !isRetryableConnectError(error)) {
+        throw error;
+      }
+    }
+    const delayMs = retryCount === 0 ? 0 : getBackoffDelayMs(retryCount - 1);
+    retryCount += 1;
+    if (await waitForBackoff(context, delayMs)) {
+      totalDelayMs += delayMs;
+    }
+  }
+}
