@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import type { DemoScenarioName } from '../../dev/demo/startDemoAgents';
 import { getDemoAgentScript } from '../../dev/demo/startDemoAgents';
 import type { DemoHost } from '../../dev/demo/startDemoHost';
+import { quoteShellWord } from '../../src/services/remoteCommand/commandLine';
 import { buildHookInput } from '../../test/builders/buildHookInput';
 import { waitUntil } from '../../test/support/waitUntil';
 import type { AppDriver } from './createAppDriver';
@@ -59,4 +60,11 @@ export function waitForItems(app: AppDriver, itemCount: number): Promise<string>
 
 export async function openInbox(page: Page, t: Translate) {
   await page.getByRole('button', { name: t('inbox:title') }).tap();
+}
+
+/** Runs `request-approval`, and resolves with its output followed by `exit` and its status. */
+export function requestScriptApproval(host: DemoHost, command: string): Promise<string> {
+  return host.runCommand(
+    `~/.holdfast/helper request-approval ${quoteShellWord(command)} 2>&1; echo "exit $?"`,
+  );
 }

@@ -48,5 +48,5 @@ export function CodeLineRow({ line, maxLineNumber, language }: CodeLineRowProps)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 7, paddingHorizontal: spacing.md, paddingVertical: 2 },
-  code: { flex: 1 },
+  code: { flex: 1, minWidth: 0 },
 });

@@ -1,5 +1,7 @@
+import type { FlashListProps } from '@shopify/flash-list';
 import { FlashList } from '@shopify/flash-list';
 import { attempt, maxBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useContentStyle } from '../../hooks/useContentStyle';
@@ -20,12 +22,23 @@ import { RevealedText } from '../ui/RevealedText';
 import { AnswerTimeline } from './AnswerTimeline';
 import { RequestHeader } from './RequestHeader';
 
+/** With more rows than this, the answer's progress goes above them, where it is seen at once. */
+const MAX_ROWS_ABOVE_TIMELINE = 12;
+
 interface ApprovalDetailsProps {
   item: OpenedItem;
 }
 
 interface DiffDetailsProps extends ApprovalDetailsProps {
   files: DiffFile[];
+}
+
+interface DetailsListProps<Row>
+  extends
+    ApprovalDetailsProps,
+    Pick<FlashListProps<Row>, 'renderItem' | 'keyExtractor' | 'getItemType'> {
+  rows: Row[];
+  panelHeader?: ReactNode;
 }
 
 /** Returns no files for a diff that does not parse, such as a truncated one. */
@@ -40,58 +53,67 @@ export function ApprovalDetails({ item }: ApprovalDetailsProps) {
   return files.length > 0 ? <DiffDetails item={item} files={files} /> : <TextDetails item={item} />;
 }
 
-function DiffDetails({ item, files }: DiffDetailsProps) {
+function DetailsList<Row>({ item, rows, panelHeader, ...listProps }: DetailsListProps<Row>) {
   const contentStyle = useContentStyle();
-  const { rows, toggleFile } = useDiffRows(files);
+  const timeline = <AnswerTimeline item={item} />;
+  const isLong = rows.length > MAX_ROWS_ABOVE_TIMELINE;
 
   return (
     <FlashList
       data={rows}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
       contentContainerStyle={contentStyle}
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<RequestHeader item={item} />}
-      ListHeaderComponentStyle={styles.diffHeader}
-      ListFooterComponent={<AnswerTimeline item={item} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <RequestHeader item={item} />
+          {isLong && timeline}
+          <View>{panelHeader}</View>
+        </View>
+      }
+      ListFooterComponent={isLong ? null : timeline}
+      {...listProps}
+    />
+  );
+}
+
+function DiffDetails({ item, files }: DiffDetailsProps) {
+  const { rows, toggleFile } = useDiffRows(files);
+
+  return (
+    <DetailsList
+      item={item}
+      rows={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
       renderItem={({ item: row }) => <DiffRowView row={row} onToggleFile={toggleFile} />}
     />
   );
 }
 
 function TextDetails({ item }: ApprovalDetailsProps) {
-  const contentStyle = useContentStyle();
   const { content, directory } = item.event;
   const lines = useMemo(() => toCodeLines(content.text), [content.text]);
   const maxLineNumber = maxBy(lines, ({ lineNumber = 0 }) => lineNumber)?.lineNumber ?? 1;
+  const language = content.type === 'command' ? 'bash' : undefined;
 
   return (
-    <FlashList
-      data={lines}
-      contentContainerStyle={contentStyle}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
-        <View style={styles.textHeader}>
-          <RequestHeader item={item} />
-          <ListGroupItem isFirst isLast={false}>
-            <View style={styles.directoryRow}>
-              <Icon name="folder" size={16} color="textTertiary" />
-              <AppText isMono variant="footnote" color="textSecondary" style={styles.directory}>
-                <RevealedText text={directory} />
-              </AppText>
-            </View>
-          </ListGroupItem>
-        </View>
+    <DetailsList
+      item={item}
+      rows={lines}
+      panelHeader={
+        <ListGroupItem isFirst isLast={false}>
+          <View style={styles.directoryRow}>
+            <Icon name="folder" size={16} color="textTertiary" />
+            <AppText isMono variant="footnote" color="textSecondary" style={styles.directory}>
+              <RevealedText text={directory} />
+            </AppText>
+          </View>
+        </ListGroupItem>
       }
-      ListFooterComponent={<AnswerTimeline item={item} />}
       renderItem={({ item: line, index }) => (
         <CodePanelRow isLast={index === lines.length - 1}>
           <View style={index === 0 && styles.firstLine}>
-            <CodeLineRow
-              line={line}
-              maxLineNumber={maxLineNumber}
-              language={content.type === 'command' ? 'bash' : undefined}
-            />
+            <CodeLineRow line={line} maxLineNumber={maxLineNumber} language={language} />
           </View>
         </CodePanelRow>
       )}
@@ -100,14 +122,13 @@ function TextDetails({ item }: ApprovalDetailsProps) {
 }
 
 const styles = StyleSheet.create({
-  diffHeader: { paddingBottom: spacing.md },
-  textHeader: { gap: spacing.md },
+  header: { gap: spacing.md },
   directoryRow: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,
   },
-  directory: { flex: 1 },
+  directory: { flex: 1, minWidth: 0 },
   firstLine: { paddingTop: spacing.sm },
 });

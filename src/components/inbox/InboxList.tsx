@@ -7,17 +7,14 @@ import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useColors } from '../../hooks/useColors';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useInboxStore } from '../../hooks/useInboxStore';
-import { useIsStable } from '../../hooks/useIsStable';
 import { useNow } from '../../hooks/useNow';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { spacing } from '../../theme/tokens';
 import { buildHistoryRows, buildWaitingRows } from './buildInboxRows';
 import type { InboxTab } from './EmptyInbox';
 import { EmptyInbox } from './EmptyInbox';
 import { InboxNotices } from './InboxNotices';
 import { InboxRowView } from './InboxRowView';
-
-/** Cards ignore taps for this long after they move, since the tap was aimed at something else. */
-const TAP_GUARD_DURATION_MS = 600;
 
 interface InboxListProps {
   tab: InboxTab;
@@ -38,7 +35,7 @@ export function InboxList({ tab, onReply }: InboxListProps) {
   );
   const [headerHeight, setHeaderHeight] = useState(0);
   const layoutKey = [headerHeight, ...waitingItems.map(({ id }) => id)].join();
-  const isLayoutStable = useIsStable(layoutKey, TAP_GUARD_DURATION_MS);
+  const tapGuardStyle = useTapGuard(layoutKey);
   const isEmpty = (tab === 'waiting' ? waitingItems : rows).length === 0;
 
   return (
@@ -69,7 +66,7 @@ export function InboxList({ tab, onReply }: InboxListProps) {
           row={row}
           now={now}
           sectionTitle={tab === 'waiting' ? t('sections.earlierToday') : undefined}
-          isInteractive={isLayoutStable}
+          cardStyle={tapGuardStyle}
           onReply={onReply}
         />
       )}

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { i18n as I18n } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import type { ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 import { useOpenedItem } from '../../hooks/useInboxStore';
 import { formatShortDate } from '../../i18n/formatters';
@@ -16,8 +17,7 @@ interface InboxRowViewProps {
   now: Date;
   /** Defaults to the day of the section's items. */
   sectionTitle?: string;
-  /** Whether a card takes taps. */
-  isInteractive: boolean;
+  cardStyle?: ViewStyle;
   onReply: (itemId: string) => void;
 }
 
@@ -29,13 +29,7 @@ function formatDay(i18n: I18n, date: string, now: Date): string {
   return dayCount === 1 ? i18n.t('time.yesterday') : formatShortDate(i18n, date, now);
 }
 
-export function InboxRowView({
-  row,
-  now,
-  sectionTitle,
-  isInteractive,
-  onReply,
-}: InboxRowViewProps) {
+export function InboxRowView({ row, now, sectionTitle, cardStyle, onReply }: InboxRowViewProps) {
   const { i18n } = useTranslation();
   const item = useOpenedItem(row.item.id);
 
@@ -44,7 +38,7 @@ export function InboxRowView({
   }
   if (row.type === 'waiting') {
     return (
-      <View style={[styles.groupEnd, !isInteractive && styles.inert]}>
+      <View style={[styles.groupEnd, cardStyle]}>
         <RequestCard item={item} now={now} onReply={onReply} />
       </View>
     );
@@ -61,5 +55,4 @@ export function InboxRowView({
 
 const styles = StyleSheet.create({
   groupEnd: { paddingBottom: spacing.md },
-  inert: { pointerEvents: 'none' },
 });

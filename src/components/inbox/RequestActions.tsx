@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAnswerItem } from '../../hooks/useAnswerItem';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { getAllowedActions } from '../../protocols/envelope/payloads';
 import { spacing } from '../../theme/tokens';
 import type { OpenedItem } from '../../types/inbox.types';
@@ -18,6 +19,7 @@ interface RequestActionsProps {
 export function RequestActions({ item, onReply, primaryAction }: RequestActionsProps) {
   const { t } = useTranslation('inbox');
   const { runAction: sendAnswer, isPending } = useAction(useAnswerItem(item.id));
+  const tapGuardStyle = useTapGuard(item.id);
   const allowedActions = getAllowedActions(item.event);
   const approveAction = allowedActions.includes('approve') && {
     label: t('actions.approve'),
@@ -27,7 +29,7 @@ export function RequestActions({ item, onReply, primaryAction }: RequestActionsP
   const buttonProps = { isCompact: true, isDisabled: isPending, style: styles.button };
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, tapGuardStyle]}>
       {allowedActions.includes('deny') && (
         <Button
           {...buttonProps}

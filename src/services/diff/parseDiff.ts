@@ -28,6 +28,14 @@ function linkCounterparts(lines: CodeLine[]): void {
   }
 }
 
+/** Removes the CR of a CRLF line ending, unless the change adds or removes it. */
+function trimLineEnding(line: CodeLine): void {
+  if (line.text.endsWith('\r') && (line.counterpartText?.endsWith('\r') ?? true)) {
+    line.text = line.text.slice(0, -1);
+    line.counterpartText = line.counterpartText?.slice(0, -1);
+  }
+}
+
 function formatRange(start: number, lineCount: number): string {
   // parsePatch adds 1 to the start of an empty range.
   return `${lineCount === 0 ? start - 1 : start},${lineCount}`;
@@ -37,7 +45,7 @@ function toDiffHunk(hunk: StructuredPatchHunk): DiffHunk {
   let oldLineNumber = hunk.oldStart - 1;
   let newLineNumber = hunk.newStart - 1;
   const lines = hunk.lines.map((patchLine): CodeLine => {
-    const text = patchLine.slice(1, patchLine.endsWith('\r') ? -1 : undefined);
+    const text = patchLine.slice(1);
     switch (patchLine[0]) {
       case '\\':
         return { kind: 'note', text: text.trim() };
@@ -54,6 +62,7 @@ function toDiffHunk(hunk: StructuredPatchHunk): DiffHunk {
     }
   });
   linkCounterparts(lines);
+  lines.forEach(trimLineEnding);
   const oldRange = formatRange(hunk.oldStart, hunk.oldLines);
   return { header: `@@ -${oldRange} +${formatRange(hunk.newStart, hunk.newLines)} @@`, lines };
 }

@@ -1,5 +1,6 @@
 import { isEqual, Mutex, orderBy } from 'es-toolkit';
 import { createNanoEvents } from 'nanoevents';
+import { z } from 'zod';
 import type { InboxItem } from '../../types/inbox.types';
 import { inboxItemSchema } from '../../types/inbox.types';
 import type { Unsubscribe } from '../../types/subscription.types';
@@ -7,6 +8,8 @@ import { runExclusive } from '../../utils/runExclusive';
 import type { PairingRegistry } from '../pairing/pairingRegistry';
 import type { Database } from '../storage/database';
 import { listEvictedItems } from './eviction';
+
+const CURSOR_RECORD_ID = 'current';
 
 type SaveItem = (item: InboxItem) => Promise<void>;
 
@@ -19,7 +22,10 @@ export interface InboxCache {
   runBatch: (task: (saveItem: SaveItem) => Promise<void>) => Promise<void>;
   /** Applies `transition` to the newest version of the item, unless it was removed. */
   updateItem: (itemId: string, transition: (item: InboxItem) => InboxItem) => Promise<void>;
-  /** Removes the items that exceed the cache's limits, and those of removed pairings. */
+  /** A cursor is valid only for the device to which the relay issued it. */
+  getCursor: (relayDeviceId: string) => number;
+  advanceCursor: (relayDeviceId: string, cursor: number) => Promise<void>;
+  /** Removes what exceeds the cache's limits, and what removed pairings have left behind. */
   pruneItems: () => Promise<void>;
   /** Call it after a change of the pairings or their keys. */
   invalidateItems: () => void;
@@ -31,6 +37,11 @@ export function createInboxCache(database: Database, pairingRegistry: PairingReg
     collection: 'inboxItems',
     version: 1,
     schema: inboxItemSchema,
+  });
+  const cursorRepository = database.openRepository({
+    collection: 'inboxCursor',
+    version: 1,
+    schema: z.object({ id: z.string(), relayDeviceId: z.string(), cursor: z.int() }),
   });
   const events = createNanoEvents<{ change: () => void }>();
   const mutex = new Mutex();
@@ -46,6 +57,15 @@ export function createInboxCache(database: Database, pairingRegistry: PairingReg
   function findItem(itemId: string): InboxItem | undefined {
     const item = repository.findById(itemId);
     return item && pairingRegistry.hasKeys(item.pairingId) ? item : undefined;
+  }
+
+  function hasPairings(): boolean {
+    return pairingRegistry.listPairings().length > 0;
+  }
+
+  function getCursor(relayDeviceId: string): number {
+    const record = cursorRepository.findById(CURSOR_RECORD_ID);
+    return record?.relayDeviceId === relayDeviceId ? record.cursor : 0;
   }
 
   async function saveItem(item: InboxItem): Promise<void> {
@@ -72,6 +92,13 @@ export function createInboxCache(database: Database, pairingRegistry: PairingReg
     findItem,
     runBatch,
     invalidateItems,
+    getCursor,
+    advanceCursor: (relayDeviceId, cursor) =>
+      runBatch(async () => {
+        if (hasPairings() && cursor > getCursor(relayDeviceId)) {
+          await cursorRepository.saveRecord({ id: CURSOR_RECORD_ID, relayDeviceId, cursor });
+        }
+      }),
     onChange: (listener) => events.on('change', listener),
     updateItem: (itemId, transition) =>
       runBatch(async () => {
@@ -85,6 +112,9 @@ export function createInboxCache(database: Database, pairingRegistry: PairingReg
         const orphans = sortedItems.filter((item) => !pairingRegistry.findPairing(item.pairingId));
         for (const { id } of [...orphans, ...listEvictedItems(sortedItems, Date.now())]) {
           await repository.removeRecord(id);
+        }
+        if (!hasPairings() && cursorRepository.findById(CURSOR_RECORD_ID)) {
+          await cursorRepository.removeRecord(CURSOR_RECORD_ID);
         }
       }),
   };

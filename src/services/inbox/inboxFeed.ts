@@ -1,5 +1,4 @@
 import { createNanoEvents } from 'nanoevents';
-import { z } from 'zod';
 import { hasErrorCode } from '../../utils/appError';
 import type { ErrorReporter } from '../errorReporter';
 import type { PairingRegistry } from '../pairing/pairingRegistry';
@@ -7,15 +6,11 @@ import type { RelayService } from '../relay/relay.service';
 import { parseRelayData, RELAY_TIMEOUT_MS } from '../relay/relayClient';
 import type { RelayItem } from '../relay/relaySchemas';
 import { inboxPageSchema } from '../relay/relaySchemas';
-import type { Database } from '../storage/database';
 import type { InboxCache } from './inboxCache';
 import type { ItemCipher } from './itemCipher';
 import { mergeRelayItem } from './mergeRelayItem';
 
-const CURSOR_RECORD_ID = 'current';
-
 export interface InboxFeedDependencies {
-  database: Database;
   errorReporter: ErrorReporter;
   relayService: RelayService;
   pairingRegistry: PairingRegistry;
@@ -27,19 +22,8 @@ export type InboxFeed = ReturnType<typeof createInboxFeed>;
 
 /** Copies the relay's changes into the cache, one page at a time. */
 export function createInboxFeed(dependencies: InboxFeedDependencies) {
-  const { database, errorReporter, relayService, pairingRegistry, cache, cipher } = dependencies;
-  const cursorRepository = database.openRepository({
-    collection: 'inboxCursor',
-    version: 1,
-    schema: z.object({ id: z.string(), relayDeviceId: z.string(), cursor: z.int() }),
-  });
+  const { errorReporter, relayService, pairingRegistry, cache, cipher } = dependencies;
   const events = createNanoEvents<{ itemReceived: (itemId: string) => void }>();
-
-  /** A cursor is valid only for the device to which the relay issued it. */
-  function getCursor(relayDeviceId: string): number {
-    const record = cursorRepository.findById(CURSOR_RECORD_ID);
-    return record?.relayDeviceId === relayDeviceId ? record.cursor : 0;
-  }
 
   /** Reports and skips an unreadable item, so that it does not block the items after it. */
   function mergeReadableItem(relayItem: RelayItem) {
@@ -81,15 +65,15 @@ export function createInboxFeed(dependencies: InboxFeedDependencies) {
       const data = await relayService.sendDeviceRequest(
         (api, id) => {
           relayDeviceId = id;
-          return api.GET('/inbox', { params: { query: { since: getCursor(id), timeoutSeconds } } });
+          return api.GET('/inbox', {
+            params: { query: { since: cache.getCursor(id), timeoutSeconds } },
+          });
         },
         { signal, timeoutMs: timeoutSeconds * 1_000 + RELAY_TIMEOUT_MS },
       );
       const { items, cursor, hasMore } = parseRelayData(inboxPageSchema, data);
       await storeItems(items);
-      if (cursor > getCursor(relayDeviceId)) {
-        await cursorRepository.saveRecord({ id: CURSOR_RECORD_ID, relayDeviceId, cursor });
-      }
+      await cache.advanceCursor(relayDeviceId, cursor);
       return { hasMore, isEmpty: items.length === 0 };
     },
   };

@@ -65,6 +65,14 @@ export function parseRelayData<Data>(schema: z.ZodType<Data>, data: unknown): Da
   return result.data;
 }
 
+/** A captive portal, or a wrong address, answers 200 with a web page. */
+function requireJsonBody({ status, headers }: Response): void {
+  const contentType = headers.get('Content-Type') ?? 'absent';
+  if (status === 200 && !contentType.startsWith('application/json')) {
+    throw new AppError('relayResponseInvalid', `contentType ${contentType} is not JSON`);
+  }
+}
+
 /** Makes one request, and resolves with the unvalidated body of a 2xx response. */
 export async function sendRelayRequest(
   { fetch, network }: RelayAdapters,
@@ -82,6 +90,7 @@ export async function sendRelayRequest(
     signal: controller.signal,
     headers: deviceToken === undefined ? {} : { Authorization: `Bearer ${deviceToken}` },
   });
+  api.use({ onResponse: ({ response }) => requireJsonBody(response) });
   try {
     const result = await rejectOnAbort(rejectOnAbort(callApi(api), controller.signal), signal);
     if (!result.response.ok) {
@@ -93,10 +102,7 @@ export async function sendRelayRequest(
       throw new AppError('relayTimeout', `no response within timeoutMs ${timeoutMs}`);
     }
     controller.abort();
-    throw toAppError(
-      error,
-      error instanceof SyntaxError ? 'relayResponseInvalid' : 'relayUnreachable',
-    );
+    throw toAppError(error, 'relayUnreachable');
   } finally {
     clearTimeout(timer);
   }
