@@ -4,7 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useColors } from '../../hooks/useColors';
+import { useInboxStore } from '../../hooks/useInboxStore';
 import { useSessionStore } from '../../hooks/useSessionStore';
+import { isSameTarget } from '../../services/sessions/sessionTarget';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import type { OpenSession } from '../../types/session.types';
 import { getSessionTone } from '../sessions/sessionTone';
@@ -22,11 +24,12 @@ interface SessionTabsProps {
 }
 
 export function SessionTabs({ activeSession }: SessionTabsProps) {
-  const { t } = useTranslation(['terminal', 'sessions']);
+  const { t } = useTranslation(['terminal', 'sessions', 'inbox']);
   const colors = useColors();
   const navigation = useAppNavigation();
   const { sessionService } = useAppRuntime();
   const sessions = useSessionStore((state) => state.sessions);
+  const waitingTargets = useInboxStore((state) => state.waitingTargets);
   const scrollRef = useRef<ScrollView>(null);
   const [offsetsBySessionId, setOffsetsBySessionId] = useState<Record<string, number>>({});
   const activeOffset = offsetsBySessionId[activeSession.id] ?? 0;
@@ -37,6 +40,7 @@ export function SessionTabs({ activeSession }: SessionTabsProps) {
 
   function renderTab(session: OpenSession) {
     const isActive = session.id === activeSession.id;
+    const hasWaitingRequest = waitingTargets.some((target) => isSameTarget(target, session));
     return (
       <Touchable
         key={session.id}
@@ -44,7 +48,7 @@ export function SessionTabs({ activeSession }: SessionTabsProps) {
         aria-selected={isActive}
         aria-label={t('tabLabel', {
           name: session.title,
-          state: t(`sessions:state.${session.state}`),
+          state: t(hasWaitingRequest ? 'inbox:needsYou' : `sessions:state.${session.state}`),
         })}
         onPress={() => sessionService.setActiveSession(session.id)}
         onLayout={({ nativeEvent: { layout } }) =>
@@ -53,7 +57,7 @@ export function SessionTabs({ activeSession }: SessionTabsProps) {
         style={styles.touchTarget}
       >
         <View style={[styles.tab, isActive && { backgroundColor: colors.surfaceRaised }]}>
-          <StatusDot tone={getSessionTone(session)} />
+          <StatusDot tone={hasWaitingRequest ? 'warning' : getSessionTone(session)} />
           <AppText
             isMono
             variant="footnote"
