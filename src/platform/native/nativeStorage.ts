@@ -16,8 +16,15 @@ export const nativeStorage: KeyValueStorage = {
   removeItem: (key) => AsyncStorage.removeItem(key),
 };
 
-export const nativeSecureStore: SecureStore = {
-  getItem: (key) => ExpoSecureStore.getItemAsync(key, SECURE_STORE_OPTIONS),
-  setItem: (key, value) => ExpoSecureStore.setItemAsync(key, value, SECURE_STORE_OPTIONS),
-  removeItem: (key) => ExpoSecureStore.deleteItemAsync(key, SECURE_STORE_OPTIONS),
-};
+export function createNativeSecureStore(
+  location: Pick<ExpoSecureStore.SecureStoreOptions, 'keychainService' | 'accessGroup'> = {},
+): SecureStore {
+  const options = { ...SECURE_STORE_OPTIONS, ...location };
+  return {
+    getItem: (key) => ExpoSecureStore.getItemAsync(key, options),
+    setItem: (key, value) => ExpoSecureStore.setItemAsync(key, value, options),
+    removeItem: (key) => ExpoSecureStore.deleteItemAsync(key, options),
+  };
+}
+
+export const nativeSecureStore = createNativeSecureStore();
