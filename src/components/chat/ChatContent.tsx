@@ -1,0 +1,86 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Chat } from '../../hooks/useChat';
+import { useContentStyle } from '../../hooks/useContentStyle';
+import { isRetryableSessionError } from '../../services/sessions/sessionErrors';
+import { spacing } from '../../theme/tokens';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { Notice } from '../ui/Notice';
+import { buildChatRows } from './buildChatRows';
+import { ChatList } from './ChatList';
+import { ChatPlaceholder } from './ChatPlaceholder';
+
+interface ChatNoticeProps {
+  chat: Chat;
+}
+
+interface ChatContentProps extends ChatNoticeProps {
+  onOpenTerminal: () => void;
+}
+
+export function ChatContent({ chat, onOpenTerminal }: ChatContentProps) {
+  const { paddingHorizontal } = useContentStyle();
+  const { conversation, items, dialog, pane, state, agentName, error } = chat;
+  const rows = useMemo(
+    () => buildChatRows({ conversation, items, dialog, pane, state, agentName }),
+    [conversation, items, dialog, pane, state, agentName],
+  );
+  const hasNotice = error ? rows.length > 0 : pane?.isAddressable === false;
+
+  return (
+    <>
+      {hasNotice && (
+        <View style={[styles.notice, { paddingHorizontal }]}>
+          <ChatNotice chat={chat} />
+        </View>
+      )}
+      {rows.length > 0 ? (
+        <ChatList rows={rows} onAnswered={chat.refresh.runAction} />
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.placeholder, { paddingHorizontal }]}
+        >
+          <ChatPlaceholder chat={chat} onOpenTerminal={onOpenTerminal} />
+        </ScrollView>
+      )}
+    </>
+  );
+}
+
+function ChatNotice({ chat: { error, items, refresh } }: ChatNoticeProps) {
+  const { t } = useTranslation(['chat', 'common', 'errors']);
+  const pendingItem = items.find(({ status, event }) => status === 'pending' && event.isAnswerable);
+
+  if (!error) {
+    return (
+      <Notice
+        icon="eye"
+        title={t('errors:paneNotAddressable.title')}
+        message={t('errors:paneNotAddressable.message')}
+      />
+    );
+  }
+  if (pendingItem) {
+    return (
+      <Notice
+        icon="cloud-off"
+        message={t('answerThroughRelay', { computerName: pendingItem.computerName })}
+      />
+    );
+  }
+  const retryAction = {
+    label: t('common:retry'),
+    isLoading: refresh.isPending,
+    onPress: refresh.runAction,
+  };
+  return (
+    <ErrorNotice error={error} action={isRetryableSessionError(error) ? undefined : retryAction} />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingVertical: spacing.sm },
+  placeholder: { flexGrow: 1 },
+});

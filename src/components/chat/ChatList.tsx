@@ -1,0 +1,122 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
+import { xor } from 'es-toolkit';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { NativeScrollEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useContentStyle } from '../../hooks/useContentStyle';
+import { useIsStable } from '../../hooks/useIsStable';
+import { useSheetSubject } from '../../hooks/useSheetSubject';
+import { spacing } from '../../theme/tokens';
+import { LinkSheet } from '../terminal/LinkSheet';
+import { RoundButton } from '../ui/RoundButton';
+import type { ChatRow } from './buildChatRows';
+import { isRequestRow } from './buildChatRows';
+import { ChatRowView } from './ChatRowView';
+import { OpenLinkContext } from './MarkdownSpans';
+
+/** A request ignores taps for this long after it appears, since they were aimed at something else. */
+const TAP_GUARD_DURATION_MS = 600;
+/** Within this fraction of its height from the end, the list follows new rows. */
+const FOLLOW_THRESHOLD = 0.15;
+
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
+};
+
+interface ChatListProps {
+  rows: ChatRow[];
+  onAnswered: () => void;
+}
+
+function isNearEnd({
+  contentSize,
+  contentOffset,
+  layoutMeasurement: { height },
+}: NativeScrollEvent): boolean {
+  return contentSize.height - contentOffset.y - height <= FOLLOW_THRESHOLD * height;
+}
+
+export function ChatList({ rows, onAnswered }: ChatListProps) {
+  const { t } = useTranslation('chat');
+  const { errorReporter } = useAppRuntime();
+  const { paddingHorizontal } = useContentStyle();
+  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const link = useSheetSubject<string>();
+  const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [isFollowing, setIsFollowing] = useState(true);
+  const requestKeys = rows.filter(isRequestRow).map(({ key }) => key);
+  const areRequestsStable = useIsStable(requestKeys.join(), TAP_GUARD_DURATION_MS);
+  const hasConversation = rows.length > requestKeys.length;
+
+  const scrollToRequest = useEffectEvent(() => {
+    const index = rows.findIndex(isRequestRow);
+    if (isLoaded && index !== -1) {
+      listRef.current?.scrollToIndex({ index }).catch(errorReporter.reportError);
+    }
+  });
+  // A request from the inbox is shown at once, and the conversation arrives above it later.
+  useEffect(() => scrollToRequest(), [isLoaded, hasConversation]);
+
+  function renderRow(row: ChatRow) {
+    const continuesCard = row.type === 'tool' && !row.isFirst;
+    return (
+      <View
+        style={[
+          styles.row,
+          continuesCard && styles.joined,
+          isRequestRow(row) && !areRequestsStable && styles.inert,
+        ]}
+      >
+        <ChatRowView
+          row={row}
+          isExpanded={expandedKeys.includes(row.key)}
+          onToggle={() => setExpandedKeys(xor(expandedKeys, [row.key]))}
+          onAnswered={onAnswered}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.fill}>
+      <OpenLinkContext value={link.onOpen}>
+        <FlashList
+          ref={listRef}
+          data={rows}
+          keyExtractor={({ key }) => key}
+          getItemType={({ type }) => type}
+          renderItem={({ item }) => renderRow(item)}
+          contentContainerStyle={{ paddingHorizontal, paddingBottom: spacing.md }}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          onLoad={() => setIsLoaded(true)}
+          onScroll={({ nativeEvent }) => setIsFollowing(isNearEnd(nativeEvent))}
+        />
+      </OpenLinkContext>
+      {!isFollowing && (
+        <View style={styles.scrollButton}>
+          <RoundButton
+            icon="arrow-down"
+            label={t('scrollToLatest')}
+            onPress={() => listRef.current?.scrollToEnd()}
+          />
+        </View>
+      )}
+      <LinkSheet {...link} url={link.subject ?? ''} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { gap: spacing.md, paddingTop: spacing.md },
+  joined: { paddingTop: 0 },
+  inert: { pointerEvents: 'none' },
+  scrollButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+});

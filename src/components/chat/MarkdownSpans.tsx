@@ -1,0 +1,48 @@
+import { noop } from 'es-toolkit';
+import { createContext, use } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { useColors } from '../../hooks/useColors';
+import type { TextSpan } from '../../services/chat/parseMarkdown';
+import { fontFamilies, radius, spacing, textVariants } from '../../theme/tokens';
+
+export const OpenLinkContext = createContext<(url: string) => void>(noop);
+
+interface MarkdownSpansProps {
+  spans: TextSpan[];
+}
+
+/** Formatted text. Place it inside an AppText. */
+export function MarkdownSpans({ spans }: MarkdownSpansProps) {
+  const colors = useColors();
+  const openLink = use(OpenLinkContext);
+
+  return spans.map(({ text, isBold, isItalic, isStruck, isCode, url }, index) => (
+    <Text
+      key={index}
+      {...(url !== undefined && { role: 'link', onPress: () => openLink(url) })}
+      style={[
+        isBold && styles.bold,
+        isItalic && styles.italic,
+        isStruck && styles.struck,
+        isCode && [styles.code, { backgroundColor: colors.surfaceRaised }],
+        url !== undefined && [styles.link, { color: colors.primary }],
+      ]}
+    >
+      {text}
+    </Text>
+  ));
+}
+
+const styles = StyleSheet.create({
+  bold: { fontFamily: fontFamilies.sans.semibold },
+  italic: { fontStyle: 'italic' },
+  struck: { textDecorationLine: 'line-through' },
+  link: { textDecorationLine: 'underline' },
+  code: {
+    fontFamily: fontFamilies.mono.regular,
+    fontSize: textVariants.footnote.fontSize,
+    fontVariant: ['no-contextual'],
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.badge,
+  },
+});

@@ -1,0 +1,41 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { TextSpan } from '../../services/chat/parseMarkdown';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { ListGroup } from '../ui/ListGroup';
+import { MarkdownSpans } from './MarkdownSpans';
+
+const MIN_COLUMN_WIDTH = 112;
+
+interface MarkdownTableProps {
+  rows: TextSpan[][][];
+}
+
+export function MarkdownTable({ rows }: MarkdownTableProps) {
+  return (
+    <ScrollView horizontal contentContainerStyle={styles.table}>
+      <ListGroup>
+        {rows.map((cells, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {cells.map((spans, columnIndex) => (
+              <AppText key={columnIndex} selectable variant="footnote" style={styles.cell}>
+                <MarkdownSpans spans={spans} />
+              </AppText>
+            ))}
+          </View>
+        ))}
+      </ListGroup>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flexGrow: 1, flexDirection: 'column' },
+  row: { flexDirection: 'row' },
+  cell: {
+    flexGrow: 1,
+    width: MIN_COLUMN_WIDTH,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+});

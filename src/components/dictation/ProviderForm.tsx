@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useAction } from '../../hooks/useAction';
+import { serviceUrlSchema } from '../../protocols/envelope/helperApi';
+import type { DictationProvider } from '../../services/dictation/provider.service';
+import { normalizeBaseUrl } from '../../services/dictation/provider.service';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { DiscardChangesGuard } from '../ui/DiscardChangesGuard';
+import { FormTextField } from '../ui/FormTextField';
+import { showToast } from '../ui/showToast';
+
+interface ProviderFormProps {
+  savedProvider: DictationProvider | null;
+  onSave: (provider: DictationProvider) => Promise<void>;
+}
+
+function createFormSchema(t: TFunction<'dictation'>) {
+  return z.object({
+    baseUrl: z
+      .string()
+      .transform(normalizeBaseUrl)
+      .refine((url) => serviceUrlSchema.safeParse(url).success, t('provider.addressInvalid')),
+    model: z.string().trim().min(1, t('provider.modelRequired')),
+    apiKey: z
+      .string()
+      .trim()
+      .regex(/^[!-~]*$/, t('provider.keyInvalid')),
+  });
+}
+
+/** Never shows the saved key. */
+export function ProviderForm({ savedProvider, onSave }: ProviderFormProps) {
+  const { t } = useTranslation('dictation');
+  const { t: translateCommon } = useTranslation();
+  const { control, formState, handleSubmit, reset, setFocus } = useForm({
+    resolver: zodResolver(createFormSchema(t)),
+    defaultValues: { baseUrl: '', model: '', ...savedProvider, apiKey: '' },
+  });
+  const baseUrl = normalizeBaseUrl(useWatch({ control, name: 'baseUrl' }));
+  const hasSavedKey = savedProvider?.baseUrl === baseUrl && savedProvider.apiKey !== '';
+  const save = useAction(() =>
+    handleSubmit(async (provider) => {
+      await onSave(provider);
+      reset({ ...provider, apiKey: '' });
+      showToast({ kind: 'success', title: t('provider.saved') });
+    })(),
+  );
+
+  return (
+    <Card>
+      <FormTextField
+        control={control}
+        name="baseUrl"
+        label={t('provider.address')}
+        placeholder="https://api.example.com/v1"
+        isMono
+        keyboardType="url"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('model')}
+      />
+      <FormTextField
+        control={control}
+        name="model"
+        label={t('provider.model')}
+        placeholder="whisper-1"
+        isMono
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('apiKey')}
+      />
+      <FormTextField
+        control={control}
+        name="apiKey"
+        label={t('provider.key')}
+        hint={t(hasSavedKey ? 'provider.keySaved' : 'provider.keyOptional')}
+        isMono
+        isSecret
+        returnKeyType="done"
+        onSubmitEditing={() => save.runAction()}
+      />
+      <Button
+        label={translateCommon('save')}
+        isDisabled={!formState.isDirty}
+        isLoading={save.isPending}
+        onPress={save.runAction}
+      />
+      <DiscardChangesGuard hasUnsavedChanges={formState.isDirty} />
+    </Card>
+  );
+}
