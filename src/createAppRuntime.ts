@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from './platform/platformAdapters.types';
 import { createBackgroundRuntime } from './runtime/createBackgroundRuntime';
 import { createBackupRuntime } from './runtime/createBackupRuntime';
+import { createChatRuntime } from './runtime/createChatRuntime';
 import { createConnectionRuntime } from './runtime/createConnectionRuntime';
 import { createCoreRuntime } from './runtime/createCoreRuntime';
 import { createDownloadRuntime } from './runtime/createDownloadRuntime';
@@ -35,6 +36,7 @@ export function createAppRuntime(adapters: PlatformAdapters) {
     ...background,
     ...inbox,
     ...pairing,
+    ...createChatRuntime(core),
     ...createTerminalRuntime(core, sessions.sessionService),
     ...createDownloadRuntime(
       core,

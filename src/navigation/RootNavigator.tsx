@@ -2,6 +2,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { useTranslation } from 'react-i18next';
 import { BackButton } from '../components/ui/BackButton';
 import { fontFamilies, textVariants } from '../theme/tokens';
+import { renderChatRoutes } from './routes/chatRoutes';
 import { renderFileRoutes } from './routes/fileRoutes';
 import { renderHostRoutes } from './routes/hostRoutes';
 import { renderInboxRoutes } from './routes/inboxRoutes';
@@ -33,6 +34,7 @@ export function RootNavigator() {
       {renderTerminalRoutes(i18n)}
       {renderInboxRoutes(i18n)}
       {renderFileRoutes(i18n)}
+      {renderChatRoutes(i18n)}
       {renderSettingsRoutes(i18n)}
       {renderNotificationRoutes(i18n)}
       {renderThemeRoutes(i18n)}
