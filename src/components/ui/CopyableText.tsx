@@ -39,5 +39,5 @@ export function CopyableText({ text, numberOfLines }: CopyableTextProps) {
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'flex-start', padding: 0 },
-  text: { flex: 1, marginVertical: 13, marginLeft: spacing.md },
+  text: { flex: 1, minWidth: 0, marginVertical: 13, marginLeft: spacing.md },
 });
