@@ -74,6 +74,12 @@ export function createStandInPushChannel({
     enableBanners: () => screenStore.setState({ shouldShowBanners: true }),
     hideBanner: () => screenStore.setState({ banner: undefined }),
 
+    /** As if the user changed it in the Settings app and then returned. */
+    setPermission: (permission: NotificationPermission) => {
+      channel.setPermission(permission);
+      setLocked(false);
+    },
+
     requestPermission: async () => {
       if (channel.getState().permission === 'undetermined') {
         channel.setPermission(
