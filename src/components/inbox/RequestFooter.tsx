@@ -1,4 +1,7 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
 import type { OpenedItem } from '../../types/inbox.types';
+import { OpenChatButton } from '../chat/OpenChatButton';
 import { ScreenFooter } from '../ui/Screen';
 import { OpenTerminalButton } from './OpenTerminalButton';
 import { RequestActions } from './RequestActions';
@@ -10,11 +13,24 @@ interface RequestFooterProps {
 
 export function RequestFooter({ item, onReply }: RequestFooterProps) {
   const canAnswer = item.status === 'pending' && item.event.isAnswerable;
+  const linkProps = {
+    item,
+    variant: canAnswer ? 'plain' : 'secondary',
+    style: styles.link,
+  } as const;
 
   return (
     <ScreenFooter>
       {canAnswer && <RequestActions item={item} onReply={onReply} />}
-      <OpenTerminalButton item={item} variant={canAnswer ? 'plain' : 'secondary'} />
+      <View style={styles.links}>
+        <OpenTerminalButton {...linkProps} />
+        <OpenChatButton {...linkProps} />
+      </View>
     </ScreenFooter>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  link: { flexGrow: 1 },
+});

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DictationRow } from '../dictation/DictationRow';
 import { NotificationsRow } from '../notifications/NotificationsRow';
 import { PairedComputersRow } from '../pairing/PairedComputersRow';
 import { ListGroup } from '../ui/ListGroup';
@@ -12,6 +13,7 @@ export function AgentsSection() {
       <ListGroup>
         <PairedComputersRow />
         <NotificationsRow />
+        <DictationRow />
       </ListGroup>
     </Section>
   );

@@ -12,12 +12,13 @@ import { KeyBarKeys } from './KeyBarKeys';
 interface KeyBarProps {
   sessionId: string;
   onCompose: () => void;
+  onDictate: () => void;
   onHideKeyboard: () => void;
 }
 
 /** The sliding row of keys, and the buttons pinned beside it. */
-export function KeyBar({ sessionId, onCompose, onHideKeyboard }: KeyBarProps) {
-  const { t } = useTranslation('terminal');
+export function KeyBar({ sessionId, onCompose, onDictate, onHideKeyboard }: KeyBarProps) {
+  const { t } = useTranslation(['terminal', 'dictation']);
   const { background } = useColors();
   const { sessionService } = useAppRuntime();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -49,6 +50,13 @@ export function KeyBar({ sessionId, onCompose, onHideKeyboard }: KeyBarProps) {
         color="primary"
         label={t('composer.title')}
         onPress={onCompose}
+      />
+      <IconButton
+        icon="mic"
+        size={20}
+        color="primary"
+        label={t('dictation:start')}
+        onPress={onDictate}
       />
       {isKeyboardVisible && (
         <IconButton

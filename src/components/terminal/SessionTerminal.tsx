@@ -8,8 +8,12 @@ import { usePlatformComponents } from '../../hooks/usePlatformComponents';
 import { useSearchStore } from '../../hooks/useSearchStore';
 import { useTerminalPaste } from '../../hooks/useTerminalPaste';
 import { useTerminalView } from '../../hooks/useTerminalView';
+import { spacing } from '../../theme/tokens';
 import type { OpenSession } from '../../types/session.types';
 import { AttachmentSheet } from '../attachments/AttachmentSheet';
+import { DictationBar } from '../dictation/DictationBar';
+import { DictationErrorSheet } from '../dictation/DictationErrorSheet';
+import { useTerminalDictation } from '../dictation/useTerminalDictation';
 import { DownloadSheet } from '../downloads/DownloadSheet';
 import { HostAppearanceSheet } from '../themes/HostAppearanceSheet';
 import { ComposerSheet } from './ComposerSheet';
@@ -39,7 +43,17 @@ export function SessionTerminal({ session }: SessionTerminalProps) {
   const [link, setLink] = useState({ isOpen: false, url: '' });
   const { requestPaste, pasteClipboard, confirmation } = useTerminalPaste(session.id);
   const { attachment, downloadSheet, menuActions } = useFileTransfers(session);
-  const sheets = [menu, composer, appearance, link, confirmation, attachment, downloadSheet];
+  const dictation = useTerminalDictation(session.id, composer.onOpen);
+  const sheets = [
+    menu,
+    composer,
+    appearance,
+    link,
+    confirmation,
+    attachment,
+    downloadSheet,
+    dictation.failure,
+  ];
   const isCovered = isSearchOpen || sheets.some((sheet) => sheet.isOpen);
   const { webViewProps, backgroundColor, hasSelection, isScrolledBack, runCommand } =
     useTerminalView(session, {
@@ -54,15 +68,22 @@ export function SessionTerminal({ session }: SessionTerminalProps) {
     sessionService.scrollSessionToBottom(session.id);
   }
 
-  const toolbar = hasSelection ? (
+  const inputBar = hasSelection ? (
     <SelectionBar runCommand={runCommand} onPaste={pasteClipboard} />
   ) : (
     <KeyBar
       sessionId={session.id}
       onCompose={composer.onOpen}
+      onDictate={dictation.startDictation}
       onHideKeyboard={() => runCommand('focusWithoutKeyboard')}
     />
   );
+  const toolbar =
+    dictation.status === 'idle' ? (
+      inputBar
+    ) : (
+      <DictationBar dictation={dictation} style={styles.dictation} />
+    );
 
   return (
     <TerminalFrame session={session} onOpenMenu={menu.onOpen} toolbar={toolbar}>
@@ -86,6 +107,7 @@ export function SessionTerminal({ session }: SessionTerminalProps) {
       />
       <HostAppearanceSheet {...appearance} hostId={session.hostId} />
       <ComposerSheet {...composer} session={session} onSend={requestPaste} />
+      <DictationErrorSheet failure={dictation.failure} />
       <AttachmentSheet attachment={attachment} />
       <DownloadSheet {...downloadSheet} target={session} />
       <PasteConfirmSheet {...confirmation} />
@@ -96,4 +118,5 @@ export function SessionTerminal({ session }: SessionTerminalProps) {
 
 const styles = StyleSheet.create({
   terminal: { flex: 1 },
+  dictation: { paddingHorizontal: spacing.sm },
 });

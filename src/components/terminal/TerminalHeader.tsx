@@ -2,8 +2,10 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useHost } from '../../hooks/useHostStore';
 import { useIsTabletWindow } from '../../hooks/useWindowLayout';
+import { pickSessionTarget } from '../../services/sessions/sessionTarget';
 import { spacing } from '../../theme/tokens';
 import type { OpenSession } from '../../types/session.types';
 import { SessionStatusPill } from '../sessions/SessionStatusPill';
@@ -23,7 +25,8 @@ interface TerminalHeaderProps {
 }
 
 export function TerminalHeader({ session, onOpenMenu, children }: TerminalHeaderProps) {
-  const { t } = useTranslation('terminal');
+  const { t } = useTranslation(['terminal', 'chat']);
+  const navigation = useAppNavigation();
   const host = useHost(session.hostId);
   const isTablet = useIsTabletWindow();
   const route = session.isViaTunnel ? t('viaTunnel') : (session.activeProtocol ?? host?.protocol);
@@ -43,6 +46,11 @@ export function TerminalHeader({ session, onOpenMenu, children }: TerminalHeader
       <View style={styles.status}>
         <SessionStatusPill session={session} />
       </View>
+      <IconButton
+        icon="message-square"
+        label={t('chat:title')}
+        onPress={() => navigation.navigate('Chat', { target: pickSessionTarget(session) })}
+      />
       <IconButton icon="more-horizontal" label={t('menu.label')} onPress={onOpenMenu} />
     </View>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
-import { toSessionTarget } from '../../services/sessions/sessionTarget';
+import { pickSessionTarget } from '../../services/sessions/sessionTarget';
 import type { OpenSession } from '../../types/session.types';
 import type { IconName } from '../ui/Icon';
 
@@ -34,11 +34,16 @@ export function useMenuTiles({
   onSelectText,
   onChooseTheme,
 }: MenuTileOptions): MenuTile[] {
-  const { t } = useTranslation(['terminal', 'search', 'themes', 'files']);
+  const { t } = useTranslation(['terminal', 'chat', 'search', 'themes', 'files']);
   const { searchService } = useAppRuntime();
   const navigation = useAppNavigation();
-  const target = toSessionTarget(session);
+  const target = pickSessionTarget(session);
   return [
+    {
+      label: t('chat:title'),
+      icon: 'message-square',
+      onPress: () => navigation.navigate('Chat', { target }),
+    },
     {
       label: t('files:changes.title'),
       icon: 'git-branch',

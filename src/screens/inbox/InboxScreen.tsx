@@ -7,7 +7,7 @@ import { ReplySheet } from '../../components/inbox/ReplySheet';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useInboxStore } from '../../hooks/useInboxStore';
-import { useSheetSubject } from '../../hooks/useSheetSubject';
+import { useItemReply } from '../../hooks/useItemReply';
 import { spacing } from '../../theme/tokens';
 
 export function InboxScreen() {
@@ -15,7 +15,7 @@ export function InboxScreen() {
   const { paddingHorizontal } = useContentStyle();
   const itemCount = useInboxStore(({ waitingItems }) => waitingItems.length);
   const [tab, setTab] = useState<InboxTab>('waiting');
-  const reply = useSheetSubject<string>();
+  const reply = useItemReply();
   const waitingLabel =
     itemCount > 0 ? t('tabs.waitingWithCount', { itemCount }) : t('tabs.waiting');
 

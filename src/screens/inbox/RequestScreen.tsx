@@ -6,13 +6,13 @@ import { ReplySheet } from '../../components/inbox/ReplySheet';
 import { RequestFooter } from '../../components/inbox/RequestFooter';
 import { Screen } from '../../components/ui/Screen';
 import { useOpenedItem } from '../../hooks/useInboxStore';
-import { useSheetSubject } from '../../hooks/useSheetSubject';
+import { useItemReply } from '../../hooks/useItemReply';
 import type { ScreenProps } from '../../types/navigation.types';
 
 export function RequestScreen({ route }: ScreenProps<'Request'>) {
   const { itemId } = route.params;
   const item = useOpenedItem(itemId);
-  const reply = useSheetSubject<string>();
+  const reply = useItemReply();
 
   if (!item) {
     return (

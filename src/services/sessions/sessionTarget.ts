@@ -20,3 +20,12 @@ export function findRemoteSession(
     isSameTarget(toSessionTarget(listing.id, session), target),
   );
 }
+
+/** Drops the other fields of a session, as route parameters require. */
+export function pickSessionTarget({
+  hostId,
+  multiplexerKind,
+  multiplexerName,
+}: SessionTarget): SessionTarget {
+  return { hostId, multiplexerKind, multiplexerName };
+}
