@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { FitAddon } from '@xterm/addon-fit';
 import { Terminal } from '@xterm/xterm';
 import { throttle } from 'es-toolkit';
@@ -8,6 +9,7 @@ import { appendElement } from './appendElement';
 import { postToApp } from './bridge';
 import { readPreviewLines } from './bufferText';
 import { CLIPBOARD_OSC_ID, parseClipboardWrite } from './clipboardSequence';
+import { getGridElement } from './gridGeometry';
 import { createScreenSerializer } from './screenSerializer';
 
 const SCROLLBACK_LINE_COUNT = 5_000;
@@ -49,24 +51,16 @@ export function createEmulator({
   const postPreview = throttle(() => {
     postToApp({ type: 'preview', sessionId, lines: readPreviewLines(terminal, multiplexerKind) });
   }, PREVIEW_INTERVAL_MS);
+  const pendingReports: Uint8Array[] = [];
+  // zellij asks for all 256 colours, and types into the pane each answer that takes over 500 ms.
+  const canAnswerQueries = multiplexerKind !== 'zellij';
   let isReplaying = false;
 
-  function postReport(base64: string): void {
-    if (!isReplaying && base64 !== '') {
+  function postReports(): void {
+    const base64 = encodeBase64(concatBytes(...pendingReports.splice(0)));
+    if (base64 !== '') {
       postToApp({ type: 'report', sessionId, base64 });
     }
-  }
-
-  function parseOutput(data: string | Uint8Array, isReplay: boolean, onParsed?: () => void): void {
-    // Writes are queued, so the flag changes in the queue's order too.
-    terminal.write('', () => {
-      isReplaying = isReplay;
-    });
-    terminal.write(data, () => {
-      isReplaying = false;
-      onParsed?.();
-      postPreview();
-    });
   }
 
   container.hidden = true;
@@ -75,8 +69,8 @@ export function createEmulator({
   terminal.loadAddon(fitAddon);
   terminal.unicode.register(xtermUnicodeProvider);
   terminal.unicode.activeVersion = xtermUnicodeProvider.version;
-  terminal.onData((text) => postReport(encodeBase64(encodeUtf8(text))));
-  terminal.onBinary((binaryText) => postReport(btoa(binaryText)));
+  terminal.onData((text) => pendingReports.push(encodeUtf8(text)));
+  terminal.onBinary((binaryText) => pendingReports.push(decodeBase64(btoa(binaryText))));
   terminal.parser.registerOscHandler(CLIPBOARD_OSC_ID, (payload) => {
     const text = parseClipboardWrite(payload);
     if (text !== undefined && !isReplaying && !container.hidden) {
@@ -85,7 +79,7 @@ export function createEmulator({
     return true;
   });
   followCursorShape(terminal);
-  parseOutput(SELECT_NORMAL_BUFFER + snapshot.data, true);
+  terminal.write(SELECT_NORMAL_BUFFER + snapshot.data, postPreview);
 
   return {
     sessionId,
@@ -94,10 +88,21 @@ export function createEmulator({
     container,
     fitAddon,
     writeOutput({ base64, isReplay, isSnapshotDue }: AppMessageOf<'output'>): void {
-      parseOutput(decodeBase64(base64), isReplay, () => {
+      isReplaying = isReplay;
+      terminal.write(decodeBase64(base64), () => {
+        if (isReplay || !canAnswerQueries) {
+          pendingReports.length = 0;
+        }
+        postReports();
+        postPreview();
         const newSnapshot = isSnapshotDue ? serializeScreen() : undefined;
         postToApp({ type: 'outputParsed', sessionId, snapshot: newSnapshot });
       });
+    },
+    /** xterm.js encodes each event in the mouse protocol that the remote program selected. */
+    forwardMouseEvents(events: MouseEvent[]): void {
+      events.forEach((event) => getGridElement(terminal).dispatchEvent(event));
+      postReports();
     },
     dispose(): void {
       postPreview.cancel();

@@ -1,7 +1,7 @@
 import { postToApp } from './bridge';
 import type { Emulator } from './emulator';
 import type { Point } from './gridGeometry';
-import { getGridElement, measureGrid } from './gridGeometry';
+import { measureGrid } from './gridGeometry';
 
 /** The share of its velocity that a fling keeps each millisecond, as in UIScrollView. */
 const DECELERATION_RATE = 0.998;
@@ -13,19 +13,18 @@ const DEFAULT_LINES_PER_WHEEL_REPORT = 3;
  * Scrolls whatever holds the history: a program that reads the mouse, tmux, or the local buffer.
  * It never falls back to arrow keys, which would recall commands at a prompt.
  */
-export function createScroller({ terminal, sessionId, multiplexerKind }: Emulator) {
+export function createScroller(emulator: Emulator) {
+  const { terminal, sessionId, multiplexerKind } = emulator;
   const isTmux = multiplexerKind === 'tmux';
   const linesPerReport = isTmux ? TMUX_LINES_PER_WHEEL_REPORT : DEFAULT_LINES_PER_WHEEL_REPORT;
   let remainderPx = 0;
   let animationFrameId: number | undefined;
 
-  /** xterm.js encodes each event in the mouse protocol that the program selected. */
   function sendWheelReports(stepCount: number, { clientX, clientY }: Point): void {
     const delta = { deltaY: Math.sign(stepCount), deltaMode: WheelEvent.DOM_DELTA_LINE };
-    for (let index = 0; index < Math.abs(stepCount); index++) {
-      const event = new WheelEvent('wheel', { ...delta, clientX, clientY, bubbles: true });
-      getGridElement(terminal).dispatchEvent(event);
-    }
+    const createEvent = () =>
+      new WheelEvent('wheel', { ...delta, clientX, clientY, bubbles: true });
+    emulator.forwardMouseEvents(Array.from({ length: Math.abs(stepCount) }, createEvent));
   }
 
   /** A negative `distancePx` scrolls towards older output. */

@@ -8,7 +8,7 @@ import { cleanSelectedText, findLink } from './bufferText';
 import type { Emulator } from './emulator';
 import { addGestureListeners } from './gestures';
 import type { Point } from './gridGeometry';
-import { getCellIndex, getGridElement } from './gridGeometry';
+import { getCellIndex } from './gridGeometry';
 import { createLayout } from './layout';
 import { createScreenText } from './screenText';
 import { createScroller } from './scroller';
@@ -61,10 +61,10 @@ export function createView(
 
   /** xterm.js reports the click to a program that reads the mouse, or activates an OSC 8 link. */
   function forwardClick({ clientX, clientY }: Point): void {
-    for (const type of ['mousemove', 'mousedown', 'mouseup', 'mouseleave']) {
-      const event = new MouseEvent(type, { clientX, clientY, bubbles: true });
-      getGridElement(terminal).dispatchEvent(event);
-    }
+    const types = ['mousemove', 'mousedown', 'mouseup'];
+    emulator.forwardMouseEvents(
+      types.map((type) => new MouseEvent(type, { clientX, clientY, bubbles: true })),
+    );
   }
 
   function handleTap(point: Point): void {

@@ -60,11 +60,12 @@ test('terminal paste confirmation', async ({ app, captureScreen, terminal, t }) 
 
 test('terminal link', async ({ captureScreen, page, terminal }) => {
   const url = 'https://example.com/pull/42';
-  await terminal.openSession(STUDIO.id, 'work');
-  await terminal.runCommand(`echo ${url}`);
-  await terminal.waitForLine(url);
-  const { x, y } = await terminal.findRowStart(/^https/);
+  await terminal.openSession(STUDIO.id);
+  await terminal.runCommand(String.raw`clear; printf '\e]8;;${url}\aPull request 42\e]8;;\a\n'`);
+  await terminal.waitForLine('Pull request 42');
+  const { x, y } = await terminal.findRowStart(/^Pull/);
   await page.touchscreen.tap(x, y);
+  await expect(page.getByText(url)).toBeVisible();
   await captureScreen('terminal-link');
 });
 

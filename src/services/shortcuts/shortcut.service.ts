@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Shortcut, ShortcutDraft } from '../../types/shortcut.types';
 import { shortcutSchema } from '../../types/shortcut.types';
 import type { Unsubscribe } from '../../types/subscription.types';
+import { combineUnsubscribes } from '../../utils/combineUnsubscribes';
 import { createId } from '../../utils/createId';
 import { runExclusive } from '../../utils/runExclusive';
 import type { Database } from '../storage/database';
@@ -81,9 +82,7 @@ export function createShortcutService(database: Database): ShortcutService {
     updateShortcut: (id, draft) => runChange(() => repository.updateRecord(id, addBytes(draft))),
     moveShortcut: (id, targetIndex) => runChange(() => moveShortcut(id, targetIndex)),
     deleteShortcut: (id) => runChange(() => repository.removeRecord(id)),
-    onChange(listener) {
-      const unsubscribes = [repository.onChange(listener), flagRepository.onChange(listener)];
-      return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
-    },
+    onChange: (listener) =>
+      combineUnsubscribes([repository.onChange(listener), flagRepository.onChange(listener)]),
   };
 }
