@@ -9,7 +9,7 @@ import type { Unsubscribe } from '../types/subscription.types';
 import { runExclusive } from '../utils/runExclusive';
 
 /** The notification names the first of these that has a hold. */
-const HOLD_REASONS = ['sessions', 'inbox'] as const;
+const HOLD_REASONS = ['downloads', 'sessions', 'inbox'] as const;
 
 export type HoldReason = (typeof HOLD_REASONS)[number];
 
