@@ -1,6 +1,7 @@
 /**
  * One WebSocket carries one socket. The page sends a BridgeRequest and gets one reply. After
  * that, binary messages are payload, and a text message from the page is a consumed byte count.
+ * A listener's payload is the id of each incoming connection, which an `accept` request then opens.
  */
 import { z } from 'zod';
 import type { PlatformAdapters } from '../../src/platform/platformAdapters.types';
@@ -20,6 +21,8 @@ export const bridgeRequestSchema = jsonTextSchema.pipe(
       timeoutMs: z.number(),
     }),
     z.object({ kind: z.literal('udp'), address: z.string(), port: portSchema }),
+    z.object({ kind: z.literal('listen'), port: portSchema.or(z.literal(0)) }),
+    z.object({ kind: z.literal('accept'), connectionId: z.string() }),
   ]),
 );
 
@@ -29,6 +32,7 @@ const socketErrorCodeSchema = z.enum([
   'connectTimeout',
   'dnsLookupFailed',
   'hostUnreachable',
+  'listenFailed',
   'webSocketUpgradeRefused',
 ]);
 
@@ -38,6 +42,7 @@ export const bridgeReplySchema = jsonTextSchema.pipe(
       type: z.literal('open'),
       remoteAddress: z.string().optional(),
       localAddress: z.string().optional(),
+      localPort: portSchema.optional(),
     }),
     z.object({
       type: z.literal('error'),
@@ -49,14 +54,17 @@ export const bridgeReplySchema = jsonTextSchema.pipe(
 );
 
 export type BridgeRequest = z.infer<typeof bridgeRequestSchema>;
-export type StreamRequest = Exclude<BridgeRequest, { kind: 'udp' }>;
+export type StreamRequest = Exclude<BridgeRequest, { kind: 'udp' | 'listen' }> & {
+  timeoutMs: number;
+};
 
 export interface SocketAddresses {
   remoteAddress?: string;
   localAddress?: string;
+  localPort?: number;
 }
 
 export type SocketAdapters = Pick<
   PlatformAdapters,
-  'connectTcp' | 'connectWebSocket' | 'openDatagramSocket'
+  'connectTcp' | 'connectWebSocket' | 'openDatagramSocket' | 'openLoopbackListener'
 >;

@@ -5,6 +5,7 @@ import { WebSocketServer } from 'ws';
 import { encodeUtf8 } from '../../src/utils/encoding';
 import { closeServer, listenOnLoopback, LOOPBACK_ADDRESS } from '../loopback';
 import type { SocketAdapters } from './bridgeProtocol';
+import type { BridgeContext } from './serveSocket';
 import { serveSocket } from './serveSocket';
 
 export interface BridgeOptions {
@@ -15,6 +16,7 @@ export interface BridgeOptions {
 /** Gives a browser page TCP, UDP and WebSocket headers. The returned `url` includes the token. */
 export async function startBridge({ allowedOrigins, sockets }: BridgeOptions) {
   const authorizedPath = `/?token=${randomUUID()}`;
+  const context: BridgeContext = { sockets, pendingStreamsById: new Map() };
   const webSocketServer = new WebSocketServer({ noServer: true });
   const server = http.createServer((_request, response) => response.writeHead(426).end());
 
@@ -27,7 +29,7 @@ export async function startBridge({ allowedOrigins, sockets }: BridgeOptions) {
   server.on('upgrade', (request, socket, head) => {
     if (isAuthorized(request)) {
       webSocketServer.handleUpgrade(request, socket, head, (client) => {
-        serveSocket(client, sockets);
+        serveSocket(client, context);
       });
     } else {
       socket.on('error', () => socket.destroy());

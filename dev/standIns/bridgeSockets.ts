@@ -1,9 +1,15 @@
 import { noop } from 'es-toolkit';
 import type { ByteStreamHandlers } from '../../src/protocols/byteStream';
 import { createByteStream } from '../../src/protocols/byteStream';
-import type { DatagramSocket, DatagramSocketOptions } from '../../src/protocols/socket.types';
+import type {
+  DatagramSocket,
+  DatagramSocketOptions,
+  LoopbackListener,
+  LoopbackListenerOptions,
+} from '../../src/protocols/socket.types';
 import { waitForConnect } from '../../src/protocols/waitForConnect';
 import { AppError } from '../../src/utils/appError';
+import { decodeUtf8 } from '../../src/utils/encoding';
 import type {
   BridgeRequest,
   SocketAdapters,
@@ -13,9 +19,15 @@ import type {
 import { bridgeReplySchema, RECEIVE_WINDOW_BYTES } from '../bridge/bridgeProtocol';
 import type { StandInNetwork } from './standInNetwork';
 
+type BridgeNetwork = Pick<StandInNetwork, 'isOnline' | 'runWhenOnline'>;
+
+const ACCEPT_TIMEOUT_MS = 30_000;
+/** Airplane mode does not affect the loopback interface. */
+const LOOPBACK_NETWORK: BridgeNetwork = { isOnline: () => true, runWhenOnline: (task) => task() };
+
 interface BridgeClient {
   createWebSocket: () => WebSocket;
-  network: StandInNetwork;
+  network: BridgeNetwork;
 }
 
 /** The result of the request, and a close from either side, wait for the network. */
@@ -60,7 +72,7 @@ function openChannel(
   };
 }
 
-function requireOnline(network: StandInNetwork): void {
+function requireOnline(network: BridgeNetwork): void {
   if (!network.isOnline()) {
     throw new AppError('hostUnreachable', 'ENETUNREACH: the stand-in network is off');
   }
@@ -136,6 +148,23 @@ async function openDatagramSocket(
   };
 }
 
+async function openLoopbackListener(
+  client: BridgeClient,
+  { port, onConnection }: LoopbackListenerOptions,
+): Promise<LoopbackListener> {
+  function acceptConnection(idBytes: Uint8Array): void {
+    const connectionId = decodeUtf8(idBytes);
+    connectStream(client, { kind: 'accept', connectionId, timeoutMs: ACCEPT_TIMEOUT_MS })
+      .then(onConnection)
+      .catch(console.warn);
+  }
+
+  const handlers = { onData: acceptConnection, onClose: noop };
+  const channel = openChannel(client, { kind: 'listen', port }, handlers);
+  const { localPort = port } = await channel.opened;
+  return { port: localPort, close: channel.close };
+}
+
 /** Real sockets for the browser, opened by dev/bridge on the developer's computer. */
 export function createBridgeSockets(client: BridgeClient): SocketAdapters {
   return {
@@ -146,5 +175,7 @@ export function createBridgeSockets(client: BridgeClient): SocketAdapters {
     connectWebSocket: ({ signal, ...options }) =>
       connectStream(client, { kind: 'webSocket', ...options }, signal),
     openDatagramSocket: (options) => openDatagramSocket(client, options),
+    openLoopbackListener: (options) =>
+      openLoopbackListener({ ...client, network: LOOPBACK_NETWORK }, options),
   };
 }

@@ -13,6 +13,7 @@ function requireLoopback(host: string): void {
 
 /** Keeps a test on this machine, whatever hostname it types into the app. */
 export const loopbackSockets: SocketAdapters = {
+  openLoopbackListener: nodeSockets.openLoopbackListener,
   async connectTcp(options) {
     requireLoopback(options.host);
     return nodeSockets.connectTcp(options);

@@ -10,6 +10,8 @@ export interface ByteStreamHandlers {
 export interface ByteStreamBackend {
   /** Takes ownership of `bytes`. A write failure is reported through `onClose`. */
   write: (bytes: Uint8Array) => void;
+  /** Omitted by a backend that does not report its queue, whose writes count as sent at once. */
+  callWhenDrained?: (callback: () => void) => void;
   /** Asks the peer to stop sending. Bytes already in flight are still delivered. */
   pause: () => void;
   resume: () => void;
@@ -18,6 +20,8 @@ export interface ByteStreamBackend {
 
 /** An ordered, reliable, bidirectional stream with one consumer. */
 export interface ByteStream extends ByteStreamBackend {
+  /** Calls `callback` once no written bytes are queued. It may not if the stream closes first. */
+  callWhenDrained: (callback: () => void) => void;
   /** Delivers everything received so far, in order, and then each event as it arrives. */
   setHandlers: (handlers: ByteStreamHandlers) => void;
 }
@@ -44,6 +48,7 @@ export function createByteStream(backend: ByteStreamBackend): ByteStreamSource {
     stream: {
       pause: backend.pause,
       resume: backend.resume,
+      callWhenDrained: backend.callWhenDrained ?? ((callback) => callback()),
       write(bytes) {
         if (state === 'open') {
           backend.write(bytes);

@@ -51,3 +51,18 @@ export interface WebSocketConnectOptions {
  * `webSocketUpgradeRefused` and the parameter `status`; other failures are those of ConnectTcp.
  */
 export type ConnectWebSocket = (options: WebSocketConnectOptions) => Promise<ByteStream>;
+
+export interface LoopbackListenerOptions {
+  /** 0 selects an ephemeral port. */
+  port: number;
+  onConnection: (stream: ByteStream) => void;
+}
+
+export interface LoopbackListener {
+  port: number;
+  /** Stops accepting. Streams that were already accepted stay open. */
+  close: () => void;
+}
+
+/** Listens on 127.0.0.1 only. Rejects with the code `listenFailed`. */
+export type OpenLoopbackListener = (options: LoopbackListenerOptions) => Promise<LoopbackListener>;

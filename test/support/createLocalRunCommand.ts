@@ -63,6 +63,7 @@ export function createLocalRunCommand(options: LocalRunCommandOptions = {}) {
       });
       resolve({
         write: (bytes) => child.stdin.write(bytes),
+        callWhenDrained: (callback) => child.stdin.write('', callback),
         endInput: () => child.stdin.end(),
         pause: () => child.stdout.pause(),
         resume: () => child.stdout.resume(),

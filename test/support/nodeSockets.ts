@@ -1,4 +1,5 @@
 import dgram from 'node:dgram';
+import { once } from 'node:events';
 import net from 'node:net';
 import { noop } from 'es-toolkit';
 import { WebSocket } from 'ws';
@@ -7,6 +8,7 @@ import type {
   ConnectTcp,
   ConnectWebSocket,
   OpenDatagramSocket,
+  OpenLoopbackListener,
 } from '../../src/protocols/socket.types';
 import { createConnectError } from '../../src/protocols/socketErrors';
 import { waitForConnect } from '../../src/protocols/waitForConnect';
@@ -21,10 +23,10 @@ function toConnectError(error: NodeJS.ErrnoException): AppError {
   return createConnectError(`${error.code ?? error.name}: ${error.message}`);
 }
 
-const connectTcp: ConnectTcp = async ({ host, port, ...limits }) => {
-  const socket = net.connect({ host, port, noDelay: true });
+function wrapSocket(socket: net.Socket) {
   const { stream, emitData, emitClose } = createByteStream({
     write: (bytes) => socket.write(bytes),
+    callWhenDrained: (callback) => socket.write('', callback),
     pause: () => socket.pause(),
     resume: () => socket.resume(),
     close: () => socket.destroy(),
@@ -32,6 +34,20 @@ const connectTcp: ConnectTcp = async ({ host, port, ...limits }) => {
   socket.on('data', (buffer) => emitData(toPlainBytes(buffer)));
   socket.on('error', (error) => emitClose(toAppError(error, 'connectionLost')));
   socket.on('close', () => emitClose());
+  return stream;
+}
+
+const openLoopbackListener: OpenLoopbackListener = async ({ port, onConnection }) => {
+  const server = net.createServer({ noDelay: true }, (socket) => onConnection(wrapSocket(socket)));
+  await once(server.listen(port, '127.0.0.1'), 'listening').catch((error: unknown) => {
+    throw toAppError(error, 'listenFailed');
+  });
+  return { port: (server.address() as net.AddressInfo).port, close: () => server.close() };
+};
+
+const connectTcp: ConnectTcp = async ({ host, port, ...limits }) => {
+  const socket = net.connect({ host, port, noDelay: true });
+  const stream = wrapSocket(socket);
   const connecting = new Promise<void>((resolve, reject) => {
     socket.once('connect', resolve).once('error', (error) => reject(toConnectError(error)));
   });
@@ -84,4 +100,9 @@ const openDatagramSocket: OpenDatagramSocket = async ({ address, port, onMessage
 };
 
 /** Real sockets with the PlatformAdapters interfaces, for tests, benchmarks and the dev bridge. */
-export const nodeSockets = { connectTcp, connectWebSocket, openDatagramSocket };
+export const nodeSockets = {
+  connectTcp,
+  connectWebSocket,
+  openDatagramSocket,
+  openLoopbackListener,
+};

@@ -1,6 +1,7 @@
 import TcpSockets from 'react-native-tcp-socket';
+import type { ByteStream } from '../../protocols/byteStream';
 import { createByteStream } from '../../protocols/byteStream';
-import type { ConnectTcp } from '../../protocols/socket.types';
+import type { ConnectTcp, OpenLoopbackListener } from '../../protocols/socket.types';
 import { createConnectError } from '../../protocols/socketErrors';
 import { waitForConnect } from '../../protocols/waitForConnect';
 import type { AppError } from '../../utils/appError';
@@ -9,11 +10,18 @@ import { toAppError } from '../../utils/appError';
 /** iOS rounds the library's own timeout down to whole seconds, and ours has to fire first. */
 const NATIVE_TIMEOUT_MARGIN_MS = 1_000;
 
-export const connectTcp: ConnectTcp = async ({ host, port, ...limits }) => {
-  const socket = new TcpSockets.Socket();
+function wrapSocket(socket: InstanceType<typeof TcpSockets.Socket>): ByteStream {
   // Android throws on a call to a socket that it has released, so only closeSocket releases it.
   socket.allowHalfOpen = true;
+  const drainCallbacks: (() => void)[] = [];
+  let pendingWriteCount = 0;
   let isOpen = true;
+
+  function reportIfDrained(): void {
+    while (pendingWriteCount === 0 && drainCallbacks.length > 0) {
+      drainCallbacks.shift()?.();
+    }
+  }
 
   function closeSocket(error?: AppError): void {
     isOpen = false;
@@ -27,7 +35,17 @@ export const connectTcp: ConnectTcp = async ({ host, port, ...limits }) => {
   }
 
   const { stream, emitData, emitClose } = createByteStream({
-    write: (bytes) => socket.write(bytes),
+    write(bytes) {
+      pendingWriteCount += 1;
+      socket.write(bytes, undefined, () => {
+        pendingWriteCount -= 1;
+        reportIfDrained();
+      });
+    },
+    callWhenDrained(callback) {
+      drainCallbacks.push(callback);
+      reportIfDrained();
+    },
     pause: () => isOpen && socket.pause(),
     resume: () => isOpen && socket.resume(),
     close: closeSocket,
@@ -41,7 +59,12 @@ export const connectTcp: ConnectTcp = async ({ host, port, ...limits }) => {
   // A close by the peer is `end` on Android and `close` on iOS.
   socket.on('end', () => closeSocket()).on('close', () => closeSocket());
   socket.on('connect', () => (isOpen ? socket.setNoDelay(true) : closeSocket()));
+  return stream;
+}
 
+export const connectTcp: ConnectTcp = async ({ host, port, ...limits }) => {
+  const socket = new TcpSockets.Socket();
+  const stream = wrapSocket(socket);
   const connecting = new Promise<void>((resolve, reject) => {
     const connectTimeout = limits.timeoutMs + NATIVE_TIMEOUT_MARGIN_MS;
     socket.once('error', (error) => reject(createConnectError(error.message)));
@@ -50,4 +73,19 @@ export const connectTcp: ConnectTcp = async ({ host, port, ...limits }) => {
   await waitForConnect(connecting, limits, stream.close);
   const { remoteAddress = host, localAddress } = socket;
   return { ...stream, remoteAddress, localAddress };
+};
+
+export const openLoopbackListener: OpenLoopbackListener = async ({ port, onConnection }) => {
+  const server = TcpSockets.createServer({ noDelay: true }, (socket) => {
+    onConnection(wrapSocket(socket));
+  });
+  await new Promise<void>((resolve, reject) => {
+    server.on('error', (error) => reject(toAppError(error, 'listenFailed')));
+    server.listen({ host: '127.0.0.1', port }, resolve);
+  });
+  return {
+    port: server.address()?.port ?? port,
+    // Android throws on a second close, and the library closes the server itself after an error.
+    close: () => server.listening && server.close(),
+  };
 };

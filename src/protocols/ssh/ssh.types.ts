@@ -14,6 +14,8 @@ export interface SshChannelHandlers {
 export interface SshChannel {
   /** Queues what the peer's window does not yet allow. */
   write: (bytes: Uint8Array) => void;
+  /** Calls `callback` once the peer's window has accepted every queued byte. */
+  callWhenDrained: (callback: () => void) => void;
   /** Sends EOF after the queued bytes. */
   endInput: () => void;
   /** Stops extending the receive window. */

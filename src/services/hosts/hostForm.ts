@@ -51,7 +51,7 @@ const hostFormFieldsSchema = hostSchema
 /** An empty string stands for an absent value. An empty secret keeps the saved one. */
 export type HostFormValues = z.infer<typeof hostFormFieldsSchema>;
 
-function parsePort(text: string): number | undefined {
+export function parsePort(text: string): number | undefined {
   return /^\d+$/.test(text) ? portSchema.safeParse(Number(text)).data : undefined;
 }
 

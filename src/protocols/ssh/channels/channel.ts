@@ -99,6 +99,7 @@ export function createChannel(options: ChannelOptions, owner: ChannelOwner) {
     state = 'ready';
     owner.onReady({
       write: (bytes) => sendWindow?.write(bytes),
+      callWhenDrained: (callback) => sendWindow?.callWhenDrained(callback),
       endInput: () => sendWindow?.endInput(),
       pause: receiveWindow.pause,
       resume: receiveWindow.resume,

@@ -33,6 +33,7 @@ export function createChannelOpener(openChannel: OpenChannel): SshChannelOpener 
   ): Promise<ByteStream> {
     const { stream, emitData, emitClose } = createByteStream({
       write: (bytes) => channel.write(bytes),
+      callWhenDrained: (callback) => channel.callWhenDrained(callback),
       pause: () => channel.pause(),
       resume: () => channel.resume(),
       close: () => channel.close(),

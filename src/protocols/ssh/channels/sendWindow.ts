@@ -19,6 +19,7 @@ export function createSendWindow(
   }
   const maxPacketBytes = Math.min(peerPacketBytes, MAX_CHANNEL_PACKET_BYTES);
   const queuedChunks: Uint8Array[] = [];
+  const drainCallbacks: (() => void)[] = [];
   let windowBytes = initialWindowBytes;
   let inputState: 'open' | 'ending' | 'ended' = 'open';
 
@@ -37,6 +38,9 @@ export function createSendWindow(
       inputState = 'ended';
       sendToChannel(MessageType.channelEof);
     }
+    while (queuedChunks.length === 0 && drainCallbacks.length > 0) {
+      drainCallbacks.shift()?.();
+    }
   }
 
   return {
@@ -45,6 +49,10 @@ export function createSendWindow(
         queuedChunks.push(bytes);
         sendQueuedChunks();
       }
+    },
+    callWhenDrained: (callback: () => void) => {
+      drainCallbacks.push(callback);
+      sendQueuedChunks();
     },
     endInput: () => {
       if (inputState === 'open') {
