@@ -1,0 +1,107 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { z } from 'zod';
+import type { SmartNotices } from '../../protocols/envelope/helperApi';
+import type { AppError } from '../../utils/appError';
+import { hasErrorCode, toAppError } from '../../utils/appError';
+import { coalesceRuns } from '../../utils/coalesceRuns';
+import { encodeUtf8 } from '../../utils/encoding';
+import { isRetryableConnectError } from '../connections/connectErrors';
+import type { Repository } from '../storage/repository';
+
+export const RETRY_INTERVAL_MS = 60_000;
+const OFF_DIGEST = 'off';
+const UNKNOWN_DIGEST = 'unknown';
+
+/** The digest of the configuration that the pairing `id` holds. No record means that it is off. */
+export const deliverySchema = z.object({ id: z.string(), digest: z.string() });
+
+export type ComputerStatus =
+  { state: 'on' | 'off' | 'updating' } | { state: 'failed'; error: AppError };
+
+interface ComputerSyncOptions {
+  pairingId: string;
+  deliveryRepository: Repository<z.infer<typeof deliverySchema>>;
+  /** Resolves with `undefined` if smart notices have to be off on this computer. */
+  readConfiguration: () => Promise<SmartNotices | undefined>;
+  sendConfiguration: (configuration: SmartNotices | undefined) => Promise<void>;
+  onChange: () => void;
+}
+
+export type ComputerSync = ReturnType<typeof createComputerSync>;
+
+function getDigest(configuration: SmartNotices | undefined): string {
+  return configuration ? bytesToHex(sha256(encodeUtf8(JSON.stringify(configuration)))) : OFF_DIGEST;
+}
+
+/** Brings one computer to the current configuration, and contacts it only if that has changed. */
+export function createComputerSync(options: ComputerSyncOptions) {
+  const { pairingId: id, deliveryRepository, readConfiguration, sendConfiguration } = options;
+  const requestSync = coalesceRuns(syncComputer, handleFailure);
+  let status: ComputerStatus = { state: 'off' };
+  /** Set while an attempt is unconfirmed, so that only a retry or a new configuration redials. */
+  let attemptedDigest: string | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isDisposed = false;
+
+  function setStatus(newStatus: ComputerStatus): void {
+    clearTimeout(retryTimer);
+    status = newStatus;
+    options.onChange();
+  }
+
+  function retrySync(): void {
+    attemptedDigest = undefined;
+    requestSync();
+  }
+
+  function handleFailure(error: unknown): void {
+    setStatus({ state: 'failed', error: toAppError(error) });
+    if (!isDisposed && isRetryableConnectError(error)) {
+      retryTimer = setTimeout(retrySync, RETRY_INTERVAL_MS);
+    }
+  }
+
+  async function deliverConfiguration(configuration: SmartNotices | undefined): Promise<void> {
+    // The computer may apply a request whose response is lost.
+    await deliveryRepository.saveRecord({ id, digest: UNKNOWN_DIGEST });
+    await sendConfiguration(configuration).catch((error: unknown) => {
+      // A computer that has removed this phone has erased its key too.
+      if (configuration || !hasErrorCode(error, 'helperNotPaired')) {
+        throw error;
+      }
+    });
+    await deliveryRepository.saveRecord({ id, digest: getDigest(configuration) });
+  }
+
+  async function syncComputer(): Promise<void> {
+    const configuration = await readConfiguration();
+    const digest = getDigest(configuration);
+    if (isDisposed || digest === attemptedDigest) {
+      return;
+    }
+    if (digest !== (deliveryRepository.findById(id)?.digest ?? OFF_DIGEST)) {
+      attemptedDigest = digest;
+      setStatus({ state: 'updating' });
+      await deliverConfiguration(configuration);
+    }
+    attemptedDigest = undefined;
+    setStatus({ state: configuration ? 'on' : 'off' });
+  }
+
+  return {
+    getStatus: () => status,
+    requestSync,
+    retrySync,
+    /** A refused login is not repeated, because servers ban an address for that. */
+    retryIfUnreachable: () => {
+      if (status.state === 'failed' && isRetryableConnectError(status.error)) {
+        retrySync();
+      }
+    },
+    dispose: () => {
+      isDisposed = true;
+      clearTimeout(retryTimer);
+    },
+  };
+}
