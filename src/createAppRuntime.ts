@@ -10,6 +10,7 @@ import { createInboxRuntime } from './runtime/createInboxRuntime';
 import { createNotificationRuntime } from './runtime/createNotificationRuntime';
 import { createPairingRuntime } from './runtime/createPairingRuntime';
 import { createPrivacyRuntime } from './runtime/createPrivacyRuntime';
+import { createProRuntime } from './runtime/createProRuntime';
 import { createSearchRuntime } from './runtime/createSearchRuntime';
 import { createSessionRuntime } from './runtime/createSessionRuntime';
 import { createTelemetryRuntime } from './runtime/createTelemetryRuntime';
@@ -48,5 +49,10 @@ export function createAppRuntime(adapters: PlatformAdapters) {
     ...createPrivacyRuntime(core),
     ...createTelemetryRuntime(core, inbox, sessions.sessionService),
   };
-  return { ...areas, ...createBackupRuntime(areas), ...createNotificationRuntime(areas) };
+  return {
+    ...areas,
+    ...createBackupRuntime(areas),
+    ...createNotificationRuntime(areas),
+    ...createProRuntime(areas),
+  };
 }

@@ -24,6 +24,7 @@ import {
 } from './browserStorage';
 import { browserUncaughtErrors } from './browserUncaughtErrors';
 import { createStandInPushChannel } from './notifications/standInPushChannel';
+import { createStandInEntitlements } from './standInEntitlements';
 import { createStandInFetch } from './standInFetch';
 import { createStandInNetwork } from './standInNetwork';
 
@@ -50,6 +51,7 @@ export function createStandInAdapters(config: BackendConfig) {
     trackingPermission: createFakeTrackingPermission(),
     uncaughtErrors: browserUncaughtErrors,
     telemetry: createRelayTelemetry({ fetch, network }),
+    entitlements: createStandInEntitlements(),
     haptics: createFakeHaptics(),
     hardwareKeyboard: browserHardwareKeyboard,
     clipboard: browserClipboard,

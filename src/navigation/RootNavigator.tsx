@@ -8,6 +8,7 @@ import { renderHostRoutes } from './routes/hostRoutes';
 import { renderInboxRoutes } from './routes/inboxRoutes';
 import { renderNotificationRoutes } from './routes/notificationRoutes';
 import { renderPrivacyRoutes } from './routes/privacyRoutes';
+import { renderProRoutes } from './routes/proRoutes';
 import { renderSettingsRoutes } from './routes/settingsRoutes';
 import { renderShortcutRoutes } from './routes/shortcutRoutes';
 import { renderTerminalRoutes } from './routes/terminalRoutes';
@@ -40,6 +41,7 @@ export function RootNavigator() {
       {renderThemeRoutes(i18n)}
       {renderShortcutRoutes(i18n)}
       {renderPrivacyRoutes(i18n)}
+      {renderProRoutes(i18n)}
     </Stack.Navigator>
   );
 }

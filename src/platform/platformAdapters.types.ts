@@ -1,5 +1,10 @@
 import type { CryptoProvider } from '../protocols/cryptoProvider.types';
-import type { ConnectTcp, ConnectWebSocket, OpenDatagramSocket } from '../protocols/socket.types';
+import type {
+  ConnectTcp,
+  ConnectWebSocket,
+  OpenDatagramSocket,
+  OpenLoopbackListener,
+} from '../protocols/socket.types';
 import type { ReadAsset } from './assets.types';
 import type {
   AppStateMonitor,
@@ -10,6 +15,7 @@ import type {
   NetworkMonitor,
 } from './device.types';
 import type { Microphone, Transcriber } from './dictation.types';
+import type { Entitlements } from './entitlements.types';
 import type { FilePicker, FileStore } from './files.types';
 import type { ForegroundService } from './foregroundService.types';
 import type { HardwareKeyboard } from './hardwareKeyboard.types';
@@ -29,6 +35,7 @@ export interface PlatformAdapters {
   connectTcp: ConnectTcp;
   connectWebSocket: ConnectWebSocket;
   openDatagramSocket: OpenDatagramSocket;
+  openLoopbackListener: OpenLoopbackListener;
   fetch: Fetch;
   /** The relay address of this build, if it has one. */
   defaultRelayUrl?: string;
@@ -42,6 +49,7 @@ export interface PlatformAdapters {
   trackingPermission: TrackingPermission;
   uncaughtErrors: UncaughtErrorMonitor;
   telemetry: Telemetry;
+  entitlements: Entitlements;
   haptics: Haptics;
   hardwareKeyboard: HardwareKeyboard;
   clipboard: Clipboard;

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Host } from './host.types';
+import type { MirrorDevice } from './preview.types';
 import type { SessionTarget } from './session.types';
 
 export type RootStackParamList = {
@@ -30,6 +31,11 @@ export type RootStackParamList = {
   /** `path` is absolute. */
   FileViewer: { hostId: string; path: string };
   Downloads: undefined;
+  Paywall: undefined;
+  Preview: { hostId: string };
+  Browser: { hostId: string; port: number; path: string };
+  Mirror: { hostId: string; device: MirrorDevice };
+  SmartNotices: undefined;
   Inbox: undefined;
   Request: { itemId: string };
   PairedComputers: undefined;

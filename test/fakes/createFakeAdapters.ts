@@ -10,6 +10,7 @@ import {
   createFakeNetwork,
 } from './fakeDevice';
 import { createFakeMicrophone, createFakeTranscriber } from './fakeDictation';
+import { createFakeEntitlements } from './fakeEntitlements';
 import { createFakeFilePicker, createFakeFileStore } from './fakeFiles';
 import { createFakeForegroundService } from './fakeForegroundService';
 import { createFakeHardwareKeyboard } from './fakeHardwareKeyboard';
@@ -27,7 +28,7 @@ export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 
 type SocketAdapters = Pick<
   PlatformAdapters,
-  'connectTcp' | 'connectWebSocket' | 'openDatagramSocket'
+  'connectTcp' | 'connectWebSocket' | 'openDatagramSocket' | 'openLoopbackListener'
 >;
 
 function rejectConnection(): Promise<never> {
@@ -38,6 +39,7 @@ const unreachableSockets: SocketAdapters = {
   connectTcp: rejectConnection,
   connectWebSocket: rejectConnection,
   openDatagramSocket: rejectConnection,
+  openLoopbackListener: rejectConnection,
 };
 
 const unreachableHttp: Pick<PlatformAdapters, 'fetch' | 'defaultRelayUrl'> = {
@@ -59,6 +61,7 @@ export function createFakeAdapters() {
     trackingPermission: createFakeTrackingPermission(),
     uncaughtErrors: createFakeUncaughtErrors(),
     telemetry: createFakeTelemetry(),
+    entitlements: createFakeEntitlements(),
     haptics: createFakeHaptics(),
     hardwareKeyboard: createFakeHardwareKeyboard(),
     clipboard: createFakeClipboard(),

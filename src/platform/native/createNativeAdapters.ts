@@ -9,6 +9,7 @@ import {
   nativeExternalApps,
   nativeHaptics,
 } from './nativeDevice';
+import { createNativeEntitlements } from './nativeEntitlements';
 import { nativeFilePicker, nativeFileStore } from './nativeFiles';
 import { createNativeForegroundService } from './nativeForegroundService';
 import { createNativeHardwareKeyboard } from './nativeHardwareKeyboard';
@@ -19,7 +20,7 @@ import { createNativeNotificationResponder } from './nativeNotificationResponder
 import { nativeDeviceLock, nativeTrackingPermission, nativeUncaughtErrors } from './nativePrivacy';
 import { createNativePushChannel } from './nativePushChannel';
 import { nativeSecureStore, nativeStorage } from './nativeStorage';
-import { connectTcp } from './nativeTcp';
+import { connectTcp, openLoopbackListener } from './nativeTcp';
 import { nativeTranscriber } from './nativeTranscriber';
 import { openDatagramSocket } from './nativeUdp';
 import { connectWebSocket } from './nativeWebSocket';
@@ -31,6 +32,7 @@ export function createNativeAdapters(): PlatformAdapters {
     connectTcp,
     connectWebSocket,
     openDatagramSocket,
+    openLoopbackListener,
     fetch,
     defaultRelayUrl: process.env.EXPO_PUBLIC_RELAY_URL,
     crypto: nativeCryptoProvider,
@@ -43,6 +45,7 @@ export function createNativeAdapters(): PlatformAdapters {
     trackingPermission: nativeTrackingPermission,
     uncaughtErrors: nativeUncaughtErrors,
     telemetry: createRelayTelemetry({ fetch, network }),
+    entitlements: createNativeEntitlements(nativeDeviceInfo.operatingSystem),
     haptics: nativeHaptics,
     hardwareKeyboard: createNativeHardwareKeyboard(nativeDeviceInfo.operatingSystem),
     clipboard: nativeClipboard,

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { FunctionComponent } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { PlatformComponents } from '../platformComponents.types';
+import { NativeBrowser } from './NativeBrowser';
 import { NativeQrCamera } from './NativeQrCamera';
 import { NativeTerminalWebView } from './NativeTerminalWebView';
 
@@ -9,6 +10,7 @@ import { NativeTerminalWebView } from './NativeTerminalWebView';
 const SheetTextInput: FunctionComponent<TextInputProps> = BottomSheetTextInput;
 
 export const nativeComponents: PlatformComponents = {
+  Browser: NativeBrowser,
   QrCamera: NativeQrCamera,
   SheetTextInput,
   TerminalWebView: NativeTerminalWebView,

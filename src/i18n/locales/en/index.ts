@@ -13,6 +13,7 @@ import inboxErrors from './errors.inbox.json';
 import keyErrors from './errors.keys.json';
 import moshErrors from './errors.mosh.json';
 import privacyErrors from './errors.privacy.json';
+import proErrors from './errors.pro.json';
 import sessionErrors from './errors.sessions.json';
 import sftpErrors from './errors.sftp.json';
 import sshErrors from './errors.ssh.json';
@@ -25,12 +26,16 @@ import inbox from './inbox.json';
 import keys from './keys.json';
 import notifications from './notifications.json';
 import pairing from './pairing.json';
+import preview from './preview.json';
 import privacy from './privacy.json';
+import pro from './pro.json';
+import provider from './provider.json';
 import search from './search.json';
 import sessions from './sessions.json';
 import settings from './settings.json';
 import shortcuts from './shortcuts.json';
 import sidebar from './sidebar.json';
+import smartNotices from './smartNotices.json';
 import terminal from './terminal.json';
 import themes from './themes.json';
 
@@ -51,6 +56,7 @@ export const englishResources = {
     ...keyErrors,
     ...moshErrors,
     ...privacyErrors,
+    ...proErrors,
     ...sessionErrors,
     ...sftpErrors,
     ...sshErrors,
@@ -64,12 +70,16 @@ export const englishResources = {
   keys,
   notifications,
   pairing,
+  preview,
   privacy,
+  pro,
+  provider,
   search,
   sessions,
   settings,
   shortcuts,
   sidebar,
+  smartNotices,
   terminal,
   themes,
 };
