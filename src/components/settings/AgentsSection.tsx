@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DictationRow } from '../dictation/DictationRow';
 import { NotificationsRow } from '../notifications/NotificationsRow';
 import { PairedComputersRow } from '../pairing/PairedComputersRow';
+import { SmartNoticesRow } from '../smartNotices/SmartNoticesRow';
 import { ListGroup } from '../ui/ListGroup';
 import { Section } from '../ui/Section';
 
@@ -14,6 +15,7 @@ export function AgentsSection() {
         <PairedComputersRow />
         <NotificationsRow />
         <DictationRow />
+        <SmartNoticesRow />
       </ListGroup>
     </Section>
   );

@@ -34,7 +34,7 @@ export function useMenuTiles({
   onSelectText,
   onChooseTheme,
 }: MenuTileOptions): MenuTile[] {
-  const { t } = useTranslation(['terminal', 'chat', 'search', 'themes', 'files']);
+  const { t } = useTranslation(['terminal', 'chat', 'search', 'themes', 'files', 'preview', 'pro']);
   const { searchService } = useAppRuntime();
   const navigation = useAppNavigation();
   const target = pickSessionTarget(session);
@@ -48,6 +48,12 @@ export function useMenuTiles({
       label: t('files:changes.title'),
       icon: 'git-branch',
       onPress: () => navigation.navigate('Changes', { target }),
+    },
+    {
+      label: t('preview:title'),
+      icon: 'monitor',
+      badge: t('pro:badge'),
+      onPress: () => navigation.navigate('Preview', { hostId: session.hostId }),
     },
     { label: t('search:title'), icon: 'search', onPress: searchService.openSearch },
     { label: t('files:download.action'), icon: 'download', onPress: onDownload },

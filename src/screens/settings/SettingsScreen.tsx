@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ProCard } from '../../components/paywall/ProCard';
 import { AgentsSection } from '../../components/settings/AgentsSection';
 import { AppSection } from '../../components/settings/AppSection';
 import { TerminalSection } from '../../components/settings/TerminalSection';
@@ -12,6 +13,7 @@ export function SettingsScreen() {
 
   return (
     <Screen>
+      <ProCard />
       <TerminalSection />
       <AgentsSection />
       <AppSection />
