@@ -1,14 +1,14 @@
 import { createDraftService } from '../services/chat/draft.service';
 import { createCloudTranscriber } from '../services/dictation/cloudTranscriber';
 import { createDictationService } from '../services/dictation/dictation.service';
-import { createDictationProviderService } from '../services/dictation/provider.service';
+import { createProviderService } from '../services/provider.service';
 import type { CoreRuntime } from './createCoreRuntime';
 
 /** Builds what composing a message needs: drafts and dictation. */
 export function createChatRuntime(core: CoreRuntime) {
   const { adapters, lifecycle, errorReporter, hostRepository, settingsService } = core;
   const draftService = createDraftService(core.secretStorage, errorReporter.reportError);
-  const dictationProviderService = createDictationProviderService(core.credentialService);
+  const dictationProviderService = createProviderService(core.credentialService, 'dictationKey');
   const transcribers = {
     device: adapters.deviceTranscriber,
     cloud: createCloudTranscriber(adapters, dictationProviderService),

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ProviderSection } from '../../components/provider/ProviderSection';
+import { ProviderEditor } from '../../components/provider/ProviderEditor';
 import { ComputerStates } from '../../components/smartNotices/ComputerStates';
 import { SentDataDisclosure } from '../../components/smartNotices/SentDataDisclosure';
 import { ListGroup } from '../../components/ui/ListGroup';
@@ -33,7 +33,7 @@ export function SmartNoticesScreen() {
       {isOn && !hasProvider && <Notice icon="info" message={t('providerNeeded')} />}
       <SentDataDisclosure />
       <ComputerStates />
-      <ProviderSection
+      <ProviderEditor
         providerService={noticeProviderService}
         modelPlaceholder="gpt-4o-mini"
         footer={t('provider.footer')}

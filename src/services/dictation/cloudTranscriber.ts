@@ -8,9 +8,9 @@ import { AppError, toAppError } from '../../utils/appError';
 import { createId } from '../../utils/createId';
 import { encodeUtf8 } from '../../utils/encoding';
 import { jsonTextSchema } from '../../utils/jsonSchema';
-import type { DictationProvider, DictationProviderService } from './provider.service';
-import { TRANSCRIPTION_PATH } from './provider.service';
+import type { Provider, ProviderService } from '../provider.service';
 
+const TRANSCRIPTION_PATH = '/audio/transcriptions';
 const REQUEST_TIMEOUT_MS = 90_000;
 const MAX_ERROR_BODY_LENGTH = 500;
 
@@ -56,7 +56,7 @@ async function parseResponse(response: Response, apiKey: string): Promise<string
 
 async function requestTranscription(
   fetch: Fetch,
-  { baseUrl, model, apiKey }: DictationProvider,
+  { baseUrl, model, apiKey }: Provider,
   audio: Uint8Array,
   cancelSignal: AbortSignal,
 ): Promise<string> {
@@ -86,7 +86,7 @@ async function requestTranscription(
 
 export function createCloudTranscriber(
   { microphone, network, fetch }: Pick<PlatformAdapters, 'microphone' | 'network' | 'fetch'>,
-  providerService: DictationProviderService,
+  providerService: ProviderService,
 ): Transcriber {
   return {
     async transcribeSpeech(options) {

@@ -2,8 +2,8 @@ import { noop } from 'es-toolkit';
 import { FAKE_AUDIO_TEXT, FAKE_TRANSCRIPT } from '../../../test/fakes/fakeDictation';
 import { startRecordingServer } from '../../../test/support/startRecordingServer';
 import { startTestRuntime } from '../../../test/support/startTestRuntime';
+import { normalizeBaseUrl } from '../provider.service';
 import { MAX_DICTATION_DURATION_MS } from './dictation.service';
-import { normalizeBaseUrl } from './provider.service';
 
 const API_KEY = 'sk-test-key';
 const servers = [];

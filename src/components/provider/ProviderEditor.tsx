@@ -10,7 +10,7 @@ import { Section } from '../ui/Section';
 import { SkeletonRows } from '../ui/Skeleton';
 import { ProviderForm } from './ProviderForm';
 
-interface ProviderSectionProps {
+interface ProviderEditorProps {
   providerService: ProviderService;
   modelPlaceholder: string;
   footer: string;
@@ -19,13 +19,13 @@ interface ProviderSectionProps {
 }
 
 /** Edits the address, model and key of an OpenAI-compatible service. */
-export function ProviderSection({
+export function ProviderEditor({
   providerService,
   modelPlaceholder,
   footer,
   removeMessage,
   onRemoved,
-}: ProviderSectionProps) {
+}: ProviderEditorProps) {
   const { t } = useTranslation('provider');
   const confirmation = useDisclosure();
   const {

@@ -1,0 +1,46 @@
+import { openChat, showAgentScreen } from '../support/chatSteps';
+import { getButton, getField } from '../support/hostSteps';
+import { test } from '../support/terminalFixtures';
+
+test.beforeEach(({ app }) => app.openDemo());
+
+test('dictation in Chat View', async ({ app, page, t, terminal, backend, captureScreen }) => {
+  await showAgentScreen(backend.hosts.studio, 'api', 'gemini', 'finished');
+  await openChat({ page, t, terminal }, backend.hosts.studio);
+  await page.getByText('Message received.').waitFor();
+  await getButton(page, t('dictation:start')).tap();
+  await captureScreen('dictation-listening');
+
+  await getButton(page, t('dictation:stop')).tap();
+  await app.evaluate(({ adapters }) => adapters.microphone.denyPermission());
+  await getButton(page, t('dictation:start')).tap();
+  await captureScreen('dictation-refused');
+});
+
+test('dictation in the terminal', async ({ app, page, t, terminal, backend, captureScreen }) => {
+  await terminal.openSession(backend.hosts.studio.config.id, 'api');
+  await getButton(page, t('dictation:start')).tap();
+  await captureScreen('dictation-terminal');
+
+  await getButton(page, t('dictation:cancel')).tap();
+  await app.updateSettings({ dictationMode: 'cloud' });
+  await getButton(page, t('dictation:start')).tap();
+  await captureScreen('dictation-terminal-error');
+});
+
+test('dictation settings', async ({ page, t, captureScreen }) => {
+  await getButton(page, t('settings:title')).tap();
+  await page.getByRole('button', { name: t('dictation:title') }).tap();
+  await captureScreen('dictation-settings');
+
+  await page.getByRole('radio', { name: t('dictation:mode.cloud') }).tap();
+  await getField(page, t('provider:address')).fill('http://speech.example.com/v1');
+  await getButton(page, t('save')).tap();
+  await captureScreen('dictation-provider-invalid');
+
+  await getField(page, t('provider:address')).fill('speech.example.com/v1');
+  await getField(page, t('provider:model')).fill('whisper-1');
+  await getField(page, t('provider:key')).fill('example-key');
+  await getButton(page, t('save')).tap();
+  await captureScreen('dictation-provider');
+});
