@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsAppLocked } from '../../hooks/useAppLock';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { usePlatformComponents } from '../../hooks/usePlatformComponents';
@@ -54,7 +55,8 @@ export function SessionTerminal({ session }: SessionTerminalProps) {
     downloadSheet,
     dictation.failure,
   ];
-  const isCovered = isSearchOpen || sheets.some((sheet) => sheet.isOpen);
+  const isAppLocked = useIsAppLocked();
+  const isCovered = isAppLocked || isSearchOpen || sheets.some((sheet) => sheet.isOpen);
   const { webViewProps, backgroundColor, hasSelection, isScrolledBack, runCommand } =
     useTerminalView(session, {
       // A session that is connecting may be asking for a password.
