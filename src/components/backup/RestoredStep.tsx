@@ -33,20 +33,19 @@ export function RestoredStep({ plan }: RestoredStepProps) {
         tone="success"
         title={t('restore.doneTitle')}
         message={t('restore.doneMessage')}
-      >
-        <ListGroup>
-          {offers.map(({ hostId, title }) => (
-            <ListRow
-              key={hostId ?? title}
-              icon="monitor"
-              tone="cyan"
-              title={title}
-              hasChevron
-              onPress={() => navigation.navigate('PairComputer', { hostId })}
-            />
-          ))}
-        </ListGroup>
-      </EmptyState>
+      />
+      <ListGroup>
+        {offers.map(({ hostId, title }) => (
+          <ListRow
+            key={hostId ?? title}
+            icon="monitor"
+            tone="cyan"
+            title={title}
+            hasChevron
+            onPress={() => navigation.navigate('PairComputer', { hostId })}
+          />
+        ))}
+      </ListGroup>
     </Screen>
   );
 }

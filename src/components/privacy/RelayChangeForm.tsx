@@ -8,6 +8,7 @@ import { getErrorText } from '../../i18n/getErrorText';
 import { parseRelayUrl } from '../../services/relay/relayUrl';
 import { hasErrorCode } from '../../utils/appError';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { showToast } from '../ui/showToast';
 import { TextField } from '../ui/TextField';
@@ -48,21 +49,23 @@ export function RelayChangeForm() {
 
   return (
     <>
-      <TextField
-        label={t('relay.address')}
-        hint={t('relay.addressHint')}
-        errorMessage={error ? getErrorText(i18n, error)[errorPart] : undefined}
-        placeholder="https://relay.example.com"
-        isMono
-        inputMode="url"
-        returnKeyType="go"
-        value={typedAddress}
-        onChangeText={(text) => {
-          setTypedAddress(text);
-          reset();
-        }}
-        onSubmitEditing={() => changeRelay({ address: typedAddress })}
-      />
+      <Card>
+        <TextField
+          label={t('relay.address')}
+          hint={t('relay.addressHint')}
+          errorMessage={error ? getErrorText(i18n, error)[errorPart] : undefined}
+          placeholder="https://relay.example.com"
+          isMono
+          inputMode="url"
+          returnKeyType="go"
+          value={typedAddress}
+          onChangeText={(text) => {
+            setTypedAddress(text);
+            reset();
+          }}
+          onSubmitEditing={() => changeRelay({ address: typedAddress })}
+        />
+      </Card>
       <Button
         label={t('relay.use')}
         isLoading={isPending}

@@ -45,6 +45,8 @@ export const backupContentsSchema = z.object({
   hasCredentials: z.boolean(),
   hosts: z.array(backupHostSchema),
   keys: z.array(backupKeySchema),
+  /** Holds the provider's address too, so the key cannot end up with another provider. */
+  dictationSecret: z.string().optional(),
   themes: z.array(themeSchema),
   shortcuts: z.array(shortcutDraftSchema),
   settings: backupSettingsSchema,

@@ -5,7 +5,7 @@ import { createPairingSecret } from '../../protocols/envelope/pairingKeys';
 import { generateKeyPair } from '../../protocols/ssh/keys/generateKeyPair';
 import { createId } from '../../utils/createId';
 import { restoreContents } from './planRestore';
-import { readContents } from './readContents';
+import { readContents, readDictationSecret } from './readContents';
 
 const host = buildHost();
 const THEME = {
@@ -165,6 +165,31 @@ describe('hosts', () => {
     await transferBackup();
 
     expect(newPhone.hostRepository.findById(host.id)?.themeId).toBe(savedTheme.id);
+  });
+});
+
+describe('the dictation key', () => {
+  const saveKey = (phone: AppRuntime, secret: string) =>
+    phone.credentialService.saveCredential({ kind: 'dictationKey' }, secret);
+
+  it.each([
+    [true, 'old key'],
+    [false, undefined],
+  ])('with hasCredentials %s is restored as %s', async (hasCredentials, expectedSecret) => {
+    await saveKey(oldPhone, 'old key');
+
+    await transferBackup({ hasCredentials });
+
+    expect(await readDictationSecret(newPhone)).toBe(expectedSecret);
+  });
+
+  it('does not replace a saved one', async () => {
+    await saveKey(oldPhone, 'old key');
+    await saveKey(newPhone, 'new key');
+
+    await transferBackup();
+
+    expect(await readDictationSecret(newPhone)).toBe('new key');
   });
 });
 

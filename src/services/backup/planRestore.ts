@@ -3,6 +3,7 @@ import type { BackupContents } from './backupContents';
 import type { HostMatch } from './mergeHosts';
 import { matchHosts, mergeHost } from './mergeHosts';
 import { planKeyMerge, planShortcutMerge, planThemeMerge } from './mergePlans';
+import { readDictationSecret } from './readContents';
 
 export interface RestorePlan {
   contents: BackupContents;
@@ -25,6 +26,17 @@ export async function planRestore(dependencies: BackupDependencies, contents: Ba
   return { contents, hosts, keys, themes, shortcuts, references };
 }
 
+async function mergeDictationSecret(
+  dependencies: BackupDependencies,
+  { dictationSecret }: BackupContents,
+): Promise<void> {
+  const { credentialService } = dependencies;
+  if (dictationSecret !== undefined && (await readDictationSecret(dependencies)) === undefined) {
+    const id = credentialService.findCredential('dictationKey')?.id;
+    await credentialService.saveCredential({ id, kind: 'dictationKey' }, dictationSecret);
+  }
+}
+
 /** Plans again from the current data, so that repeating an interrupted restore completes it. */
 export async function restoreContents(
   dependencies: BackupDependencies,
@@ -44,6 +56,7 @@ export async function restoreContents(
   }
   await plan.shortcuts.applyMerge();
   await plan.keys.applyMerge();
+  await mergeDictationSecret(dependencies, contents);
   for (const match of plan.hosts) {
     await mergeHost(dependencies, match, references);
   }

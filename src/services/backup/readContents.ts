@@ -14,6 +14,13 @@ async function readKeys({ keyService, credentialService }: BackupDependencies) {
   return keys;
 }
 
+export async function readDictationSecret({
+  credentialService,
+}: BackupDependencies): Promise<string | undefined> {
+  const credential = credentialService.findCredential('dictationKey');
+  return credential && credentialService.readSecret(credential.id);
+}
+
 /** The result passes through the schema, which strips every field that must not travel. */
 export async function readContents(
   dependencies: BackupDependencies,
@@ -36,6 +43,7 @@ export async function readContents(
     hasCredentials,
     hosts: await Promise.all(hostRepository.getAll().map(readHost)),
     keys: hasCredentials ? await readKeys(dependencies) : [],
+    dictationSecret: hasCredentials ? await readDictationSecret(dependencies) : undefined,
     themes: dependencies.themeRepository.getAll(),
     shortcuts: dependencies.shortcutService.getShortcuts(),
     settings: dependencies.settingsService.getSettings(),
