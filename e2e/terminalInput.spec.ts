@@ -18,12 +18,12 @@ test('vim saves a file edited with the key bar', async ({ backend, terminal }) =
   expect(await backend.hosts.studio.runCommand('cat new.txt')).toBe('hello\n');
 });
 
-test('top quits on a q that the keyboard is still composing', async ({ terminal }) => {
+test('top quits on a q that the keyboard is still composing', async ({ app, terminal }) => {
   await terminal.openSession(STUDIO.id, 'work');
   await terminal.runCommand('top -p $$; echo stopped');
   await expect(terminal.screen).toContainText('PID');
 
-  await terminal.devTools.send('Input.imeSetComposition', {
+  await app.devTools.send('Input.imeSetComposition', {
     text: 'q',
     selectionStart: 1,
     selectionEnd: 1,

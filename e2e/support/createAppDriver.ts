@@ -79,6 +79,8 @@ export async function createAppDriver(page: Page, defaultSettings: Partial<Setti
   }
 
   return {
+    /** Shared, because a second session would reset the safe-area insets at each launch. */
+    devTools,
     evaluate,
     /** Opens a new install that has the demo hosts. */
     openDemo: (options: InstallOptions = {}) => installApp(options, []),

@@ -17,7 +17,7 @@ export type TerminalDriver = Awaited<ReturnType<typeof createTerminalDriver>>;
 
 /** Reads the Terminal screen as a screen reader does, and operates it with a keyboard and touch. */
 export async function createTerminalDriver(page: Page, app: AppDriver, t: Translate) {
-  const devTools = await page.context().newCDPSession(page);
+  const { devTools } = app;
   const webView = page.locator(`iframe[title="${t('terminal:title')}"]`);
   const frame = webView.contentFrame();
   const screen = frame.getByRole('list');
@@ -71,7 +71,6 @@ export async function createTerminalDriver(page: Page, app: AppDriver, t: Transl
     frame,
     screen,
     field,
-    devTools,
     readLines,
     waitForLive,
     typeText,
