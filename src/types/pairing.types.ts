@@ -6,6 +6,8 @@ export const pairingSchema = z.object({
   /** Absent until the user picks the host of a computer that was paired by QR code. */
   hostId: z.uuid().optional(),
   computerName: z.string(),
+  /** A host that was saved without a name is named after its hostname, which the relay must not get. */
+  hasHostnameInName: z.boolean().optional(),
   /**
    * `pending`: the computer has not confirmed. `revoked`: the computer removed this phone.
    * `stale`: the secret is gone, after an OS restore or a change of relay.

@@ -64,6 +64,15 @@ describe('over SSH', () => {
     expect(phone.http.requests).toEqual([]);
   });
 
+  it('does not give the relay the hostname of a host that is named after it', async () => {
+    const phone = await startPhoneWithHost();
+    await phone.hostRepository.updateRecord(phone.host.id, { name: phone.host.hostname });
+
+    await phone.pairOverSsh(phone.host.id);
+
+    expect(await listRelayPairings(phone)).toMatchObject([{ computerName: 'Computer' }]);
+  });
+
   it('needs an address in a build without one', async () => {
     const phone = await startPhoneWithHost({ defaultRelayUrl: undefined });
 

@@ -7,7 +7,7 @@ import { AppError } from '../../utils/appError';
 import type { Database } from '../storage/database';
 import type { SecretStorage } from '../storage/secretStorage';
 
-export type PairedComputer = Pick<Pairing, 'hostId' | 'computerName'>;
+export type PairedComputer = Pick<Pairing, 'hostId' | 'computerName' | 'hasHostnameInName'>;
 
 /** The pairings on this phone. Their secrets are in the secure store, and their keys in memory. */
 export interface PairingRegistry {

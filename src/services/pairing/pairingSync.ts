@@ -1,3 +1,4 @@
+import type { i18n as I18n } from 'i18next';
 import type { Pairing } from '../../types/pairing.types';
 import type { RelayService } from '../relay/relay.service';
 import type { StoredDevice } from '../relay/relaySchemas';
@@ -9,6 +10,7 @@ import type { PairedComputer, PairingRegistry } from './pairingRegistry';
 const MAX_PENDING_DURATION_MS = 15 * 60_000;
 
 interface PairingSyncDependencies extends RetryLoopDependencies {
+  i18n: I18n;
   relayService: RelayService;
   pairingRegistry: PairingRegistry;
 }
@@ -17,9 +19,15 @@ export type PairingSync = ReturnType<typeof createPairingSync>;
 
 /** Keeps the relay's list of this phone's pairings equal to the registry's. */
 export function createPairingSync(dependencies: PairingSyncDependencies) {
-  const { relayService, pairingRegistry } = dependencies;
+  const { i18n, relayService, pairingRegistry } = dependencies;
 
-  async function putPairing({ id: pairingId, computerName }: Pairing): Promise<void> {
+  function getNameForRelay({ computerName, hasHostnameInName }: Pairing): string {
+    return hasHostnameInName ? i18n.t('pairing:unnamedComputer') : computerName;
+  }
+
+  async function putPairing(pairing: Pairing): Promise<void> {
+    const pairingId = pairing.id;
+    const computerName = getNameForRelay(pairing);
     const body = { helperToken: pairingRegistry.requireKeys(pairingId).helperToken, computerName };
     let relayDeviceId: string | undefined;
     await relayService.sendDeviceRequest((api, id) => {
@@ -54,7 +62,7 @@ export function createPairingSync(dependencies: PairingSyncDependencies) {
       }
     } else if (wasRemovedByComputer) {
       await pairingRegistry.updatePairing(pairing.id, { state: 'revoked' });
-    } else if (storedPairing?.computerName !== pairing.computerName) {
+    } else if (storedPairing?.computerName !== getNameForRelay(pairing)) {
       await putPairing(pairing);
     }
   }
