@@ -4,6 +4,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatRelativeTime } from '../../i18n/formatters';
 import type { AgentEvent } from '../../protocols/envelope/payloads';
 import { requiresReview } from '../../services/inbox/requestPreview';
+import type { Tone } from '../../theme/tokens';
 import { spacing } from '../../theme/tokens';
 import type { OpenedItem } from '../../types/inbox.types';
 import { AppText } from '../ui/AppText';
@@ -20,6 +21,7 @@ import { RequestRemarks } from './RequestRemarks';
 interface RequestCardProps {
   item: OpenedItem;
   now: Date;
+  borderTone?: Tone;
   onReply: (itemId: string) => void;
 }
 
@@ -46,7 +48,7 @@ function getWarningKey({ content, isAnswerable, isTruncated }: AgentEvent) {
   return content.type !== 'edit' && requiresReview(content) ? 'reviewHint' : undefined;
 }
 
-export function RequestCard({ item, now, onReply }: RequestCardProps) {
+export function RequestCard({ item, now, borderTone, onReply }: RequestCardProps) {
   const { t, i18n } = useTranslation('inbox');
   const navigation = useAppNavigation();
   const { event } = item;
@@ -56,7 +58,7 @@ export function RequestCard({ item, now, onReply }: RequestCardProps) {
   const openRequest = () => navigation.navigate('Request', { itemId: item.id });
 
   return (
-    <Card role="group" aria-label={heading} style={styles.content}>
+    <Card role="group" aria-label={heading} borderTone={borderTone} style={styles.content}>
       <Touchable onPress={openRequest} style={styles.content}>
         <View style={styles.header}>
           <IconTile {...CONTENT_APPEARANCES[event.content.type]} />
