@@ -31,6 +31,8 @@ function UnlockedSearchOverlay() {
   );
   // A tapped notification opens its screen underneath.
   useEffect(() => navigation.addListener('state', closeSearch), [navigation, closeSearch]);
+  // Locking the app unmounts this component.
+  useEffect(() => closeSearch, [closeSearch]);
 
   return useSearchStore((state) => state.isOpen) && <SearchPanel />;
 }

@@ -19,6 +19,11 @@ function removeEmptySteps(steps: readonly TerminalInput[]): TerminalInput[] {
   return steps.filter((step) => terminalInputSchema.safeParse(step).success);
 }
 
+/** A label that only repeats the steps is left empty, so that it follows them when they change. */
+function toFormValues({ label, steps }: ShortcutDraft = { label: '', steps: [] }): ShortcutDraft {
+  return { label: label === suggestLabel(steps) ? '' : label, steps };
+}
+
 export function ShortcutEditorScreen({ route }: ScreenProps<'ShortcutEditor'>) {
   const { t } = useTranslation('shortcuts');
   const { shortcutService } = useAppRuntime();
@@ -27,7 +32,7 @@ export function ShortcutEditorScreen({ route }: ScreenProps<'ShortcutEditor'>) {
   );
   const [isSaved, setIsSaved] = useState(false);
   const { control, formState, handleSubmit } = useForm<ShortcutDraft>({
-    defaultValues: { label: shortcut?.label ?? '', steps: shortcut?.steps ?? [] },
+    defaultValues: toFormValues(shortcut),
   });
   const { field: stepsField, fieldState } = useController({
     control,

@@ -2,39 +2,46 @@ import type { HostIndex, SearchEntry } from './searchIndex';
 
 const RANKS = { wholeName: 0, namePrefix: 1, insideName: 2, elsewhere: 3 };
 
-interface Match {
-  entry: SearchEntry;
-  rank: number;
+/** Returns one empty list for each rank, the best first. */
+function createRankBuckets(): SearchEntry[][] {
+  return Object.values(RANKS).map(() => []);
 }
 
-function rankTerm(foldedName: string, term: string): number {
-  const index = foldedName.indexOf(term);
-  if (index === 0) {
-    return foldedName === term ? RANKS.wholeName : RANKS.namePrefix;
-  }
-  return index > 0 ? RANKS.insideName : RANKS.elsewhere;
+/** Much faster than `flat`, which copies element by element. */
+function concatenateBuckets(buckets: SearchEntry[][]): SearchEntry[] {
+  return new Array<SearchEntry>().concat(...buckets);
 }
 
 function rankEntry({ foldedName }: SearchEntry, terms: readonly string[]): number {
-  return terms.reduce((rank, term) => Math.min(rank, rankTerm(foldedName, term)), RANKS.elsewhere);
-}
-
-function containsAll({ foldedText }: SearchEntry, terms: readonly string[]): boolean {
-  return terms.every((term) => foldedText.includes(term));
-}
-
-function compareRanks(first: Pick<Match, 'rank'>, second: Pick<Match, 'rank'>): number {
-  return first.rank - second.rank;
-}
-
-function matchHost({ hostEntry, sessionEntries }: HostIndex, terms: readonly string[]): Match[] {
-  const sessionTerms = terms.filter((term) => !hostEntry.foldedName.includes(term));
-  const entries = sessionEntries.filter((entry) => containsAll(entry, sessionTerms));
-  const isHostListed = terms.length > 0 ? containsAll(hostEntry, terms) : entries.length === 0;
-  if (isHostListed) {
-    entries.push(hostEntry);
+  let rank = RANKS.elsewhere;
+  for (const term of terms) {
+    if (foldedName === term) {
+      return RANKS.wholeName;
+    }
+    const index = foldedName.indexOf(term);
+    if (index >= 0) {
+      rank = Math.min(rank, index === 0 ? RANKS.namePrefix : RANKS.insideName);
+    }
   }
-  return entries.map((entry) => ({ entry, rank: rankEntry(entry, terms) })).sort(compareRanks);
+  return rank;
+}
+
+function filterEntries(entries: readonly SearchEntry[], terms: readonly string[]) {
+  return terms.reduce(
+    (matches, term) => matches.filter(({ foldedText }) => foldedText.includes(term)),
+    entries,
+  );
+}
+
+function matchHost({ hostEntry, sessionEntries }: HostIndex, terms: readonly string[]) {
+  const sessionTerms = terms.filter((term) => !hostEntry.foldedName.includes(term));
+  const matches = filterEntries(sessionEntries, sessionTerms);
+  const canListHost = terms.length > 0 || matches.length === 0;
+  const buckets = createRankBuckets();
+  for (const entry of matches.concat(canListHost ? filterEntries([hostEntry], terms) : [])) {
+    buckets[rankEntry(entry, terms)]?.push(entry);
+  }
+  return concatenateBuckets(buckets);
 }
 
 /**
@@ -42,9 +49,12 @@ function matchHost({ hostEntry, sessionEntries }: HostIndex, terms: readonly str
  * A host's entries are adjacent. Hosts, and the entries of a host, are ordered by their best match.
  */
 export function findMatches(index: readonly HostIndex[], terms: readonly string[]): SearchEntry[] {
-  return index
-    .map((hostIndex) => matchHost(hostIndex, terms))
-    .map((matches) => ({ matches, rank: matches[0]?.rank ?? RANKS.elsewhere }))
-    .sort(compareRanks)
-    .flatMap(({ matches }) => matches.map(({ entry }) => entry));
+  const buckets = createRankBuckets();
+  for (const hostIndex of index) {
+    const matches = matchHost(hostIndex, terms);
+    if (matches[0]) {
+      buckets[rankEntry(matches[0], terms)]?.push(...matches);
+    }
+  }
+  return concatenateBuckets(buckets);
 }

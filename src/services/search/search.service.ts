@@ -3,12 +3,13 @@ import { createNanoEvents } from 'nanoevents';
 import type { NetworkMonitor } from '../../platform/device.types';
 import type { Host } from '../../types/host.types';
 import type { Unsubscribe } from '../../types/subscription.types';
+import { hasErrorCode } from '../../utils/appError';
 import { isRetryableConnectError } from '../connections/connectErrors';
 import type { SessionListingService } from '../sessions/sessionService.types';
 import type { Repository } from '../storage/repository';
 
 export const MAX_CONCURRENT_REFRESH_COUNT = 6;
-export const LISTING_MAX_AGE_MS = 10_000;
+const LISTING_MAX_AGE_MS = 10_000;
 
 /** `signedOut`: the host needs the user, for a prompt or a corrected setting. */
 export type RefreshFailure = 'offline' | 'signedOut';
@@ -69,7 +70,10 @@ export function createSearchService({
       await listingService.refreshListing(host.id, { canPrompt: false });
       return undefined;
     } catch (error) {
-      if (isRetryableConnectError(error)) {
+      if (
+        isRetryableConnectError(error) ||
+        hasErrorCode(error, 'commandTimeout', 'commandFailed')
+      ) {
         return 'offline';
       }
       signedOutHosts.add(host);

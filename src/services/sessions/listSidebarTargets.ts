@@ -1,7 +1,7 @@
 import type { SessionListing, SessionTarget } from '../../types/session.types';
 import { findRemoteSession, isSameTarget, toSessionTarget } from './sessionTarget';
 
-export const MAX_LISTED_TARGET_COUNT = 6;
+const MAX_LISTED_TARGET_COUNT = 6;
 
 /** Returns a host's first listed sessions and every open one. Opening one does not move it. */
 export function listSidebarTargets(

@@ -4,7 +4,9 @@ import type { ParsedTheme } from './themeFile.types';
 
 const MAX_PALETTE_INDEX = 255;
 const OPTION_PATTERN = /^([\w-]+)\s*(=?)\s*([^]*)$/;
-const PALETTE_ENTRY_PATTERN = /^(\d+|0x[\da-f]+|0o[0-7]+|0b[01]+)\s*=\s*(.*)$/i;
+/** Ghostty has no trailing comments, but people write them. A colour has no space after `#`. */
+const TRAILING_COMMENT_PATTERN = /\s#\s[^]*$/;
+const PALETTE_ENTRY_PATTERN = /^(\d+|0x[\da-f]+|0o[0-7]+|0b[01]+)\s*=\s*([^]*)$/i;
 /** Takes its colour from the cell underneath, so it sets none of its own. */
 const CELL_COLOR_PATTERN = /^cell-(?:fore|back)ground$/i;
 const REQUIRED_COLOR_KEYS = ['background', 'foreground'];
@@ -34,7 +36,8 @@ function parseThemeOptions(text: string): Option[] {
     if (!separator) {
       throw createSyntaxError(lineNumber, `expected "=" after "${key}"`);
     }
-    return { key, value: value.replace(/^"(.*)"$/, '$1'), lineNumber };
+    const bareValue = value.replace(TRAILING_COMMENT_PATTERN, '').trimEnd();
+    return { key, value: bareValue.replace(/^"(.*)"$/, '$1'), lineNumber };
   });
 }
 
@@ -62,17 +65,15 @@ function isUnset({ key, value }: Option): boolean {
 /** Lines of `text` end with LF. A later option replaces an earlier one, as in Ghostty. */
 export function parseGhosttyTheme(text: string): ParsedTheme {
   const colorsByKey: Partial<Record<string, string>> = {};
-  let palette: (string | undefined)[] = [];
+  const palette: (string | undefined)[] = [];
 
   for (const option of parseThemeOptions(text)) {
     const { key, value, lineNumber } = option;
-    if (key !== 'palette') {
-      colorsByKey[key] = isUnset(option) ? undefined : parseColor(value, lineNumber);
-    } else if (isUnset(option)) {
-      palette = [];
-    } else {
+    if (key === 'palette') {
       const { index, color } = parsePaletteEntry(option);
       palette[index] = color;
+    } else {
+      colorsByKey[key] = isUnset(option) ? undefined : parseColor(value, lineNumber);
     }
   }
 

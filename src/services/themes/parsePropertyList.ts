@@ -4,6 +4,7 @@ import { toAppError } from '../../utils/appError';
 import { createSyntaxError } from './themeErrors';
 
 const TEXT_NODE_NAME = '#text';
+const DECLARATION_PATTERN = /^(\s*)<\?xml.*?\?>/;
 
 const metadataSchema = z.object({ startIndex: z.int() });
 /** Unlike `z.object`, this keeps the symbol-keyed metadata. */
@@ -30,8 +31,10 @@ function toElement(node: Record<PropertyKey, unknown>): XmlElement {
 }
 
 function parseDocument(text: string): XmlElement {
+  // The validator would refuse blank lines before the declaration, which pasted text often has.
+  const body = text.replace(DECLARATION_PATTERN, '$1');
   // eslint-disable-next-line @typescript-eslint/no-deprecated -- its successor needs Node's Buffer.
-  const validation = XMLValidator.validate(text);
+  const validation = XMLValidator.validate(body);
   if (validation !== true) {
     throw createSyntaxError(validation.err.line, validation.err.msg);
   }
@@ -54,7 +57,7 @@ export function readDictionary({ children }: Pick<XmlElement, 'children'>) {
   const valuesByKey = new Map<string, XmlElement | undefined>();
   for (const [index, { tagName, text }] of children.entries()) {
     if (tagName === 'key') {
-      valuesByKey.set(text.toLowerCase(), children[index + 1]);
+      valuesByKey.set(text.toLowerCase().replace(/\s+/g, ' '), children[index + 1]);
     }
   }
   return valuesByKey;

@@ -13,6 +13,9 @@ export const MAX_THEME_FILE_BYTES = 1_000_000;
 const EXTENSION_PATTERN = /(?:\.(?:itermcolors|plist|xml|ghostty|conf|txt))+$/i;
 
 function parseThemeText(text: string): ParsedTheme {
+  if (text.trim() === '') {
+    throw new AppError('themeFileEmpty', 'the file has no content');
+  }
   if (text.includes('\0')) {
     throw new AppError('themeFormatUnsupported', 'the file contains a NUL byte');
   }

@@ -1,0 +1,80 @@
+import { createServer } from 'node:net';
+import { subDays } from 'date-fns';
+import { range } from 'es-toolkit';
+import { BUILD_BOX, STUDIO } from '../../dev/demo/demoHostDefinitions';
+import { listenOnLoopback } from '../../dev/loopback';
+import { buildHost } from '../../test/builders/buildHost';
+import { buildSessionListing } from '../../test/builders/buildSessionListing';
+import { getButton } from '../support/hostSteps';
+import { getSearchResult, searchFromHosts } from '../support/searchSteps';
+import { expect, test } from '../support/terminalFixtures';
+
+const unreachableHost = buildHost({ name: 'Garage', createdAt: '2100-01-01T00:00:00Z' });
+const staleSessions = [
+  { name: 'photo-api', windowCount: 1 },
+  { name: 'notes', titles: ['nvim api-notes.md'] },
+  'migration-of-the-customer-billing-records-to-the-new-api-schema',
+  ...range(6).map((index) => `worker-${index}`),
+];
+const records = {
+  hosts: [unreachableHost],
+  sessionListings: [buildSessionListing(unreachableHost.id, staleSessions, subDays(new Date(), 1))],
+};
+
+test('search', async ({ app, captureScreen, page, terminal, t }) => {
+  await app.openDemo({ records });
+  await terminal.openSession(STUDIO.id, 'api');
+  await terminal.chooseMenuItem(t('search:title'));
+  await expect(getSearchResult(page, 'backup')).toBeVisible();
+  await expect(getSearchResult(page, 'api-deploy')).toBeVisible();
+  await captureScreen('search-all');
+  await page.getByRole('searchbox').fill('api');
+  await captureScreen('search');
+  await captureScreen('search', { appearance: 'light' });
+  await captureScreen('search', { viewportName: 'landscape' });
+  await page.getByRole('searchbox').fill('kubernetes');
+  await captureScreen('search-no-match');
+  await app.setOnline(false);
+  await page.getByRole('searchbox').fill('build');
+  await captureScreen('search-offline');
+});
+
+test('search without hosts, then with one that is slow', async ({
+  app,
+  captureScreen,
+  page,
+  t,
+}) => {
+  await app.openFresh();
+  await getButton(page, t('settings:title')).waitFor();
+  await page.keyboard.press('Meta+k');
+  await captureScreen('search-no-hosts');
+  await page.keyboard.press('Escape');
+  const silentServer = createServer((socket) => socket.on('error', () => socket.destroy()));
+  const host = buildHost({ hostname: '127.0.0.1', port: await listenOnLoopback(silentServer) });
+  try {
+    await app.evaluate(({ runtime }, record) => runtime.hostRepository.saveRecord(record), host);
+    await searchFromHosts(page, t, 'api');
+    await captureScreen('search-loading');
+  } finally {
+    silentServer.close();
+  }
+});
+
+test.describe('on a tablet', () => {
+  test.use({ viewportName: 'tablet' });
+
+  test('sidebar and palette', async ({ app, captureScreen, page, terminal, t }) => {
+    await app.openDemo({ records });
+    await terminal.openSession(BUILD_BOX.id, 'api-deploy');
+    await terminal.openSession(STUDIO.id, 'web');
+    await terminal.openSession(STUDIO.id, 'api');
+    await captureScreen('sidebar');
+    await captureScreen('sidebar', { appearance: 'light' });
+    await searchFromHosts(page, t, 'api');
+    await captureScreen('search');
+    await page.keyboard.press('Escape');
+    await getButton(page, t('sidebar:hide')).tap();
+    await captureScreen('sidebar-collapsed');
+  });
+});

@@ -1,0 +1,71 @@
+import { STUDIO } from '../../dev/demo/demoHostDefinitions';
+import { buildGhosttyTheme } from '../../test/builders/buildThemeFile';
+import { getButton, getField } from '../support/hostSteps';
+import { getRow, openSettings } from '../support/settingsSteps';
+import { expect, test } from '../support/terminalFixtures';
+import { chooseThemeAction, getRadio, importFont, importTheme } from '../support/themeSteps';
+
+test.describe('from Settings', () => {
+  test.beforeEach(async ({ app, page, t }) => {
+    await app.openFresh();
+    await openSettings(page, t, t('themes:title'));
+  });
+
+  test('theme gallery', async ({ captureScreen, page, t }) => {
+    await captureScreen('themes');
+    await captureScreen('themes', { appearance: 'light' });
+    await captureScreen('themes', { viewportName: 'tablet' });
+    await importTheme(page, t, 'Dusk over the northern harbour, with the lighthouse lamp lit');
+    await importTheme(page, t, 'Dusk');
+    await getButton(page, t('moreActionsFor', { name: 'Dusk' })).waitFor();
+    await captureScreen('themes-imported');
+    await getButton(page, t('moreActionsFor', { name: 'Dusk' })).tap();
+    await captureScreen('themes-menu');
+    await getButton(page, t('delete')).tap();
+    await captureScreen('themes-delete');
+    await getButton(page, t('cancel')).tap();
+    await importTheme(page, t, 'Broken', `${buildGhosttyTheme()}foreground = tomato`);
+    await getButton(page, t('themes:chooseAnotherFile')).waitFor();
+    await captureScreen('themes-import-error');
+  });
+
+  test('theme editor', async ({ captureScreen, page, t }) => {
+    await chooseThemeAction(page, t, 'Kelp', t('themes:editCopy'));
+    await getRadio(page, t('themes:colors.green')).tap();
+    await captureScreen('theme-editor');
+    await captureScreen('theme-editor', { appearance: 'light' });
+    await captureScreen('theme-editor', { viewportName: 'small' });
+    await getRadio(page, t('themes:colors.foreground')).tap();
+    await getField(page, t('themes:editor.hex')).fill('#244');
+    await getField(page, t('themes:editor.hex')).fill('#244x');
+    await captureScreen('theme-editor-invalid');
+  });
+
+  test('fonts', async ({ captureScreen, page, t }) => {
+    await getRadio(page, t('themes:fonts')).tap();
+    await captureScreen('fonts');
+    await importFont(page, t, 'IBM Plex Mono Italic');
+    await importFont(page, t, 'Inter');
+    await captureScreen('fonts-imported');
+  });
+});
+
+test('font and theme in the host editor', async ({ app, captureScreen, page, t }) => {
+  await app.openDemo();
+  await getButton(page, t('hosts:addHost')).tap();
+  await getRow(page, t('themes:host.title')).tap();
+  await captureScreen('host-editor-appearance');
+});
+
+test('font and theme in the terminal', async ({ app, captureScreen, page, terminal, t }) => {
+  await app.openDemo();
+  await terminal.openSession(STUDIO.id, 'api');
+  await terminal.runCommand(String.raw`printf '\e[44m \ue0a0 main \e[0;34m\ue0b0\e[0m \uf07b\n'`);
+  await terminal.chooseMenuItem(t('themes:theme'));
+  await getRadio(page, 'Ember').tap();
+  await getRadio(page, 'IBM Plex Mono').tap();
+  await expect(terminal.screen).toHaveCSS('font-family', /^Custom/);
+  await captureScreen('terminal-appearance');
+  await getButton(page, t('done')).tap();
+  await captureScreen('terminal-themed');
+});
