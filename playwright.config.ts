@@ -36,7 +36,10 @@ export default defineConfig<Presentation>({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: CHROMIUM_NAMES.map(findProgram).find(Boolean),
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
+      args: [
+        '--font-render-hinting=none',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      ],
     },
   },
   projects: [

@@ -111,6 +111,6 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   },
 
   async t({ language }, provide) {
-    await provide(createI18n().getFixedT(language) as Translate);
+    await provide(createI18n(language).getFixedT(language) as Translate);
   },
 });

@@ -1,9 +1,11 @@
 import 'intl-pluralrules';
-import type { i18n as I18n } from 'i18next';
+import { memoize, noop } from 'es-toolkit';
+import type { BackendModule, i18n as I18n } from 'i18next';
 import { createInstance } from 'i18next';
+import { z } from 'zod';
+import { translationJsonByLanguage } from '../generated/translations';
+import { SOURCE_LANGUAGE } from './languages';
 import { englishResources } from './locales/en';
-
-const RESOURCES = { en: englishResources };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,18 +14,30 @@ declare module 'i18next' {
   }
 }
 
-/** Returns the first supported language among the user's `preference` and the device's tags. */
-export function resolveLanguage(preference: string, deviceLanguageTags: string[]): string {
-  return [preference, ...deviceLanguageTags].find((tag) => tag in RESOURCES) ?? 'en';
+const namespacesSchema = z.record(z.string(), z.looseObject({}));
+
+/** Reads synchronously, so a language change takes effect in the next render. */
+function createBundledBackend(): BackendModule {
+  const parseNamespaces = memoize((language: string) =>
+    namespacesSchema.parse(JSON.parse(translationJsonByLanguage[language] ?? '{}')),
+  );
+  return {
+    type: 'backend',
+    init: noop,
+    read: (language, namespace, callback) => callback(null, parseNamespaces(language)[namespace]),
+  };
 }
 
-export function createI18n(): I18n {
-  const i18n = createInstance();
+export function createI18n(language = SOURCE_LANGUAGE): I18n {
+  const i18n = createInstance().use(createBundledBackend());
   // eslint-disable-next-line @typescript-eslint/no-floating-promises -- initAsync is false.
   i18n.init({
-    resources: RESOURCES,
-    lng: 'en',
-    fallbackLng: 'en',
+    resources: { [SOURCE_LANGUAGE]: englishResources },
+    partialBundledLanguages: true,
+    lng: language,
+    fallbackLng: SOURCE_LANGUAGE,
+    load: 'currentOnly',
+    ns: Object.keys(englishResources),
     defaultNS: 'common',
     initAsync: false,
     interpolation: { escapeValue: false },

@@ -4,6 +4,7 @@ import { BackButton } from '../components/ui/BackButton';
 import { fontFamilies, textVariants } from '../theme/tokens';
 import { renderChatRoutes } from './routes/chatRoutes';
 import { renderFileRoutes } from './routes/fileRoutes';
+import { renderHelpRoutes } from './routes/helpRoutes';
 import { renderHostRoutes } from './routes/hostRoutes';
 import { renderInboxRoutes } from './routes/inboxRoutes';
 import { renderNotificationRoutes } from './routes/notificationRoutes';
@@ -42,6 +43,7 @@ export function RootNavigator() {
       {renderShortcutRoutes(i18n)}
       {renderPrivacyRoutes(i18n)}
       {renderProRoutes(i18n)}
+      {renderHelpRoutes(i18n)}
     </Stack.Navigator>
   );
 }

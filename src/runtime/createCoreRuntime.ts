@@ -1,4 +1,5 @@
-import { createI18n, resolveLanguage } from '../i18n/createI18n';
+import { createI18n } from '../i18n/createI18n';
+import { resolveLanguage } from '../i18n/languages';
 import type { PlatformAdapters } from '../platform/platformAdapters.types';
 import { createCredentialService } from '../services/credential.service';
 import { createErrorReporter } from '../services/errorReporter';

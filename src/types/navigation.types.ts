@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { GuideId } from './help.types';
 import type { Host } from './host.types';
 import type { MirrorDevice } from './preview.types';
 import type { SessionTarget } from './session.types';
@@ -9,6 +10,10 @@ export type RootStackParamList = {
   SessionPicker: { hostId: string };
   Settings: undefined;
   General: undefined;
+  Language: undefined;
+  Help: undefined;
+  Guide: { guideId: GuideId };
+  About: undefined;
   Notifications: undefined;
   Keys: undefined;
   KeyDetail: { keyId: string };

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useErrorText } from '../../hooks/useErrorText';
+import { findGuideForError } from '../../services/help/findGuideForError';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { GuideLink } from '../help/GuideLink';
 import { AppText } from './AppText';
 import { CopyableText } from './CopyableText';
 import { Icon } from './Icon';
@@ -19,11 +21,13 @@ interface ErrorDetailsProps {
 export function ErrorDetails({ error, isCentered = false }: ErrorDetailsProps) {
   const { t } = useTranslation();
   const { details } = useErrorText(error);
+  const helpTarget = findGuideForError(error);
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
     <View>
       <View style={[styles.links, isCentered && styles.centered]}>
+        {helpTarget && <GuideLink target={helpTarget} />}
         <Touchable
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}

@@ -21,6 +21,7 @@ import terminalErrors from './errors.terminal.json';
 import themeErrors from './errors.themes.json';
 import tunnelErrors from './errors.tunnel.json';
 import files from './files.json';
+import help from './help.json';
 import hosts from './hosts.json';
 import inbox from './inbox.json';
 import keys from './keys.json';
@@ -65,6 +66,7 @@ export const englishResources = {
     ...tunnelErrors,
   },
   files,
+  help,
   hosts,
   inbox,
   keys,

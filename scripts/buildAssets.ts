@@ -1,0 +1,5 @@
+// Each of these writes its own file in src/generated/.
+import '../host-helper/build';
+import '../terminal-page/build';
+import './buildLicenses';
+import './buildTranslations';
