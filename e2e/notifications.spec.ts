@@ -127,7 +127,7 @@ test('with the permission refused, the inbox says so and still answers', async (
   const { decision } = raiseRequest(pairedHost);
   await openInbox(page, t);
 
-  await getButton(page, 'Allow notifications').tap();
+  await getButton(page, 'Turn on').tap();
   await getButton(page, 'Don’t allow').tap();
   await getButton(page, 'Deny').tap();
 

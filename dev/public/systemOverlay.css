@@ -36,11 +36,10 @@
   flex: none;
   overflow: hidden;
   border-radius: 22px;
-  background: rgb(52 55 66 / 88%);
+  background: #323644;
   box-shadow:
     0 0 0 0.5px rgb(255 255 255 / 16%),
     0 12px 36px rgb(0 0 0 / 40%);
-  backdrop-filter: blur(28px) saturate(1.6);
 }
 .os-content {
   display: flex;

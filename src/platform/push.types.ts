@@ -27,7 +27,7 @@ export interface PushChannel {
   getPermission: () => Promise<NotificationPermission>;
   requestPermission: () => Promise<NotificationPermission>;
   configureNotifications: (configuration: NotificationConfiguration) => Promise<void>;
-  /** Replaces the notification of the same item, if there is one. */
+  /** Replaces the notification with the same `id`, if there is one. */
   showNotification: (notification: LocalNotification) => Promise<void>;
   listNotifications: () => Promise<ShownNotification[]>;
   dismissNotification: (notificationId: string) => Promise<void>;

@@ -18,12 +18,11 @@ export type NotificationData = z.infer<typeof notificationDataSchema>;
 export type NotificationActionType = z.infer<typeof actionTypeSchema>;
 export type NotificationCategoryId = 'approval' | 'review' | 'question';
 
-export interface LocalNotification {
+export interface LocalNotification extends ShownNotification {
   title: string;
   subtitle: string;
   body: string;
   categoryId?: NotificationCategoryId;
-  data: NotificationData;
 }
 
 export interface ShownNotification {

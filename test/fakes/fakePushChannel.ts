@@ -43,8 +43,8 @@ export function createFakePushChannel(operatingSystem: DeviceInfo['operatingSyst
     return Promise.resolve();
   }
 
-  function listOtherNotifications(itemId: string): LocalNotification[] {
-    return store.getState().notifications.filter(({ data }) => data.itemId !== itemId);
+  function listOtherNotifications(notificationId: string): LocalNotification[] {
+    return store.getState().notifications.filter(({ id }) => id !== notificationId);
   }
 
   const channel: PushChannel = {
@@ -72,12 +72,10 @@ export function createFakePushChannel(operatingSystem: DeviceInfo['operatingSyst
     configureNotifications: updateState,
     showNotification: (notification) =>
       updateState({
-        notifications: [notification, ...listOtherNotifications(notification.data.itemId)],
+        notifications: [notification, ...listOtherNotifications(notification.id)],
       }),
     listNotifications: () =>
-      Promise.resolve(
-        store.getState().notifications.map(({ data }) => ({ id: data.itemId, data })),
-      ),
+      Promise.resolve(store.getState().notifications.map(({ id, data }) => ({ id, data }))),
     dismissNotification: (id) => updateState({ notifications: listOtherNotifications(id) }),
     setBadgeCount: (badgeCount) => updateState({ badgeCount }),
   };

@@ -33,7 +33,7 @@ export function StandInLockScreen({ channel }: StandInLockScreenProps) {
       <div className="os-list">
         {notifications.map((notification) => (
           <NotificationCard
-            key={notification.data.itemId}
+            key={notification.id}
             channel={channel}
             notification={notification}
             requestUnlock={(onUnlock) => setUnlockRequest({ onUnlock })}

@@ -22,7 +22,7 @@ export function SystemOverlay({ channel }: SystemOverlayProps) {
       {!isLocked && shownBanner && (
         // The animation is the banner's timer, so hovering or typing a reply pauses it.
         <div
-          key={shownBanner.data.itemId}
+          key={shownBanner.id}
           className="os-banner"
           onAnimationEnd={({ animationName }) =>
             animationName === 'os-leave' && channel.hideBanner()

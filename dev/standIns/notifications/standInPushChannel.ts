@@ -98,7 +98,7 @@ export function createStandInPushChannel({
     },
 
     pressButton: (notification: LocalNotification, button: PressedButton, replyText?: string) => {
-      channel.dismissNotification(notification.data.itemId).catch(reportError);
+      channel.dismissNotification(notification.id).catch(reportError);
       channel.emitAction(notification, button.type, replyText);
       if (button.opensApp && screenStore.getState().isLocked) {
         setLocked(false);

@@ -78,6 +78,7 @@ it.each([
   ['android', undefined],
 ])('shows an item on %s under its id, with the envelope %s', async (operatingSystem, envelope) => {
   await createNativePushChannel(operatingSystem).showNotification({
+    id: 'item-1',
     data: { ...DATA, envelope: 'AAAA' },
   });
 

@@ -93,10 +93,9 @@ export function createNativePushChannel(
     }
   }
 
-  async function showNotification({ categoryId, data, ...texts }: LocalNotification) {
+  async function showNotification({ id, categoryId, data, ...texts }: LocalNotification) {
     await Notifications.scheduleNotificationAsync({
-      // Equal to the collapse id of the item's push, so that either replaces the other.
-      identifier: data.itemId,
+      identifier: id,
       content: {
         ...texts,
         ...(categoryId && { categoryIdentifier: categoryId }),

@@ -99,6 +99,8 @@ export function buildItemNotification(
 ): LocalNotification {
   const { id: itemId, pairingId, kind, event, payloadEncrypted } = item;
   return {
+    // Equal to the collapse id of the item's push, so that either replaces the other.
+    id: itemId,
     title: i18n.t(`inbox:summary.${event.content.type}`, {
       agent: getAgentNames(i18n)[event.agent],
     }),
@@ -115,6 +117,8 @@ export function buildStatusNotification(
 ): LocalNotification {
   const { id: itemId, pairingId, kind } = item;
   return {
+    // Differs from itemId, so that a concurrent dismissal of the item's notification misses it.
+    id: `${itemId}-status`,
     title,
     subtitle: getSubtitle(item),
     body: message,
