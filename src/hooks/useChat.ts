@@ -59,6 +59,7 @@ export function useChat(target: SessionTarget, itemId: string | undefined) {
   const { runCommand } = useAppRuntime().connectionService.getRemoteHost(hostId);
   const openedItem = useOpenedItem(itemId);
   const unresolvedItems = useUnresolvedItems(hostId);
+  const isRelayDown = useInboxStore(({ syncState }) => syncState.status === 'failed');
   const panePoll = usePolling<ChatPane[]>({
     queryKey: ['chatPanes', hostId],
     intervalMs: PANE_POLL_INTERVAL_MS,
@@ -90,11 +91,14 @@ export function useChat(target: SessionTarget, itemId: string | undefined) {
   }, [pane, panes, unresolvedItems, openedItem, target]);
   const conversation = conversationPoll.value;
   const screen = conversation?.type === 'agent' ? conversation : undefined;
-  const hasAnswerableItem = items.some(({ event }) => event.isAnswerable);
+  const currentPoll = pane && !panePoll.error ? conversationPoll : panePoll;
+  const paneState = currentPoll.error ? undefined : (screen?.state ?? pane?.state);
+  // If SSH works and the relay does not, only a key press can deliver the answer.
+  const isOnlySshUp = isRelayDown && !currentPoll.error;
+  const hasAnswerableItem = !isOnlySshUp && items.some(({ event }) => event.isAnswerable);
   const isDialogInInbox = useIsDialogInInbox(hasAnswerableItem, conversationPoll.updatedAtMs);
   const dialog = isDialogInInbox ? undefined : screen?.dialog;
   const agent = pane?.agent ?? items[0]?.event.agent;
-  const currentPoll = pane && !panePoll.error ? conversationPoll : panePoll;
 
   return {
     ...selection,
@@ -103,9 +107,7 @@ export function useChat(target: SessionTarget, itemId: string | undefined) {
     dialog,
     items: dialog ? [] : items,
     agentName: agent && agent !== 'script' ? AGENT_NAMES[agent] : undefined,
-    state: items.some(({ status }) => status === 'pending')
-      ? 'waiting'
-      : (screen?.state ?? pane?.state),
+    state: items.some(({ status }) => status === 'pending') ? 'waiting' : paneState,
     isLoading: !currentPoll.value && !currentPoll.error,
     error: currentPoll.error,
     refresh: currentPoll.refresh,

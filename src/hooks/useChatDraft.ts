@@ -36,10 +36,5 @@ export function useChatDraft(target: SessionTarget) {
   return {
     text,
     setText: (newText: string) => draftService.setDraft(target, newText),
-    /** Keeps whatever was typed while `sentText` was on its way. */
-    removeSentText(sentText: string) {
-      draftService.setDraft(target, draftService.getDraft(target).replace(sentText, ''));
-      draftService.flushDrafts();
-    },
   };
 }

@@ -7,8 +7,8 @@ import type { NativeScrollEvent } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useContentStyle } from '../../hooks/useContentStyle';
-import { useIsStable } from '../../hooks/useIsStable';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { spacing } from '../../theme/tokens';
 import { LinkSheet } from '../terminal/LinkSheet';
 import { RoundButton } from '../ui/RoundButton';
@@ -17,8 +17,6 @@ import { isRequestRow } from './buildChatRows';
 import { ChatRowView } from './ChatRowView';
 import { OpenLinkContext } from './MarkdownSpans';
 
-/** A request ignores taps for this long after it appears, since they were aimed at something else. */
-const TAP_GUARD_DURATION_MS = 600;
 /** Within this fraction of its height from the end, the list follows new rows. */
 const FOLLOW_THRESHOLD = 0.15;
 
@@ -50,7 +48,7 @@ export function ChatList({ rows, onAnswered }: ChatListProps) {
   const [isLoaded, setIsLoaded] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
   const requestKeys = rows.filter(isRequestRow).map(({ key }) => key);
-  const areRequestsStable = useIsStable(requestKeys.join(), TAP_GUARD_DURATION_MS);
+  const tapGuardStyle = useTapGuard(requestKeys.join());
   const hasConversation = rows.length > requestKeys.length;
 
   const scrollToRequest = useEffectEvent(() => {
@@ -66,11 +64,7 @@ export function ChatList({ rows, onAnswered }: ChatListProps) {
     const continuesCard = row.type === 'tool' && !row.isFirst;
     return (
       <View
-        style={[
-          styles.row,
-          continuesCard && styles.joined,
-          isRequestRow(row) && !areRequestsStable && styles.inert,
-        ]}
+        style={[styles.row, continuesCard && styles.joined, isRequestRow(row) && tapGuardStyle]}
       >
         <ChatRowView
           row={row}
@@ -117,6 +111,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { gap: spacing.md, paddingTop: spacing.md },
   joined: { paddingTop: 0 },
-  inert: { pointerEvents: 'none' },
   scrollButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });

@@ -60,7 +60,7 @@ function ToolSummary({ toolCall: { status, lineChanges, lineCount, testResult } 
   );
 
   if (status === 'running') {
-    return <Icon name="more-horizontal" size={15} color="textTertiary" />;
+    return renderLabel(t('tool.running'), 'primary');
   }
   if (testResult?.endsWith('failed')) {
     return renderLabel(testResult, 'danger');

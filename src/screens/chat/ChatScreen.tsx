@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChatContent } from '../../components/chat/ChatContent';
 import { ChatHeader } from '../../components/chat/ChatHeader';
@@ -9,6 +9,7 @@ import { useChat } from '../../hooks/useChat';
 import { useAppendToDraft } from '../../hooks/useChatDraft';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { useVisibleSession } from '../../hooks/useVisibleSession';
+import { useIsShortWindow } from '../../hooks/useWindowLayout';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { SessionTarget } from '../../types/session.types';
 
@@ -45,14 +46,18 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
 function ChatView({ target, itemId }: ChatViewProps) {
   const chat = useChat(target, itemId);
   const openSession = useOpenSession();
+  const isShort = useIsShortWindow();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const session = chat.pane ?? target;
   useVisibleSession(session);
 
   return (
     <>
-      <SafeAreaView edges={['left', 'right']}>
-        <ChatHeader chat={chat} session={session} onOpenTerminal={() => openSession(session)} />
-      </SafeAreaView>
+      {!(isShort && isKeyboardVisible) && (
+        <SafeAreaView edges={['left', 'right']}>
+          <ChatHeader chat={chat} session={session} onOpenTerminal={() => openSession(session)} />
+        </SafeAreaView>
+      )}
       <ChatContent chat={chat} onOpenTerminal={() => openSession(session)} />
       <Composer chat={chat} target={target} />
     </>

@@ -16,6 +16,8 @@ export interface AgentProfile {
   questionHeaderPattern: RegExp;
   /** Matches the area of a dialog that hides part of its request. */
   truncationPattern: RegExp;
+  /** Matches text that starts in the first column of a sidebar beside the conversation. */
+  sidebarPattern?: RegExp;
   /** Allows the request once. */
   approveKey: PaneKey;
   isBlockStart: (line: string, previousLine: string) => boolean;

@@ -1,4 +1,4 @@
-import { describeToolCall } from '../toolCalls';
+import { countLineChanges, describeToolCall } from '../toolCalls';
 import type { AgentProfile } from './agentProfile.types';
 import {
   buildCommandPattern,
@@ -11,13 +11,15 @@ import {
 import { removeIndent, unwrapLines } from './screenText';
 
 const MARKER_WIDTH = 2;
+const LINE_NUMBER_PATTERN = /^[ \d]+/gm;
 const RESULT_MARKER_PATTERN = /^ {2}[⎿└]/;
 
 export const claudeProfile: AgentProfile = {
   guard: {
     commandPattern: buildCommandPattern('claude'),
     composerPattern: `${LINE_START}${RULE_LINE}(❯|>)${REST_OF_LINE}${INDENTED_LINES}${RULE_LINE}${INDENTED_LINES}$`,
-    dialogPattern: DIALOG_FOOTER,
+    // Some dialogs end with their options, and have no key hints.
+    dialogPattern: `${DIALOG_FOOTER}|\n +❯ [0-9]+[.] ${REST_OF_LINE}${INDENTED_LINES}$`,
   },
   busyPattern: /^[*·✢✳✶✻✽] \S.*…|^ *(?:[⏸⏵].*)?esc to interrupt/,
   composerStartPattern: /^───.*\n[❯>]/gm,
@@ -42,10 +44,16 @@ export const claudeProfile: AgentProfile = {
     const resultLines = lines
       .slice(headLines.length)
       .map((line) => line.replace(RESULT_MARKER_PATTERN, '   '));
+    const toolCall = describeToolCall(toolName, subject);
+    const output = removeIndent(resultLines).join('\n');
     return {
-      ...describeToolCall(toolName, subject),
+      ...toolCall,
       status: resultIndex === -1 ? 'running' : 'completed',
-      output: removeIndent(resultLines).join('\n'),
+      output,
+      lineChanges:
+        toolCall.kind === 'edit'
+          ? countLineChanges(output.replace(LINE_NUMBER_PATTERN, ''))
+          : undefined,
     };
   },
 };

@@ -14,7 +14,7 @@ import { removeFrame, unwrapLines } from './screenText';
 const PADDING_LINES = `(( |▄|▀)${REST_OF_LINE})*`;
 const USER_MARKER = ' > ';
 const REPLY_MARKER = '✦ ';
-const TOOL_HEADER_PATTERN = /^│ ([✓⊷✗x?-]) {1,2}([A-Z]\w*) +(.*?) *│$/;
+const TOOL_HEADER_PATTERN = /^│ ([✓⊷✗x?-]) {1,2}([A-Z]\w*) (.*)│$/;
 const STATUS_LINE_PATTERN = /^ +(?:Executing Hooks?: |\? for shortcuts$)/;
 
 const TOOL_STATUSES: Record<string, ToolCall['status']> = {
@@ -53,7 +53,7 @@ export const geminiProfile: AgentProfile = {
       return undefined;
     }
     return {
-      ...describeToolCall(toolName, subject),
+      ...describeToolCall(toolName, subject.trim()),
       status: TOOL_STATUSES[statusMarker] ?? 'failed',
       output: removeFrame(outputLines).join('\n'),
     };

@@ -25,6 +25,7 @@ export const opencodeProfile: AgentProfile = {
   questionHeaderPattern: /^(?=[^]*esc dismiss)/,
   // At its maximum height of 15 rows, the dialog clips the request without a marker.
   truncationPattern: /(?:┃.*\n *){15}/,
+  sidebarPattern: /• OpenCode \d(?<=.{90})/,
   approveKey: 'enter',
   isBlockStart: (line, previousLine) =>
     /^ {5}[$→←✱⚙▣] /.test(line) ||

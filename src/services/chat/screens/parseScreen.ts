@@ -1,4 +1,4 @@
-import { trimEnd } from 'es-toolkit';
+import { range, trimEnd } from 'es-toolkit';
 import type { Agent } from '../../../protocols/envelope/payloads';
 import type { AgentScreen, ChatEntry, EntryContent, PaneDialog } from '../../../types/chat.types';
 import { normalizeScreen } from '../../multiplexers/paneInput';
@@ -20,23 +20,46 @@ function splitBlocks(profile: AgentProfile, lines: string[]): string[][] {
   return startIndexes.map((startIndex, index) => lines.slice(startIndex, startIndexes[index + 1]));
 }
 
-/** A pane has no message ids, so they derive from the text. Entries without text are dropped. */
+function getText(content: EntryContent): string {
+  return content.type === 'tool' ? content.title : content.text;
+}
+
+/** After a resize an agent draws its conversation again, below the part that went to the history. */
+function dropRedrawnPrefix(contents: EntryContent[]): EntryContent[] {
+  const texts = contents.map((content) => `${content.type}/${getText(content)}`);
+  const isRepeated = (count: number) =>
+    range(count).every((index) => texts[index] === texts[count + index]);
+  const prefixLength = range(1, texts.length).find(isRepeated);
+  return prefixLength ? dropRedrawnPrefix(contents.slice(prefixLength)) : contents;
+}
+
+/** A pane has no message ids, so they derive from the text. */
 function assignIds(contents: EntryContent[]): ChatEntry[] {
   const countsByPrefix = new Map<string, number>();
-  return contents.flatMap((content) => {
-    const text = content.type === 'tool' ? content.title : content.text;
-    const prefix = `${content.type}/${text.slice(0, ID_TEXT_LENGTH)}`;
+  return contents.map((content) => {
+    const prefix = `${content.type}/${getText(content).slice(0, ID_TEXT_LENGTH)}`;
     const count = (countsByPrefix.get(prefix) ?? 0) + 1;
     countsByPrefix.set(prefix, count);
-    return text === '' ? [] : [addToolSummary({ ...content, id: `${prefix}/${count}` })];
+    return addToolSummary({ ...content, id: `${prefix}/${count}` });
   });
 }
 
+/** Returns the width of the conversation: that of the pane, less any sidebar. */
+function measureColumnCount({ sidebarPattern }: AgentProfile, capture: string): number {
+  const lines = capture.split('\n');
+  const sidebarColumn = lines.map((line) => sidebarPattern?.exec(line)?.index).find(Boolean);
+  return sidebarColumn ?? Math.max(...lines.map((line) => line.length));
+}
+
 function parseEntries(profile: AgentProfile, text: string, columnCount: number): ChatEntry[] {
-  const lines = text.split('\n').filter((line) => !profile.busyPattern.test(line));
-  return assignIds(
-    splitBlocks(profile, lines).flatMap((block) => profile.parseBlock(block, columnCount) ?? []),
-  );
+  const lines = text
+    .split('\n')
+    .map((line) => line.slice(0, columnCount).trimEnd())
+    .filter((line) => !profile.busyPattern.test(line));
+  const contents = splitBlocks(profile, lines)
+    .flatMap((block) => profile.parseBlock(block, columnCount) ?? [])
+    .filter((content) => getText(content) !== '');
+  return assignIds(dropRedrawnPrefix(contents));
 }
 
 function createUnknownDialog(lines: string[]): PaneDialog {
@@ -55,7 +78,7 @@ export function splitCapture(capture: string): string[] {
 export function parseScreen(agent: Agent, capture: string): AgentScreen {
   const profile = agentProfiles[agent];
   const lines = splitCapture(capture);
-  const columnCount = Math.max(...capture.split('\n').map((line) => line.length));
+  const columnCount = measureColumnCount(profile, capture);
   const screen = `\n${lines.join('\n')}\n`;
   const normalizedScreen = normalizeScreen(lines);
   const bottomLines = normalizedScreen.split('\n').slice(-BOTTOM_LINE_COUNT);
