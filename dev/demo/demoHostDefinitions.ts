@@ -4,7 +4,12 @@ export const STUDIO: DemoHostDefinition = {
   id: '57d10000-0000-4000-8000-000000000001',
   name: 'Studio',
   protocol: 'ssh',
-  setupScripts: ['createApiRepository.sh', 'changeApiRepository.sh', 'createWebProject.sh'],
+  setupScripts: [
+    'createApiRepository.sh',
+    'changeApiRepository.sh',
+    'createWebProject.sh',
+    'attachDemoDevice.sh',
+  ],
   sessions: [
     {
       name: 'api',

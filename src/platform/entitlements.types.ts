@@ -13,7 +13,7 @@ export interface Entitlements extends StoreLinks {
   listPlans: () => Promise<PlanOffer[]>;
   isTrialEligible: () => Promise<boolean>;
   purchase: (plan: Plan) => Promise<PurchaseResult>;
-  /** May ask the user to sign in to the store. */
+  /** May ask the user to sign in to the store, and rejects with `cancelled` if they decline. */
   restore: () => Promise<void>;
   /** Fires on a renewal, a refund or the approval of a pending purchase. */
   onChange: (listener: () => void) => Unsubscribe;

@@ -33,6 +33,6 @@ export interface StoreBilling {
   getPurchases: () => Promise<StorePurchase[]>;
   purchaseOffer: (productId: string, offerToken: string) => Promise<PurchaseResult>;
   acknowledgePurchase: (purchaseId: string) => Promise<void>;
-  syncPurchases: () => Promise<void>;
+  syncPurchases: () => Promise<'synced' | 'cancelled'>;
   addListener: (eventName: 'onPurchasesChange', listener: () => void) => { remove: () => void };
 }

@@ -4,33 +4,15 @@ import { routeTunnelHostname } from '../../dev/tunnel/routeTunnelHostname';
 import { startTunnelStandIn } from '../../dev/tunnel/startTunnelStandIn';
 import { generateKeyPair } from '../../src/protocols/ssh/keys/generateKeyPair';
 import { requireSuccess } from '../../src/services/remoteCommand/requireSuccess';
-import { decodeBase64 } from '../../src/utils/encoding';
-import { buildHost } from '../builders/buildHost';
 import { connectToSshServer } from '../support/connectToSshServer';
 import { describeWithPrograms } from '../support/describeWithPrograms';
 import { nodeSockets } from '../support/nodeSockets';
 import { describeWithPrivateAccounts, stopAfterEachTest } from '../support/ssh/describeSshServers';
 import { expectEcho } from '../support/ssh/expectEcho';
+import { startRuntimeWithHost } from '../support/ssh/startRuntimeWithHost';
 import { findFreePort } from '../support/startLoginServer';
 import type { SshServer } from '../support/startSshServer';
 import { startSshServer } from '../support/startSshServer';
-import { startTestRuntime } from '../support/startTestRuntime';
-
-async function startRuntimeWithHost(server: SshServer, sockets = nodeSockets) {
-  const { runtime } = await startTestRuntime(sockets);
-  const key = await runtime.credentialService.saveCredential(
-    { kind: 'privateKey' },
-    server.privateKeyText,
-  );
-  const { host: hostname, port, username } = server;
-  const host = buildHost({ hostname, port, username, authMethod: 'key', keyId: key.id });
-  await runtime.hostRepository.saveRecord(host);
-  await runtime.hostKeyService.pinHostKey(
-    host.id,
-    decodeBase64(server.hostPublicKeyLine.split(' ')[1]!),
-  );
-  return { ...runtime, host };
-}
 
 describeWithPrograms('the connection service against sshd', ['sshd', 'tmux'], () => {
   const startServer = stopAfterEachTest(startSshServer);

@@ -4,10 +4,13 @@ jest.mock('react-native-quick-base64', () => jest.requireActual('base64-js'));
 
 const methodNames = ['connect', 'write', 'pause', 'resume', 'end', 'destroy', 'setNoDelay'];
 const nativeModule = Object.fromEntries(
-  [...methodNames, 'addListener', 'removeListeners'].map((name) => [name, jest.fn()]),
+  [...methodNames, 'listen', 'close', 'addListener', 'removeListeners'].map((name) => [
+    name,
+    jest.fn(),
+  ]),
 );
 NativeModules.TcpSockets = nativeModule;
-const { connectTcp } = jest.requireActual('./nativeTcp');
+const { connectTcp, openLoopbackListener } = jest.requireActual('./nativeTcp');
 
 const OPTIONS = { host: 'studio.test', port: 22, timeoutMs: 60_000 };
 const ADDRESSES = { remoteAddress: '192.0.2.1', localAddress: '192.0.2.2' };
@@ -117,4 +120,59 @@ it('ends a connection that completes after it was cancelled', async () => {
   emitNativeEvent('connect', { connection: ADDRESSES });
 
   expect(nativeModule.destroy).toHaveBeenCalledWith(getSocketId());
+});
+
+it('reports a drain only once the native side has written every chunk', async () => {
+  const { stream } = await openStream();
+  const onDrain = jest.fn();
+  [Uint8Array.of(1), Uint8Array.of(2)].forEach(stream.write);
+  stream.callWhenDrained(onDrain);
+  emitNativeEvent('written', { msgId: 0 });
+  expect(onDrain).not.toHaveBeenCalled();
+
+  emitNativeEvent('written', { msgId: 1 });
+
+  expect(onDrain).toHaveBeenCalledTimes(1);
+});
+
+describe('openLoopbackListener', () => {
+  function startListening(eventName = 'listening') {
+    const onConnection = jest.fn();
+    const listening = openLoopbackListener({ port: 0, onConnection });
+    const [id, options] = nativeModule.listen.mock.lastCall;
+    DeviceEventEmitter.emit(eventName, { id, connection: { localPort: 50_000 } });
+    return { listening, onConnection, id, options };
+  }
+
+  it('binds only the loopback address', () => {
+    expect(startListening().options).toEqual({ host: '127.0.0.1', port: 0 });
+  });
+
+  it('reports the ephemeral port', async () => {
+    expect(await startListening().listening).toMatchObject({ port: 50_000 });
+  });
+
+  it('rejects if the port cannot be bound', async () => {
+    await expect(startListening('error').listening).rejects.toMatchObject({ code: 'listenFailed' });
+  });
+
+  it('delivers the data of an accepted connection', () => {
+    const { id, onConnection } = startListening();
+    const onData = jest.fn();
+    DeviceEventEmitter.emit('connection', { id, info: { id: -1, connection: ADDRESSES } });
+    onConnection.mock.lastCall[0].setHandlers({ onData });
+
+    DeviceEventEmitter.emit('data', { id: -1, data: 'AP8Q' });
+
+    expect(onData).toHaveBeenCalledWith(Uint8Array.of(0, 255, 16));
+  });
+
+  it('does not close a server that an error has already closed', async () => {
+    const { id, listening } = startListening();
+    DeviceEventEmitter.emit('error', { id, error: 'accept failed' });
+
+    (await listening).close();
+
+    expect(nativeModule.close).toHaveBeenCalledTimes(1);
+  });
 });

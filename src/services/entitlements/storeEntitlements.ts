@@ -4,7 +4,7 @@ import type { StoreBilling, StorePurchase } from '../../platform/storeBilling.ty
 import type { Entitlement, Plan, PlanOffer, PurchaseResult } from '../../types/entitlement.types';
 import { planSchema } from '../../types/entitlement.types';
 import type { ErrorCode } from '../../types/error.types';
-import { toAppError } from '../../utils/appError';
+import { AppError, toAppError } from '../../utils/appError';
 import { chooseOffer, findPlan, PRODUCT_IDS, toEntitlement } from './storeProducts';
 
 function rethrowAs(code: ErrorCode) {
@@ -57,13 +57,19 @@ export function createStoreEntitlements(billing: StoreBilling, links: StoreLinks
     return billing.purchaseOffer(productId, offer.offerToken);
   }
 
+  async function restorePurchases(): Promise<void> {
+    if ((await billing.syncPurchases()) === 'cancelled') {
+      throw new AppError('cancelled', 'the user cancelled the store sign-in');
+    }
+  }
+
   return {
     ...links,
     getEntitlement: () => getEntitlement().catch(rethrowAs('storeUnavailable')),
     listPlans: () => listPlans().catch(rethrowAs('storeUnavailable')),
     isTrialEligible: () => isTrialEligible().catch(rethrowAs('storeUnavailable')),
     purchase: (plan) => purchasePlan(plan).catch(rethrowAs('purchaseFailed')),
-    restore: () => billing.syncPurchases().catch(rethrowAs('storeUnavailable')),
+    restore: () => restorePurchases().catch(rethrowAs('storeUnavailable')),
     onChange(listener) {
       const subscription = billing.addListener('onPurchasesChange', listener);
       return () => subscription.remove();
