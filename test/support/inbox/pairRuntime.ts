@@ -17,7 +17,6 @@ import type { components, paths } from '../../../src/types/relayApi.generated';
 import { buildAgentEvent } from '../../builders/buildAgentEvent';
 import { buildHost } from '../../builders/buildHost';
 import type { HostHelper } from '../createHostHelper';
-import { waitUntil } from '../waitUntil';
 
 /** The computer's side of the relay protocol, one step at a time. */
 function createScriptedComputer(relayUrl: string, pairingSecret: string) {
