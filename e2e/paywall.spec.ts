@@ -72,7 +72,7 @@ test('the chosen plan is active after an offline relaunch', async ({ app, page, 
   await app.relaunch();
   await openSettings(page, t, 'Holdfast Pro');
 
-  await expect(page.getByText(/^MonthlyCurrent period ends/)).toBeVisible();
+  await expect(page.getByText(/^MonthlyPeriod ends/)).toBeVisible();
 });
 
 test('a pending purchase activates Pro once it is approved', async ({ app, page, t }) => {

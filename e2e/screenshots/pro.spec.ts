@@ -28,7 +28,7 @@ test('paywall purchases', async ({ app, page, t, captureScreen }) => {
   await captureScreen('paywall-active');
   await setStoreState(app, { entitlement: buildExpiredEntitlement() });
   await captureScreen('paywall-expired');
-  await captureScreen('paywall-small-light', { appearance: 'light', viewportName: 'small' });
+  await captureScreen('paywall-expired', { appearance: 'light', viewportName: 'small' });
 });
 
 test('paywall without a store', async ({ app, page, t, captureScreen }) => {

@@ -27,7 +27,7 @@ function ComputerStateRow({ pairing }: ComputerStateRowProps) {
   const { t, i18n } = useTranslation('smartNotices');
   const { smartNoticeService } = useAppRuntime();
   const status = useSmartNoticeStore(({ statusByPairingId }) => statusByPairingId.get(pairing.id));
-  const retry = useAction(() => smartNoticeService.retryComputer(pairing));
+  const retry = useAction(() => smartNoticeService.retryComputer(pairing.id));
   const state = retry.isPending ? 'updating' : (status?.state ?? 'off');
   const retryLabel = t('computers.retry', { name: pairing.computerName });
 

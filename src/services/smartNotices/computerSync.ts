@@ -13,8 +13,8 @@ export const RETRY_INTERVAL_MS = 60_000;
 const OFF_DIGEST = 'off';
 const UNKNOWN_DIGEST = 'unknown';
 
-/** The digest of the configuration that the pairing `id` holds. No record means that it is off. */
-export const deliverySchema = z.object({ id: z.string(), digest: z.string() });
+/** The configuration that a computer holds. It outlives the pairing `id` until that is erased. */
+export const deliverySchema = z.object({ id: z.string(), hostId: z.string(), digest: z.string() });
 
 export type ComputerStatus =
   { state: 'on' | 'off' | 'updating' } | { state: 'failed'; error: AppError };
@@ -24,7 +24,8 @@ interface ComputerSyncOptions {
   deliveryRepository: Repository<z.infer<typeof deliverySchema>>;
   /** Resolves with `undefined` if smart notices have to be off on this computer. */
   readConfiguration: () => Promise<SmartNotices | undefined>;
-  sendConfiguration: (configuration: SmartNotices | undefined) => Promise<void>;
+  requireHostId: () => string;
+  sendConfiguration: (hostId: string, configuration: SmartNotices | undefined) => Promise<void>;
   onChange: () => void;
 }
 
@@ -62,16 +63,21 @@ export function createComputerSync(options: ComputerSyncOptions) {
     }
   }
 
-  async function deliverConfiguration(configuration: SmartNotices | undefined): Promise<void> {
+  async function deliverConfiguration(
+    hostId: string,
+    configuration: SmartNotices | undefined,
+  ): Promise<void> {
     // The computer may apply a request whose response is lost.
-    await deliveryRepository.saveRecord({ id, digest: UNKNOWN_DIGEST });
-    await sendConfiguration(configuration).catch((error: unknown) => {
+    await deliveryRepository.saveRecord({ id, hostId, digest: UNKNOWN_DIGEST });
+    await sendConfiguration(hostId, configuration).catch((error: unknown) => {
       // A computer that has removed this phone has erased its key too.
       if (configuration || !hasErrorCode(error, 'helperNotPaired')) {
         throw error;
       }
     });
-    await deliveryRepository.saveRecord({ id, digest: getDigest(configuration) });
+    await (configuration
+      ? deliveryRepository.updateRecord(id, { digest: getDigest(configuration) })
+      : deliveryRepository.removeRecord(id));
   }
 
   async function syncComputer(): Promise<void> {
@@ -81,9 +87,10 @@ export function createComputerSync(options: ComputerSyncOptions) {
       return;
     }
     if (digest !== (deliveryRepository.findById(id)?.digest ?? OFF_DIGEST)) {
+      const hostId = options.requireHostId();
       attemptedDigest = digest;
       setStatus({ state: 'updating' });
-      await deliverConfiguration(configuration);
+      await deliverConfiguration(hostId, configuration);
     }
     attemptedDigest = undefined;
     setStatus({ state: configuration ? 'on' : 'off' });

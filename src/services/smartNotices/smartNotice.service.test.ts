@@ -47,6 +47,7 @@ async function startPhone(adapters = createFakeAdapters()) {
 
   return {
     ...core,
+    pairingRegistry,
     getState: ({ pairingId }) =>
       pro.smartNoticeStore.getState().statusByPairingId.get(pairingId).state,
     async subscribe() {
@@ -157,6 +158,15 @@ it('erases the key from the computer when Pro expires', async () => {
   const { phone, computer } = await startEnabledPhone();
 
   await phone.setEntitlement(buildExpiredEntitlement());
+
+  expect(computer.configuration).toBeUndefined();
+});
+
+it('erases the key from a computer whose pairing was deleted on the phone', async () => {
+  const { phone, computer } = await startEnabledPhone();
+
+  await phone.pairingRegistry.removePairing(computer.pairingId);
+  await flushPromises();
 
   expect(computer.configuration).toBeUndefined();
 });

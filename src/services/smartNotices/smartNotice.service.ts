@@ -3,14 +3,12 @@ import { createNanoEvents } from 'nanoevents';
 import type { PlatformAdapters } from '../../platform/platformAdapters.types';
 import type { SmartNotices } from '../../protocols/envelope/helperApi';
 import { helperStatusSchema } from '../../protocols/envelope/helperApi';
-import type { Pairing } from '../../types/pairing.types';
 import type { Unsubscribe } from '../../types/subscription.types';
 import { AppError } from '../../utils/appError';
 import { combineUnsubscribes } from '../../utils/combineUnsubscribes';
 import type { ConnectionService } from '../connections/connection.types';
 import type { CredentialService } from '../credential.service';
 import type { EntitlementService } from '../entitlements/entitlement.service';
-import type { ErrorReporter } from '../errorReporter';
 import { callHelper } from '../pairing/helperClient';
 import type { PairingRegistry } from '../pairing/pairingRegistry';
 import type { ProviderService } from '../provider.service';
@@ -22,7 +20,7 @@ import { createComputerSync, deliverySchema } from './computerSync';
 export interface SmartNoticeService {
   getStatusByPairingId: () => ReadonlyMap<string, ComputerStatus>;
   /** Unlike an automatic attempt, this one may ask the user to log in. */
-  retryComputer: (pairing: Pairing) => Promise<void>;
+  retryComputer: (pairingId: string) => Promise<void>;
   /** Keeps every paired computer configured until the returned function is called. */
   watchComputers: () => Unsubscribe;
   onChange: (listener: () => void) => Unsubscribe;
@@ -31,7 +29,6 @@ export interface SmartNoticeService {
 export interface SmartNoticeDependencies {
   adapters: Pick<PlatformAdapters, 'network' | 'appState'>;
   database: Database;
-  errorReporter: ErrorReporter;
   i18n: I18n;
   settingsService: SettingsService;
   credentialService: CredentialService;
@@ -39,14 +36,6 @@ export interface SmartNoticeDependencies {
   pairingRegistry: PairingRegistry;
   entitlementService: EntitlementService;
   noticeProviderService: ProviderService;
-}
-
-function requireHostId(pairingId: string, pairingRegistry: PairingRegistry): string {
-  const hostId = pairingRegistry.findPairing(pairingId)?.hostId;
-  if (hostId === undefined) {
-    throw new AppError('pairingHasNoHost', `pairingId ${pairingId} has no hostId`);
-  }
-  return hostId;
 }
 
 async function readConfiguration(
@@ -61,20 +50,6 @@ async function readConfiguration(
   }
   const provider = await dependencies.noticeProviderService.readProvider();
   return provider && { ...provider, language: i18n.language, expiresAt };
-}
-
-async function sendConfiguration(
-  { connectionService, pairingRegistry }: SmartNoticeDependencies,
-  pairingId: string,
-  smartNotices: SmartNotices | undefined,
-): Promise<void> {
-  const hostId = requireHostId(pairingId, pairingRegistry);
-  const { runCommand } = connectionService.getRemoteHost(hostId, { canPrompt: false });
-  await callHelper(
-    runCommand,
-    { method: 'configureSmartNotices', pairingId, smartNotices },
-    helperStatusSchema,
-  );
 }
 
 /** Calls `listener` each time that a host goes from any other state to connected. */
@@ -97,7 +72,7 @@ function watchNewConnections(
 export function createSmartNoticeService(
   dependencies: SmartNoticeDependencies,
 ): SmartNoticeService {
-  const { adapters, database, errorReporter, connectionService, pairingRegistry } = dependencies;
+  const { adapters, database, connectionService, pairingRegistry } = dependencies;
   const deliveryRepository = database.openRepository({
     collection: 'smartNoticeDeliveries',
     version: 1,
@@ -106,32 +81,41 @@ export function createSmartNoticeService(
   const events = createNanoEvents<{ change: () => void }>();
   const syncsByPairingId = new Map<string, ComputerSync>();
 
-  function getSync({ id: pairingId }: Pairing): ComputerSync {
-    const sync =
-      syncsByPairingId.get(pairingId) ??
-      createComputerSync({
-        pairingId,
-        deliveryRepository,
-        readConfiguration: () => readConfiguration(dependencies, pairingId),
-        sendConfiguration: (configuration) =>
-          sendConfiguration(dependencies, pairingId, configuration),
-        onChange: () => events.emit('change'),
-      });
-    syncsByPairingId.set(pairingId, sync);
-    return sync;
+  function findHostId(pairingId: string): string | undefined {
+    return (
+      pairingRegistry.findPairing(pairingId)?.hostId ??
+      deliveryRepository.findById(pairingId)?.hostId
+    );
+  }
+
+  function requireHostId(pairingId: string): string {
+    const hostId = findHostId(pairingId);
+    if (hostId === undefined) {
+      throw new AppError('pairingHasNoHost', `pairingId ${pairingId} has no hostId`);
+    }
+    return hostId;
+  }
+
+  function createSync(pairingId: string): ComputerSync {
+    return createComputerSync({
+      pairingId,
+      deliveryRepository,
+      readConfiguration: () => readConfiguration(dependencies, pairingId),
+      requireHostId: () => requireHostId(pairingId),
+      async sendConfiguration(hostId, smartNotices) {
+        const { runCommand } = connectionService.getRemoteHost(hostId, { canPrompt: false });
+        const request = { method: 'configureSmartNotices', pairingId, smartNotices } as const;
+        await callHelper(runCommand, request, helperStatusSchema);
+      },
+      onChange: () => events.emit('change'),
+    });
   }
 
   function syncComputers(): void {
-    pairingRegistry.listPairings().forEach((pairing) => getSync(pairing).requestSync());
-  }
-
-  function removeUnpairedComputers(): void {
-    for (const [pairingId, sync] of syncsByPairingId) {
-      if (!pairingRegistry.findPairing(pairingId)) {
-        sync.dispose();
-        syncsByPairingId.delete(pairingId);
-        deliveryRepository.removeRecord(pairingId).catch(errorReporter.reportError);
-      }
+    for (const { id } of [...pairingRegistry.listPairings(), ...deliveryRepository.getAll()]) {
+      const sync = syncsByPairingId.get(id) ?? createSync(id);
+      syncsByPairingId.set(id, sync);
+      sync.requestSync();
     }
   }
 
@@ -140,16 +124,19 @@ export function createSmartNoticeService(
   }
 
   function retryHost(hostId: string): void {
-    const pairings = pairingRegistry.listPairings().filter((pairing) => pairing.hostId === hostId);
-    pairings.forEach((pairing) => getSync(pairing).retrySync());
+    for (const [pairingId, sync] of syncsByPairingId) {
+      if (findHostId(pairingId) === hostId) {
+        sync.retrySync();
+      }
+    }
   }
 
   return {
     getStatusByPairingId: () =>
       new Map([...syncsByPairingId].map(([pairingId, sync]) => [pairingId, sync.getStatus()])),
-    async retryComputer(pairing) {
-      await connectionService.getConnection(requireHostId(pairing.id, pairingRegistry));
-      getSync(pairing).retrySync();
+    async retryComputer(pairingId) {
+      await connectionService.getConnection(requireHostId(pairingId));
+      syncsByPairingId.get(pairingId)?.retrySync();
     },
     watchComputers() {
       const { settingsService, credentialService, entitlementService } = dependencies;
@@ -157,7 +144,6 @@ export function createSmartNoticeService(
       syncComputers();
       return combineUnsubscribes([
         ...sources.map((source) => source.onChange(syncComputers)),
-        pairingRegistry.onChange(removeUnpairedComputers),
         adapters.network.onChange(retryUnreachableComputers),
         adapters.appState.onChange(retryUnreachableComputers),
         watchNewConnections(connectionService, retryHost),
