@@ -92,7 +92,9 @@ export function createCryptoProvider<Bytes extends Uint8Array>(
       decipher.setAAD(toBuffer(associatedData));
       decipher.setAuthTag(toBuffer(sealed.subarray(-GCM_TAG_BYTES)));
       const plaintext = decipher.update(toBuffer(sealed.subarray(0, -GCM_TAG_BYTES)));
-      return concatBytes(plaintext, decipher.final());
+      // This verifies the tag. GCM buffers nothing, so `plaintext` is complete and needs no copy.
+      decipher.final();
+      return new Uint8Array(plaintext.buffer, plaintext.byteOffset, plaintext.length);
     },
     signRsa: (algorithm, pkcs8Der, data) =>
       new Promise((resolve) => {
