@@ -1,0 +1,126 @@
+import path from 'node:path';
+import { STUDIO } from '../../dev/demo/demoHostDefinitions';
+import {
+  copyScreenshot,
+  CORRUPT_REPORT_SCRIPT,
+  CREATE_REPORT_SCRIPT,
+  getSheetText,
+  startDownload,
+  startInterruptedDownload,
+} from '../support/fileSteps';
+import { getButton, getField } from '../support/hostSteps';
+import { expect, test } from '../support/terminalFixtures';
+
+const ICON_PATH = path.resolve(__dirname, '../../assets/icon.png');
+
+test.beforeEach(async ({ app, backend, terminal }) => {
+  await app.openDemo();
+  await backend.hosts.studio.runCommand(CREATE_REPORT_SCRIPT);
+  await terminal.openSession(STUDIO.id, 'api');
+});
+
+test('download outcomes', async ({ captureScreen, page, terminal, t }) => {
+  await startDownload({ page, terminal, t });
+  await expect(getSheetText(page, t('files:download.state.verified'))).toBeVisible();
+  await captureScreen('download-verified');
+  await captureScreen('download-verified', { appearance: 'light' });
+
+  await getButton(page, t('files:download.another')).tap();
+  await expect(getButton(page, 'src')).toBeVisible();
+  await captureScreen('download-browser');
+
+  await getField(page, t('files:download.pathLabel')).fill('~/code');
+  await page.keyboard.press('Enter');
+  await expect(getSheetText(page, t('errors:pathIsDirectory.title'))).toBeVisible();
+  await captureScreen('download-failed');
+
+  await getButton(page, t('files:download.another')).tap();
+  await expect(getButton(page, 'src')).toBeVisible();
+  await page.getByRole('dialog').getByRole('button').last().tap();
+  await captureScreen('downloads');
+  await getButton(page, t('files:downloads.removeAll')).tap();
+  await captureScreen('downloads-remove');
+  await getButton(page, t('files:downloads.remove')).tap();
+  await expect(page.getByText(t('files:downloads.emptyTitle'))).toBeVisible();
+  await captureScreen('downloads-empty');
+});
+
+test('interrupted download', async ({ app, backend, captureScreen, page, terminal, t }) => {
+  await startInterruptedDownload(app, { page, terminal, t });
+  await captureScreen('download-running');
+  await backend.hosts.studio.runCommand(CORRUPT_REPORT_SCRIPT);
+  await expect(getSheetText(page, t('files:download.state.reconnecting'))).toBeVisible();
+  await captureScreen('download-reconnecting');
+  await app.setOnline(true);
+  await expect(getSheetText(page, t('files:download.state.mismatch'))).toBeVisible();
+  await captureScreen('download-mismatch');
+  await captureScreen('download-mismatch', { viewportName: 'small' });
+});
+
+test('attachments', async ({ app, captureScreen, page, terminal, t }) => {
+  await copyScreenshot(page);
+  await app.evaluate(({ adapters }) => adapters.imagePicker.refusePermission());
+  await terminal.chooseMenuItem(t('files:attachment.pasteImage'));
+  await captureScreen('attachment-sources');
+  await getSheetText(page, t('files:attachment.photos')).tap();
+  await captureScreen('attachment-photos-refused');
+  await getSheetText(page, t('files:attachment.clipboard')).tap();
+  await expect(getButton(page, t('files:attachment.send'))).toBeVisible();
+  await captureScreen('attachment-preview');
+  await app.setOnline(false);
+  await getButton(page, t('files:attachment.send')).tap();
+  await captureScreen('attachment-sending');
+});
+
+test('changes', async ({ app, backend, captureScreen, page, terminal, t }) => {
+  async function changeRepository(script: string, expectedText: string) {
+    await backend.hosts.studio.runCommand(`cd ~/code/api; ${script}`);
+    await getButton(page, t('files:changes.refresh')).tap();
+    await expect(page.getByText(expectedText, { exact: true })).toBeVisible();
+  }
+
+  await terminal.chooseMenuItem(t('files:changes.title'));
+  await expect(page.getByRole('button', { name: 'src/sessions.ts' })).toBeVisible();
+  await captureScreen('changes');
+  await captureScreen('changes', { appearance: 'light' });
+  await changeRepository(
+    `git add .; git commit -qm Limit; git mv src/limit.ts src/rateLimit.ts; rm src/sessions.ts; cp '${ICON_PATH}' logo.png`,
+    'logo.png',
+  );
+  await captureScreen('changes-renamed-binary');
+  await changeRepository('git add .; git commit -qm Rename', t('files:changes.cleanTitle'));
+  await captureScreen('changes-clean');
+  await changeRepository('rm -rf .git', t('files:changes.noRepositoryTitle'));
+  await captureScreen('changes-no-repository');
+  await changeRepository('git init -q', t('files:changes.noCommit'));
+  await captureScreen('changes-no-commit');
+  await app.setOnline(false);
+  await getButton(page, t('files:changes.refresh')).tap();
+  await expect(page.getByRole('alert').filter({ visible: true }).first()).toBeVisible();
+  await captureScreen('changes-offline');
+});
+
+test('file tree and viewer', async ({ backend, captureScreen, page, terminal, t }) => {
+  await backend.hosts.studio.runCommand(
+    `cd ~/code/api; cp '${ICON_PATH}' logo.png; mv ~/build-report.pdf .; mkdir dist; ln -s missing broken-link`,
+  );
+  await terminal.chooseMenuItem(t('files:changes.title'));
+  await page.getByRole('radio', { name: t('files:changes.filesTab') }).tap();
+  await getButton(page, 'src').tap();
+  await getButton(page, 'dist').tap();
+  await expect(page.getByText(t('files:emptyDirectory'))).toBeVisible();
+  await captureScreen('file-tree');
+
+  for (const [state, name] of Object.entries({
+    text: 'limit.ts',
+    image: 'logo.png',
+    large: 'build-report.pdf',
+    error: 'broken-link',
+  })) {
+    await page.getByRole('button', { name }).tap();
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+    await expect(page.getByRole('progressbar')).toBeHidden();
+    await captureScreen(`file-viewer-${state}`);
+    await getButton(page, t('back')).tap();
+  }
+});
