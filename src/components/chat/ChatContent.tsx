@@ -70,14 +70,15 @@ function ChatNotice({ chat: { error, items, refresh } }: ChatNoticeProps) {
       />
     );
   }
+  if (isRetryableSessionError(error)) {
+    return <Notice icon="wifi-off" message={t('reconnecting')} />;
+  }
   const retryAction = {
     label: t('common:retry'),
     isLoading: refresh.isPending,
     onPress: refresh.runAction,
   };
-  return (
-    <ErrorNotice error={error} action={isRetryableSessionError(error) ? undefined : retryAction} />
-  );
+  return <ErrorNotice error={error} action={retryAction} />;
 }
 
 const styles = StyleSheet.create({

@@ -35,7 +35,7 @@ export function MessageField({ text, placeholder, onChangeText, accessory }: Mes
     >
       <View style={styles.textArea}>
         <Text aria-hidden style={[styles.text, styles.invisible]}>
-          {`${text.slice(0, MAX_MEASURED_LENGTH)} `}
+          {`${text.slice(0, MAX_MEASURED_LENGTH) || placeholder} `}
         </Text>
         <TextInput
           aria-label={t('composer.label')}
