@@ -24,20 +24,22 @@ export function SubscriptionTerms({ offer }: SubscriptionTermsProps) {
   // Google Play does not share subscriptions with a family.
   const hasFamilySharing = device.operatingSystem === 'ios';
 
+  function describePrice({ plan, displayPrice, trialDayCount }: PlanOffer): string {
+    const price = t(`prices.${plan}`, { price: displayPrice });
+    return trialDayCount === undefined ? price : t('trialTerms', { count: trialDayCount, price });
+  }
+
   return (
     <View style={styles.terms}>
-      {offer?.trialDayCount !== undefined && (
-        <AppText variant="footnote" align="center">
-          {t('trialTerms', {
-            count: offer.trialDayCount,
-            price: t(`prices.${offer.plan}`, { price: offer.displayPrice }),
-          })}
-        </AppText>
-      )}
       {offer && (
-        <AppText variant="caption" color="textTertiary" align="center">
-          {t(`renewal.${offer.plan}`)}
-        </AppText>
+        <>
+          <AppText variant="footnote" align="center">
+            {describePrice(offer)}
+          </AppText>
+          <AppText variant="caption" color="textTertiary" align="center">
+            {t(`renewal.${offer.plan}`)}
+          </AppText>
+        </>
       )}
       <View style={styles.links}>
         {hasFamilySharing && (
