@@ -31,7 +31,7 @@ function createExportFormSchema(t: TFunction<'backup'>) {
     })
     .refine(({ passphrase, confirmation }) => passphrase === confirmation, {
       path: ['confirmation'],
-      message: t('export.confirmationDiffers'),
+      error: t('export.confirmationDiffers'),
     });
 }
 
