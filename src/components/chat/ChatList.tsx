@@ -61,7 +61,7 @@ export function ChatList({ rows, onAnswered }: ChatListProps) {
   useEffect(() => scrollToRequest(), [isLoaded, hasConversation]);
 
   function renderRow(row: ChatRow) {
-    const continuesCard = row.type === 'tool' && !row.isFirst;
+    const continuesCard = row.type === 'tool' && !row.isLast;
     return (
       <View
         style={[styles.row, continuesCard && styles.joined, isRequestRow(row) && tapGuardStyle]}
@@ -85,7 +85,7 @@ export function ChatList({ rows, onAnswered }: ChatListProps) {
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
           renderItem={({ item }) => renderRow(item)}
-          contentContainerStyle={{ paddingHorizontal, paddingBottom: spacing.md }}
+          contentContainerStyle={{ paddingHorizontal, paddingTop: spacing.md }}
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
@@ -109,7 +109,7 @@ export function ChatList({ rows, onAnswered }: ChatListProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  row: { gap: spacing.md, paddingTop: spacing.md },
-  joined: { paddingTop: 0 },
+  row: { gap: spacing.md, paddingBottom: spacing.md },
+  joined: { paddingBottom: 0 },
   scrollButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });
