@@ -3,6 +3,7 @@ import { STUDIO } from '../dev/demo/demoHostDefinitions';
 import {
   CORRUPT_REPORT_SCRIPT,
   CREATE_REPORT_SCRIPT,
+  DOWNLOAD_TIMEOUT_MS,
   getSheetText,
   startDownload,
   startInterruptedDownload,
@@ -26,7 +27,7 @@ test('acceptance 5: a 10 MB download is verified with equal hashes', async ({
 
   await startDownload({ page, terminal, t });
 
-  await expect(getSheetText(page, 'Verified')).toBeVisible();
+  await expect(getSheetText(page, 'Verified')).toBeVisible({ timeout: DOWNLOAD_TIMEOUT_MS });
   await expect(getSheetText(page, sha256.match(/\w{8}/g)!.join(' '))).toHaveCount(2);
 });
 
@@ -42,7 +43,7 @@ test('acceptance 5: corrupting the remote file mid-download is a mismatch', asyn
   await backend.hosts.studio.runCommand(CORRUPT_REPORT_SCRIPT);
   await app.setOnline(true);
 
-  await expect(getSheetText(page, 'Mismatch')).toBeVisible();
+  await expect(getSheetText(page, 'Mismatch')).toBeVisible({ timeout: DOWNLOAD_TIMEOUT_MS });
   await expect(getButton(page, 'Retry')).toBeVisible();
   await expect(getButton(page, 'Save or share')).toBeVisible();
 });
@@ -60,7 +61,7 @@ test('resumes after a dropped connection, with the sheet closed', async ({
   await backend.hosts.studio.dropConnections();
   await app.setOnline(true);
 
-  await expect(page.getByText('Verified')).toBeVisible();
+  await expect(page.getByText('Verified')).toBeVisible({ timeout: DOWNLOAD_TIMEOUT_MS });
 });
 
 test('shares a file chosen in the browser', async ({ backend, page, terminal }) => {

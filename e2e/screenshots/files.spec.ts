@@ -4,6 +4,7 @@ import {
   copyScreenshot,
   CORRUPT_REPORT_SCRIPT,
   CREATE_REPORT_SCRIPT,
+  DOWNLOAD_TIMEOUT_MS,
   getSheetText,
   startDownload,
   startInterruptedDownload,
@@ -21,7 +22,9 @@ test.beforeEach(async ({ app, backend, terminal }) => {
 
 test('download outcomes', async ({ captureScreen, page, terminal, t }) => {
   await startDownload({ page, terminal, t });
-  await expect(getSheetText(page, t('files:download.state.verified'))).toBeVisible();
+  await expect(getSheetText(page, t('files:download.state.verified'))).toBeVisible({
+    timeout: DOWNLOAD_TIMEOUT_MS,
+  });
   await captureScreen('download-verified');
   await captureScreen('download-verified', { appearance: 'light' });
 
@@ -52,7 +55,9 @@ test('interrupted download', async ({ app, backend, captureScreen, page, termina
   await expect(getSheetText(page, t('files:download.state.reconnecting'))).toBeVisible();
   await captureScreen('download-reconnecting');
   await app.setOnline(true);
-  await expect(getSheetText(page, t('files:download.state.mismatch'))).toBeVisible();
+  await expect(getSheetText(page, t('files:download.state.mismatch'))).toBeVisible({
+    timeout: DOWNLOAD_TIMEOUT_MS,
+  });
   await captureScreen('download-mismatch');
   await captureScreen('download-mismatch', { viewportName: 'small' });
 });

@@ -5,6 +5,8 @@ import type { Translate } from './fixtures';
 import { expect } from './fixtures';
 import { getField } from './hostSteps';
 
+/** The preview decrypts and hashes in JavaScript, which is slow on a loaded machine. */
+export const DOWNLOAD_TIMEOUT_MS = 120_000;
 export const CREATE_REPORT_SCRIPT = 'head -c 10000000 /dev/urandom >~/build-report.pdf';
 export const CORRUPT_REPORT_SCRIPT =
   'printf CORRUPTED | dd of="$HOME/build-report.pdf" conv=notrunc 2>&1';
