@@ -140,7 +140,10 @@ describe('openLoopbackListener', () => {
     const onConnection = jest.fn();
     const listening = openLoopbackListener({ port: 0, onConnection });
     const [id, options] = nativeModule.listen.mock.lastCall;
-    DeviceEventEmitter.emit(eventName, { id, connection: { localPort: 50_000 } });
+    DeviceEventEmitter.emit(eventName, {
+      id,
+      connection: { localAddress: options.host, localPort: 50_000 },
+    });
     return { listening, onConnection, id, options };
   }
 
