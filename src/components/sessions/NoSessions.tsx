@@ -13,7 +13,7 @@ interface NoSessionsProps {
 
 /** What the picker shows while it has no session to list. */
 export function NoSessions({ host, hostListing }: NoSessionsProps) {
-  const { t } = useTranslation(['sessions', 'hosts']);
+  const { t } = useTranslation(['sessions', 'hosts', 'help']);
   const navigation = useAppNavigation();
   const { listing, error, refresh, defaultSession } = hostListing;
 
@@ -35,6 +35,11 @@ export function NoSessions({ host, hostListing }: NoSessionsProps) {
         icon="layers"
         title={t('noMultiplexerTitle')}
         message={t('noMultiplexerMessage', { name: host.name })}
+        action={{
+          label: t('help:readGuide'),
+          icon: 'book-open',
+          onPress: () => navigation.navigate('Guide', { guideId: 'multiplexers' }),
+        }}
       />
     );
   }

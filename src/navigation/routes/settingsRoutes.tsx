@@ -2,6 +2,7 @@ import type { i18n as I18n } from 'i18next';
 import { GeneralScreen } from '../../screens/settings/GeneralScreen';
 import { KeyDetailScreen } from '../../screens/settings/KeyDetailScreen';
 import { KeysScreen } from '../../screens/settings/KeysScreen';
+import { LanguageScreen } from '../../screens/settings/LanguageScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { Stack } from '../stack';
 
@@ -17,6 +18,11 @@ export function renderSettingsRoutes(i18n: I18n) {
         name="General"
         component={GeneralScreen}
         options={{ title: i18n.t('settings:general.title') }}
+      />
+      <Stack.Screen
+        name="Language"
+        component={LanguageScreen}
+        options={{ title: i18n.t('settings:general.language') }}
       />
       <Stack.Screen name="Keys" component={KeysScreen} options={{ title: i18n.t('keys:title') }} />
       <Stack.Screen

@@ -6,6 +6,8 @@ import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useSettingsStore } from '../../hooks/useSettingsStore';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
+import { LANGUAGE_NAMES } from '../../i18n/languages';
+import type { ScreenProps } from '../../types/navigation.types';
 
 const APPEARANCE_OPTIONS = [
   { value: 'dark', icon: 'moon', tone: 'violet' },
@@ -13,14 +15,24 @@ const APPEARANCE_OPTIONS = [
   { value: 'system', icon: 'smartphone', tone: 'primary' },
 ] as const;
 
-export function GeneralScreen() {
-  const { t } = useTranslation('settings');
+export function GeneralScreen({ navigation }: ScreenProps<'General'>) {
+  const { t, i18n } = useTranslation('settings');
   const appearance = useSettingsStore((settings) => settings.appearance);
   const usageSharing = useSettingsStore((settings) => settings.usageSharing);
   const updateSettings = useUpdateSettings();
 
   return (
     <Screen>
+      <ListGroup>
+        <ListRow
+          icon="globe"
+          tone="primary"
+          title={t('general.language')}
+          value={LANGUAGE_NAMES[i18n.language]}
+          hasChevron
+          onPress={() => navigation.navigate('Language')}
+        />
+      </ListGroup>
       <Section title={t('general.appearance')}>
         <ListGroup>
           {APPEARANCE_OPTIONS.map(({ value, icon, tone }) => (
