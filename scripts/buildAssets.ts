@@ -1,5 +1,6 @@
 // Each of these writes its own file in src/generated/.
 import '../host-helper/build';
 import '../terminal-page/build';
+import './buildFonts';
 import './buildLicenses';
 import './buildTranslations';

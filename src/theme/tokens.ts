@@ -74,6 +74,8 @@ export const fontFamilies = {
     semibold: 'Inter_600SemiBold',
     bold: 'Inter_700Bold',
   },
+  /** A phone does not slant a loaded font for `fontStyle: 'italic'`. */
+  sansItalic: 'Inter_400Regular_Italic',
   mono: {
     regular: 'JetBrainsMono_400Regular',
     medium: 'JetBrainsMono_400Regular',
