@@ -36,6 +36,7 @@ export function NativeBrowser({ initialUrl, label, onPageChange, onError, ref }:
       onError={({ nativeEvent }) => onError(nativeEvent.description)}
       onContentProcessDidTerminate={() => onError('the web content process ended')}
       onRenderProcessGone={() => onError('the render process ended')}
+      // Android ignores this prop, so the file in patches/ refuses the capture there.
       mediaCapturePermissionGrantType="deny"
       allowsInlineMediaPlayback
       pullToRefreshEnabled

@@ -37,6 +37,7 @@ export function NativeTerminalWebView({ html, label, onMessage, ref }: TerminalW
       hideKeyboardAccessoryView
       keyboardDisplayRequiresUserAction={false}
       automaticallyAdjustContentInsets={false}
+      autoManageStatusBarEnabled={false}
       scrollEnabled={false}
       bounces={false}
       overScrollMode="never"
