@@ -73,11 +73,11 @@ export function SearchResultList({
     );
   }
 
+  // Cells are keyed by index, so their reading order stays right when results arrive out of order.
   return (
     <FlashList
       ref={listRef}
       data={entries}
-      keyExtractor={(entry) => entry.key}
       renderItem={renderEntry}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

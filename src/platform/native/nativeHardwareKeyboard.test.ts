@@ -1,8 +1,8 @@
 import { DeviceEventEmitter } from 'react-native';
-import nativeModule from 'react-native-key-command/src/KeyCommand';
+import nativeModule from 'react-native-key-command/lib/commonjs/KeyCommand';
 import { createNativeHardwareKeyboard } from './nativeHardwareKeyboard';
 
-jest.mock('react-native-key-command/src/KeyCommand', () => ({
+jest.mock('react-native-key-command/lib/commonjs/KeyCommand', () => ({
   getConstants: () => ({ keyModifierCommand: 1, keyModifierShiftControl: 3, keyInputUpArrow: 19 }),
   registerKeyCommands: jest.fn(),
   unregisterKeyCommands: jest.fn(),
