@@ -1,14 +1,30 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { z } from 'zod';
 import packageJson from './package.json';
+import permissionTexts from './src/i18n/locales/en/permissions.json';
 
 const APPLICATION_ID = 'app.holdfast.terminal';
 const BACKGROUND_COLOR = '#0F172A';
 const ACCENT_COLOR = '#2563EB';
 
-const cameraPermission = 'Holdfast uses the camera to scan the pairing code on your computer.';
-const faceIDPermission = 'Holdfast uses Face ID to unlock the app.';
-const microphonePermission = 'Holdfast uses the microphone when you dictate a message.';
+const LOCALES_DIRECTORY = './src/i18n/locales';
+
+const cameraPermission = permissionTexts.NSCameraUsageDescription;
+const faceIDPermission = permissionTexts.NSFaceIDUsageDescription;
+const microphonePermission = permissionTexts.NSMicrophoneUsageDescription;
+const languages = readdirSync(path.join(__dirname, LOCALES_DIRECTORY), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map((entry) => entry.name);
+
+/** Only iOS shows an app's own text in permission prompts. */
+function readNativeTexts(language: string) {
+  const filePath = path.join(__dirname, LOCALES_DIRECTORY, language, 'permissions.json');
+  return {
+    ios: z.record(z.string(), z.string()).parse(JSON.parse(readFileSync(filePath, 'utf8'))),
+  };
+}
 
 const config: ExpoConfig = {
   name: 'Holdfast',
@@ -20,6 +36,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/icon.png',
+  locales: Object.fromEntries(languages.map((language) => [language, readNativeTexts(language)])),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     appleTeamId: z.string().optional().parse(process.env.APPLE_TEAM_ID),
@@ -30,7 +47,7 @@ const config: ExpoConfig = {
       'com.apple.developer.usernotifications.time-sensitive': true,
     },
     infoPlist: {
-      NSLocalNetworkUsageDescription: 'Holdfast connects to your computers on this network.',
+      NSLocalNetworkUsageDescription: permissionTexts.NSLocalNetworkUsageDescription,
       // A backup cannot hold the secrets, so it holds none of the records that refer to them.
       RCTAsyncStorageExcludeFromBackup: true,
     },
@@ -56,13 +73,13 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Holdfast sends the photos you choose to your computer.',
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
         cameraPermission,
         microphonePermission,
       },
     ],
     ['expo-local-authentication', { faceIDPermission }],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: languages }],
     [
       'expo-notifications',
       {
@@ -75,15 +92,14 @@ const config: ExpoConfig = {
     [
       'expo-speech-recognition',
       {
-        speechRecognitionPermission: 'Holdfast turns what you dictate into text on this phone.',
+        speechRecognitionPermission: permissionTexts.NSSpeechRecognitionUsageDescription,
         microphonePermission,
       },
     ],
     [
       'expo-tracking-transparency',
       {
-        userTrackingPermission:
-          'This tells us how you found Holdfast. Every feature works if you decline.',
+        userTrackingPermission: permissionTexts.NSUserTrackingUsageDescription,
       },
     ],
     '@bacons/apple-targets',
