@@ -1,7 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
-import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useColors } from '../../hooks/useColors';
@@ -10,6 +8,9 @@ import { AppLogo } from '../ui/AppLogo';
 import { Button } from '../ui/Button';
 import { Hero } from '../ui/Hero';
 import { ScreenFooter } from '../ui/Screen';
+import { KeyInputGuard } from './KeyInputGuard';
+
+const LOGO_SIZE = 88;
 
 interface LockScreenProps {
   /** If false, only the logo covers the app. */
@@ -18,27 +19,8 @@ interface LockScreenProps {
 
 export function LockScreen({ isLocked }: LockScreenProps) {
   const { t } = useTranslation('privacy');
-  const { appLockService, errorReporter } = useAppRuntime();
+  const { appLockService } = useAppRuntime();
   const unlocking = useAction(appLockService.unlockApp);
-
-  // Neither the keyboard nor Android's back button may reach the screens underneath.
-  useEffect(() => {
-    if (!isLocked) {
-      return;
-    }
-    function dismissKeyboard(): void {
-      KeyboardController.dismiss().catch(errorReporter.reportError);
-    }
-    dismissKeyboard();
-    const subscriptions = [
-      KeyboardEvents.addListener('keyboardDidShow', dismissKeyboard),
-      BackHandler.addEventListener('hardwareBackPress', () => {
-        BackHandler.exitApp();
-        return true;
-      }),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [isLocked, errorReporter]);
 
   return (
     <View
@@ -47,14 +29,20 @@ export function LockScreen({ isLocked }: LockScreenProps) {
       aria-label={t('appLock.title')}
       style={[StyleSheet.absoluteFill, { backgroundColor: useColors().background }]}
     >
-      <View style={styles.content}>
-        <AppLogo size={88} />
-        {isLocked && <Hero title={t('appLock.lockedTitle')} message={t('appLock.lockedMessage')} />}
-      </View>
-      {isLocked && (
-        <ScreenFooter>
-          <Button icon="unlock" label={t('appLock.unlock')} onPress={unlocking.runAction} />
-        </ScreenFooter>
+      {isLocked ? (
+        <KeyInputGuard>
+          <View style={styles.content}>
+            <AppLogo size={LOGO_SIZE} />
+            <Hero title={t('appLock.lockedTitle')} message={t('appLock.lockedMessage')} />
+          </View>
+          <ScreenFooter>
+            <Button icon="unlock" label={t('appLock.unlock')} onPress={unlocking.runAction} />
+          </ScreenFooter>
+        </KeyInputGuard>
+      ) : (
+        <View style={styles.content}>
+          <AppLogo size={LOGO_SIZE} />
+        </View>
       )}
     </View>
   );
