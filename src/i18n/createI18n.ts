@@ -2,7 +2,7 @@ import 'intl-pluralrules';
 import { memoize, noop } from 'es-toolkit';
 import type { BackendModule, i18n as I18n } from 'i18next';
 import { createInstance } from 'i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 import { translationJsonByLanguage } from '../generated/translations';
 import { SOURCE_LANGUAGE } from './languages';
 import { englishResources } from './locales/en';

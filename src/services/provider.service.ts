@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { serviceUrlSchema } from '../protocols/envelope/helperApi';
 import type { CredentialKind } from '../types/credential.types';
 import { jsonTextSchema } from '../utils/jsonSchema';

@@ -1,5 +1,5 @@
 import { Mutex } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Settings } from '../types/settings.types';
 import { settingsSchema } from '../types/settings.types';
 import type { Unsubscribe } from '../types/subscription.types';

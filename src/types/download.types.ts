@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AppError } from '../utils/appError';
 
 export const downloadSchema = z.object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** In the order of the Paywall. */
 export const planSchema = z.enum(['year', 'month', 'week']);

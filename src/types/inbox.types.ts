@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AgentEvent, Answer, Outcome } from '../protocols/envelope/payloads';
 import { itemKindSchema, outcomeSchema, paneSchema } from '../protocols/envelope/payloads';
 import type { AppError } from '../utils/appError';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { itemKindSchema } from '../protocols/envelope/payloads';
 
 /** Matches the relay's `PushData`, so that pushed and local notifications are handled alike. */

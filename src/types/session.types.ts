@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AppError } from '../utils/appError';
 import type { Protocol } from './host.types';
 import { multiplexerKindSchema } from './host.types';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { components } from './relayApi.generated';
 
 export type TelemetryEvent = components['schemas']['TelemetryBatch']['events'][number];

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 import { useAction } from '../../hooks/useAction';
 import { serviceUrlSchema } from '../../protocols/envelope/helperApi';
 import type { Provider } from '../../services/provider.service';

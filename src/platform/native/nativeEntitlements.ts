@@ -1,5 +1,5 @@
 import { requireNativeModule } from 'expo';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createStoreEntitlements } from '../../services/entitlements/storeEntitlements';
 import type { DeviceInfo } from '../device.types';
 import type { Entitlements, StoreLinks } from '../entitlements.types';

@@ -1,6 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
 import { applicationId } from 'expo-application';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { NotificationResponder } from '../push.types';
 import { createNativeSecureStore } from './nativeStorage';
 

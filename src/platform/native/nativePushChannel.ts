@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
 import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
 import * as Notifications from 'expo-notifications';
-import { z } from 'zod';
+import * as z from 'zod';
 import type {
   LocalNotification,
   NotificationButton,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { portSchema } from '../../types/host.types';
 import type { RemoteCommand, RunCommand } from '../remoteCommand.types';
 import type { OpenDatagramSocket } from '../socket.types';

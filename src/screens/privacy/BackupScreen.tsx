@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 import { RestoreButton } from '../../components/backup/RestoreButton';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';

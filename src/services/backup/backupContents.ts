@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { hostSchema } from '../../types/host.types';
 import { settingsSchema } from '../../types/settings.types';
 import { shortcutDraftSchema } from '../../types/shortcut.types';

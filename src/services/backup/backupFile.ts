@@ -1,5 +1,5 @@
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { CryptoProvider } from '../../protocols/cryptoProvider.types';
 import { AppError } from '../../utils/appError';
 import { decodeBase64, decodeUtf8, encodeBase64, encodeUtf8 } from '../../utils/encoding';

@@ -1,6 +1,6 @@
 import { isEqual, Mutex } from 'es-toolkit';
 import { createNanoEvents } from 'nanoevents';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { PlatformAdapters } from '../../platform/platformAdapters.types';
 import type { Entitlement, Plan, PurchaseResult } from '../../types/entitlement.types';
 import { entitlementSchema } from '../../types/entitlement.types';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { RunCommand, RunCommandOptions } from '../../protocols/remoteCommand.types';
 import type { MirrorDevice } from '../../types/preview.types';
 import { decodeUtf8 } from '../../utils/encoding';

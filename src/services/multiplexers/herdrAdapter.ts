@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { jsonTextSchema } from '../../utils/jsonSchema';
 import type { MultiplexerAdapter, ParsedSession } from './multiplexer.types';
 import { REPLACE_CLIENT_SCRIPT } from './replaceClientScript';

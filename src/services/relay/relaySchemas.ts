@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { itemKindSchema } from '../../protocols/envelope/payloads';
 import type { components } from '../../types/relayApi.generated';
 

@@ -1,5 +1,5 @@
 import { isEqual, sortBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { englishResources } from '../../i18n/locales/en';
 import type { ErrorCode } from '../../types/error.types';
 import type { OpenSession } from '../../types/session.types';

@@ -1,5 +1,5 @@
 import { Mutex, sortBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Shortcut, ShortcutDraft } from '../../types/shortcut.types';
 import { shortcutSchema } from '../../types/shortcut.types';
 import type { Unsubscribe } from '../../types/subscription.types';

@@ -1,6 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { SmartNotices } from '../../protocols/envelope/helperApi';
 import type { AppError } from '../../utils/appError';
 import { hasErrorCode, toAppError } from '../../utils/appError';

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { SecureStore } from '../../platform/storage.types';
 import { decodeBase64, decodeUtf8, encodeBase64, encodeUtf8 } from '../../utils/encoding';
 import { jsonTextSchema } from '../../utils/jsonSchema';

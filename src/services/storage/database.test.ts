@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { createFakeStorage } from '../../../test/fakes/fakeStorage';
 import { createDatabase } from './database';
 

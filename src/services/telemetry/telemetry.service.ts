@@ -1,5 +1,5 @@
 import { debounce, Mutex, noop } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Telemetry } from '../../platform/privacy.types';
 import type { TelemetryEvent, UsageEventName } from '../../types/telemetry.types';
 import { telemetryEventSchema } from '../../types/telemetry.types';
