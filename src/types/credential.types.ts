@@ -9,6 +9,8 @@ export const credentialSchema = z.object({
   name: z.string().optional(),
   /** An authorized_keys line. */
   publicKey: z.string().optional(),
+  /** The `getServerAddress` of the host when its password was typed. */
+  serverAddress: z.string().optional(),
   createdAt: z.iso.datetime(),
 });
 
