@@ -55,6 +55,14 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // The template and the libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.CHANGE_NETWORK_STATE',
+      'android.permission.CHANGE_WIFI_MULTICAST_STATE',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.gms.permission.AD_ID',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -105,9 +113,11 @@ const config: ExpoConfig = {
     '@bacons/apple-targets',
     'react-native-quick-crypto',
     ['./plugins/withAsyncStorageSize', { sizeMegabytes: 256 }],
+    './plugins/withDocumentsExcludedFromBackup',
     './plugins/withForegroundService',
     './plugins/withKeyCommands',
     './plugins/withLoopbackCleartext',
+    './plugins/withoutBackgroundFetch',
   ],
 };
 

@@ -43,6 +43,6 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  // A ligature would make `!=` or `--` in a command read as another character.
-  mono: { fontVariant: ['no-contextual'], letterSpacing: 0 },
+  // Letter spacing suppresses ligatures, which would make `!=` or `--` read as one character.
+  mono: { letterSpacing: 0.01 },
 });

@@ -4,15 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
+import { useInputColors } from '../../hooks/useInputColors';
 import { usePlatformComponents } from '../../hooks/usePlatformComponents';
-import {
-  darkColors,
-  fontFamilies,
-  MIN_TOUCH_SIZE,
-  radius,
-  spacing,
-  textVariants,
-} from '../../theme/tokens';
+import { fontFamilies, MIN_TOUCH_SIZE, radius, spacing, textVariants } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import type { IconName } from './Icon';
@@ -52,6 +46,7 @@ export function TextField({
 }: TextFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const inputColors = useInputColors();
   const { SheetTextInput } = usePlatformComponents();
   const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
@@ -78,9 +73,7 @@ export function TextField({
           autoCapitalize="none"
           autoCorrect={false}
           secureTextEntry={isSecret && !isRevealed}
-          placeholderTextColor={colors.textTertiary}
-          selectionColor={colors.primary}
-          keyboardAppearance={colors === darkColors ? 'dark' : 'light'}
+          {...inputColors}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
