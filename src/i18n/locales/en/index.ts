@@ -4,22 +4,7 @@ import chat from './chat.json';
 import common from './common.json';
 import dictation from './dictation.json';
 import diff from './diff.json';
-import chatErrors from './errors.chat.json';
-import coreErrors from './errors.core.json';
-import envelopeErrors from './errors.envelope.json';
-import etErrors from './errors.et.json';
-import fileErrors from './errors.files.json';
-import inboxErrors from './errors.inbox.json';
-import keyErrors from './errors.keys.json';
-import moshErrors from './errors.mosh.json';
-import privacyErrors from './errors.privacy.json';
-import proErrors from './errors.pro.json';
-import sessionErrors from './errors.sessions.json';
-import sftpErrors from './errors.sftp.json';
-import sshErrors from './errors.ssh.json';
-import terminalErrors from './errors.terminal.json';
-import themeErrors from './errors.themes.json';
-import tunnelErrors from './errors.tunnel.json';
+import errors from './errors.json';
 import files from './files.json';
 import help from './help.json';
 import hosts from './hosts.json';
@@ -47,24 +32,7 @@ export const englishResources = {
   common,
   dictation,
   diff,
-  errors: {
-    ...chatErrors,
-    ...coreErrors,
-    ...envelopeErrors,
-    ...etErrors,
-    ...fileErrors,
-    ...inboxErrors,
-    ...keyErrors,
-    ...moshErrors,
-    ...privacyErrors,
-    ...proErrors,
-    ...sessionErrors,
-    ...sftpErrors,
-    ...sshErrors,
-    ...terminalErrors,
-    ...themeErrors,
-    ...tunnelErrors,
-  },
+  errors,
   files,
   help,
   hosts,
