@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
-import { z } from 'zod';
+import * as z from 'zod';
 import packageJson from './package.json';
 import permissionTexts from './src/i18n/locales/en/permissions.json';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { protocolSchema } from '../src/types/host.types';
 
 /** Has no extension, because the phone's Metro serves any `.json` file to the local network. */

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import net from 'node:net';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 

@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { z } from 'zod';
+import * as z from 'zod';
 import { dependencies } from '../package.json';
 import type { PackageLicense } from '../src/types/help.types';
 import { writeIfChanged } from './writeIfChanged';

@@ -3,7 +3,7 @@
  * that, binary messages are payload, and a text message from the page is a consumed byte count.
  * A listener's payload is the id of each incoming connection, which an `accept` request then opens.
  */
-import { z } from 'zod';
+import * as z from 'zod';
 import type { PlatformAdapters } from '../../src/platform/platformAdapters.types';
 import { portSchema } from '../../src/types/host.types';
 import { jsonTextSchema } from '../../src/utils/jsonSchema';

@@ -5,7 +5,7 @@ import type { Duplex } from 'node:stream';
 import { noop } from 'es-toolkit';
 import type { WebSocket } from 'ws';
 import { WebSocketServer } from 'ws';
-import { z } from 'zod';
+import * as z from 'zod';
 import { splitBytes } from '../../src/utils/splitBytes';
 import { TUNNEL_STAND_IN_HOSTNAME } from './routeTunnelHostname';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Sizes and safe-area insets in points, as on an iPhone 14, a first iPhone SE and an iPad Air. */
 export const VIEWPORTS = {

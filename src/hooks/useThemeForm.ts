@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ThemeDraft } from '../types/theme.types';
 import { themeColorsSchema } from '../types/theme.types';
 import { useAppRuntime } from './useAppRuntime';

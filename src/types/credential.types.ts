@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The public part of a credential. Its secret is in the secure store under the same `id`. */
 export const credentialSchema = z.object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const MIN_PORT = 1;
 export const MAX_PORT = 65_535;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The `language` of a phone that follows the device's language. */
 export const SYSTEM_LANGUAGE = 'system';

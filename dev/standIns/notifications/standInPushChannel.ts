@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceInfo } from '../../../src/platform/device.types';
 import type { NotificationPermission } from '../../../src/platform/push.types';
