@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
