@@ -43,6 +43,5 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  // Letter spacing suppresses ligatures, which would make `!=` or `--` read as one character.
-  mono: { letterSpacing: 0.01 },
+  mono: { letterSpacing: 0 },
 });

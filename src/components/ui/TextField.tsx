@@ -122,7 +122,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     fontSize: textVariants.body.fontSize,
-    fontVariant: ['no-contextual'],
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
