@@ -64,15 +64,21 @@ test.describe('with the host helper', () => {
     const agent = await startAskingAgent(backend.hosts.studio);
     await appendReplies(backend.hosts.studio, LONG_CONVERSATION);
     await openChat({ page, t, terminal }, backend.hosts.studio, 'api');
-    await page.getByText('Reply number 59.').hover();
-    await page.mouse.wheel(0, -400);
-    await expect(getButton(page, 'Scroll to the latest message')).toBeVisible();
+    await expect(page.getByText('Reply number 59.')).toBeInViewport();
+    await page.getByRole('radio', { name: 'Redis' }).hover();
+    // The list's own initial scroll overrides a wheel event that arrives just after it appears.
+    await expect(async () => {
+      await page.mouse.wheel(0, -400);
+      await getButton(page, 'Scroll to the latest message').hover({ trial: true, timeout: 10_000 });
+    }).toPass();
     await page.getByText('Reply number 50.').hover();
     const expectedBox = await page.getByText('Reply number 50.').boundingBox();
 
     await agent.sendKeys('1');
 
-    await expect(page.getByText('Noted for the attempt counts')).toBeAttached();
+    await expect(
+      page.getByText('Noted for the attempt counts').filter({ visible: true }),
+    ).toBeAttached();
     const actualBox = await page.getByText('Reply number 50.').boundingBox();
     // Row offsets are fractional, and the scroll offset that compensates for them is rounded.
     expect(Math.abs(actualBox.y - expectedBox.y)).toBeLessThan(1);
@@ -90,7 +96,7 @@ test.describe('without the host helper', () => {
     await getField(page, 'Message').fill('Add a test');
     await getButton(page, 'Send').tap();
 
-    await expect(page.getByText('Got it: “Add a test”')).toBeVisible();
+    await expect(page.getByText('Got it: “Add a test”').filter({ visible: true })).toBeVisible();
     await expect(getField(page, 'Message')).toHaveValue('');
   });
 

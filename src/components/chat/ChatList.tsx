@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NativeScrollEvent } from 'react-native';
 import { StyleSheet, View } from 'react-native';
@@ -38,6 +38,16 @@ function isNearEnd({
   return contentSize.height - contentOffset.y - height <= FOLLOW_THRESHOLD * height;
 }
 
+/**
+ * A request from the inbox is shown before the conversation arrives above it. The list then starts
+ * again from its end, unless the user has touched it and may have begun an answer.
+ */
+function useListKey(hasConversation: boolean) {
+  const [keptKey, setKeptKey] = useState<string>();
+  const listKey = keptKey ?? String(hasConversation);
+  return { listKey, keepList: () => setKeptKey(listKey) };
+}
+
 export function ChatList({ rows, onAnswered }: ChatListProps) {
   const { t } = useTranslation('chat');
   const { errorReporter } = useAppRuntime();
@@ -45,20 +55,18 @@ export function ChatList({ rows, onAnswered }: ChatListProps) {
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const link = useSheetSubject<string>();
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
-  const [isLoaded, setIsLoaded] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
   const requestKeys = rows.filter(isRequestRow).map(({ key }) => key);
   const tapGuardStyle = useTapGuard(requestKeys.join());
-  const hasConversation = rows.length > requestKeys.length;
+  const { listKey, keepList } = useListKey(rows.length > requestKeys.length);
 
-  const scrollToRequest = useEffectEvent(() => {
+  /** The list starts at its end, which hides the top of a request that is taller than the list. */
+  function revealRequest(): void {
     const index = rows.findIndex(isRequestRow);
-    if (isLoaded && index !== -1) {
-      listRef.current?.scrollToIndex({ index }).catch(errorReporter.reportError);
+    if (index !== -1 && listRef.current && index <= listRef.current.getFirstVisibleIndex()) {
+      listRef.current.scrollToIndex({ index }).catch(errorReporter.reportError);
     }
-  });
-  // A request from the inbox is shown at once, and the conversation arrives above it later.
-  useEffect(() => scrollToRequest(), [isLoaded, hasConversation]);
+  }
 
   function renderRow(row: ChatRow) {
     const continuesCard = row.type === 'tool' && !row.isLast;
@@ -77,9 +85,10 @@ export function ChatList({ rows, onAnswered }: ChatListProps) {
   }
 
   return (
-    <View style={styles.fill}>
+    <View onTouchStart={keepList} style={styles.fill}>
       <OpenLinkContext value={link.onOpen}>
         <FlashList
+          key={listKey}
           ref={listRef}
           data={rows}
           keyExtractor={({ key }) => key}
@@ -89,7 +98,7 @@ export function ChatList({ rows, onAnswered }: ChatListProps) {
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
-          onLoad={() => setIsLoaded(true)}
+          onLoad={revealRequest}
           onScroll={({ nativeEvent }) => setIsFollowing(isNearEnd(nativeEvent))}
         />
       </OpenLinkContext>

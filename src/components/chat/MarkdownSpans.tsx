@@ -21,8 +21,8 @@ export function MarkdownSpans({ spans }: MarkdownSpansProps) {
       key={index}
       {...(url !== undefined && { role: 'link', onPress: () => openLink(url) })}
       style={[
-        isBold && styles.bold,
         isItalic && styles.italic,
+        isBold && styles.bold,
         isStruck && styles.struck,
         isCode && [styles.code, { backgroundColor: colors.surfaceRaised }],
         url !== undefined && [styles.link, { color: colors.primary }],
@@ -35,13 +35,12 @@ export function MarkdownSpans({ spans }: MarkdownSpansProps) {
 
 const styles = StyleSheet.create({
   bold: { fontFamily: fontFamilies.sans.semibold },
-  italic: { fontStyle: 'italic' },
+  italic: { fontFamily: fontFamilies.sansItalic },
   struck: { textDecorationLine: 'line-through' },
   link: { textDecorationLine: 'underline' },
   code: {
     fontFamily: fontFamilies.mono.regular,
     fontSize: textVariants.footnote.fontSize,
-    fontVariant: ['no-contextual'],
     paddingHorizontal: spacing.xs,
     borderRadius: radius.badge,
   },

@@ -2,13 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
-import {
-  darkColors,
-  fontFamilies,
-  MIN_TOUCH_SIZE,
-  spacing,
-  textVariants,
-} from '../../theme/tokens';
+import { useInputColors } from '../../hooks/useInputColors';
+import { fontFamilies, MIN_TOUCH_SIZE, spacing, textVariants } from '../../theme/tokens';
 
 const MAX_FIELD_HEIGHT = 148;
 /** More than fills MAX_FIELD_HEIGHT at any width. */
@@ -25,6 +20,7 @@ interface MessageFieldProps {
 export function MessageField({ text, placeholder, onChangeText, accessory }: MessageFieldProps) {
   const { t } = useTranslation('chat');
   const colors = useColors();
+  const inputColors = useInputColors();
 
   return (
     <View
@@ -43,9 +39,7 @@ export function MessageField({ text, placeholder, onChangeText, accessory }: Mes
           value={text}
           onChangeText={onChangeText}
           placeholder={placeholder}
-          placeholderTextColor={colors.textTertiary}
-          selectionColor={colors.primary}
-          keyboardAppearance={colors === darkColors ? 'dark' : 'light'}
+          {...inputColors}
           style={[StyleSheet.absoluteFill, styles.text, styles.input, { color: colors.text }]}
         />
       </View>
