@@ -49,6 +49,17 @@ it('shows the whole input of another tool, even one that has a command', () => {
   });
 });
 
+it.each([
+  [{ dangerouslyDisableSandbox: true }, 'tool'],
+  [{ dangerouslyDisableSandbox: false, timeout: 5_000 }, 'command'],
+])('shows a command with %j as content of type %s', (fields, expectedType) => {
+  const toolInput = { command: 'make', ...fields };
+
+  expect(parseRequest({ tool_name: 'Bash', tool_input: toolInput }).content.type).toBe(
+    expectedType,
+  );
+});
+
 describe('edits', () => {
   const cwd = mkdtempSync(path.join(tmpdir(), 'edit-'));
   const filePath = path.join(cwd, 'a.txt');

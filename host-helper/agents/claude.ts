@@ -14,12 +14,22 @@ import { buildTurnEndAction, getHookSource, hookInputSchema } from './hookAction
 
 const QUESTION_TOOL = 'AskUserQuestion';
 const PLAN_TOOL = 'ExitPlanMode';
+const PLAIN_COMMAND_FIELDS = ['command', 'description', 'timeout', 'run_in_background'];
+
+/** Any other field, such as `dangerouslyDisableSandbox`, can grant more than the command shows. */
+function hasOnlyPlainFields(toolInput: HookInput['tool_input']): boolean {
+  return Object.entries(toolInput).every(
+    ([field, value]) => !value || PLAIN_COMMAND_FIELDS.includes(field),
+  );
+}
 
 function buildContent(input: HookInput): EventContent {
   const { tool_name: toolName, tool_input: toolInput } = input;
   switch (toolName) {
     case 'Bash':
-      return buildCommandContent(toolName, toolInput);
+      return hasOnlyPlainFields(toolInput)
+        ? buildCommandContent(toolName, toolInput)
+        : buildToolContent(toolName, toolInput);
     case 'Edit':
     case 'Write':
       return buildEditContent(input) ?? buildToolContent(toolName, toolInput);

@@ -16,6 +16,12 @@ it.each([
   expect(parseCommand({ command }).text).toBe(expectedText);
 });
 
+it('shows the additional permissions that a command requests', () => {
+  const params = { command: 'make', additionalPermissions: { fileSystem: { write: ['/srv'] } } };
+
+  expect(parseCommand(params).text).toContain('/srv');
+});
+
 it('shows the host of a request for network access', () => {
   const params = { command: 'make', networkApprovalContext: { host: 'registry.example' } };
 

@@ -26,6 +26,7 @@ export const fileChangeListSchema = z.array(
 const plainCommandSchema = z.object({
   kind: z.literal('command').optional(),
   networkApprovalContext: z.null().optional(),
+  additionalPermissions: z.null().optional(),
   command: z.string(),
   reason: z.string().nullish(),
 });
