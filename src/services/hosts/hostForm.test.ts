@@ -49,3 +49,23 @@ it('round-trips a host with every option set', () => {
 
   expect(toHostDraft(schema.parse(toHostFormValues(host))).host).toEqual(host);
 });
+
+it('renames an unnamed host when its hostname is edited', () => {
+  const values = toHostFormValues(buildHost({ name: 'box', hostname: 'box' }));
+
+  expect(toHostDraft(schema.parse({ ...values, hostname: 'rack' })).host.name).toBe('rack');
+});
+
+it('asks for the tunnel secret again when the tunnel hostname is edited', () => {
+  const values = toHostFormValues(
+    buildHost({
+      tunnelHostname: 'ssh.example',
+      tunnelClientId: 'id',
+      tunnelSecretRef: 'reference',
+    }),
+  );
+
+  expect(parseForm({ ...values, tunnelHostname: 'other.example' }).error.issues).toMatchObject([
+    { path: ['tunnelSecret'] },
+  ]);
+});

@@ -46,6 +46,7 @@ const hostFormFieldsSchema = hostSchema
     tunnelClientId: trimmedTextSchema,
     tunnelSecret: trimmedTextSchema,
     tunnelSecretRef: z.string(),
+    savedTunnelHostname: z.string(),
   });
 
 /** An empty string stands for an absent value. An empty secret keeps the saved one. */
@@ -87,7 +88,10 @@ export function createHostFormSchema(t: TFunction<'hosts'>) {
       checkField('etPort', parsePort(values.etPort), t('validation.port'));
     }
     if (values.isTunnelEnabled) {
-      const hasSecret = values.tunnelSecret || values.tunnelSecretRef;
+      // The secret is sent before any host key is checked, so a new hostname does not inherit it.
+      const isSameTunnel =
+        values.tunnelHostname.toLowerCase() === values.savedTunnelHostname.toLowerCase();
+      const hasSecret = values.tunnelSecret || (isSameTunnel && values.tunnelSecretRef);
       checkField(
         'tunnelHostname',
         TUNNEL_HOSTNAME_PATTERN.test(values.tunnelHostname),
@@ -103,11 +107,12 @@ export function createHostFormSchema(t: TFunction<'hosts'>) {
 export function toHostFormValues(
   host: Partial<Host> & Pick<Host, 'id' | 'createdAt'>,
 ): HostFormValues {
-  const { moshPortRange } = host;
+  const { name = '', moshPortRange } = host;
   return {
     id: host.id,
     createdAt: host.createdAt,
-    name: host.name ?? '',
+    // An unnamed host stays unnamed. Its previous hostname would otherwise reach the relay as a name.
+    name: name === host.hostname ? '' : name,
     hostname: host.hostname ?? '',
     port: String(host.port ?? DEFAULT_SSH_PORT),
     username: host.username ?? '',
@@ -124,6 +129,7 @@ export function toHostFormValues(
     tunnelClientId: host.tunnelClientId ?? '',
     tunnelSecret: '',
     tunnelSecretRef: host.tunnelSecretRef ?? '',
+    savedTunnelHostname: host.tunnelHostname ?? '',
     themeId: host.themeId ?? '',
     fontName: host.fontName ?? INHERITED_FONT_NAME,
     fontSize: host.fontSize ?? DEFAULT_FONT_SIZE,
