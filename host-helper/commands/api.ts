@@ -3,7 +3,7 @@ import type { HelperRequest } from '../../src/protocols/envelope/helperApi';
 import { helperRequestSchema } from '../../src/protocols/envelope/helperApi';
 import { parseJson } from '../../src/protocols/envelope/parseJson';
 import { requireDevice } from '../devices/deviceStore';
-import { configureSmartNotices, pairDevice, sendTestEvent, unpairDevice } from '../devices/pairing';
+import { pairDevice, sendTestEvent, unpairDevice, updateDevice } from '../devices/pairing';
 import { getErrorMessage, HelperError } from '../errors';
 import { installHooks, removeHooks } from '../install/agentHooks';
 import { listTranscripts } from '../panes/transcripts';
@@ -28,7 +28,10 @@ async function executeRequest(request: HelperRequest): Promise<object> {
       removeHooks(request.agents);
       break;
     case 'configureSmartNotices':
-      await configureSmartNotices(request.pairingId, request.smartNotices);
+      await updateDevice(request.pairingId, { smartNotices: request.smartNotices });
+      break;
+    case 'recordLogin':
+      await updateDevice(request.pairingId, request.login);
       break;
     case 'getStatus':
       break;

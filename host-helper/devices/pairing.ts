@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sealEvent } from '../../src/protocols/envelope/envelope';
-import type { DeviceRegistration, SmartNotices } from '../../src/protocols/envelope/helperApi';
+import type { DeviceRegistration } from '../../src/protocols/envelope/helperApi';
 import { derivePairingKeys } from '../../src/protocols/envelope/pairingKeys';
 import { agentSchema } from '../../src/protocols/envelope/payloads';
 import { logError } from '../errors';
@@ -35,15 +35,10 @@ export async function deleteRelayPairing(registration: DeviceRegistration): Prom
   await createRelayClient(registration).deletePairing().catch(logError);
 }
 
-export async function configureSmartNotices(
-  pairingId: string,
-  smartNotices: SmartNotices | undefined,
-): Promise<void> {
+export async function updateDevice(pairingId: string, changes: Partial<Device>): Promise<void> {
   requireDevice(pairingId);
   await updateDevices((devices) =>
-    devices.map((device) =>
-      device.pairingId === pairingId ? { ...device, smartNotices } : device,
-    ),
+    devices.map((device) => (device.pairingId === pairingId ? { ...device, ...changes } : device)),
   );
 }
 

@@ -1,7 +1,9 @@
 import type { ConnectionService } from '../services/connections/connection.types';
+import { watchNewConnections } from '../services/connections/watchNewConnections';
 import { applyHostChanges } from '../services/pairing/pairedHosts';
 import { createPairingService } from '../services/pairing/pairing.service';
 import { createPairingSync } from '../services/pairing/pairingSync';
+import { reportLogin } from '../services/pairing/reportLogin';
 import { createPairingStore } from '../store/pairingStore';
 import type { CoreRuntime } from './createCoreRuntime';
 import type { InboxRuntime } from './createInboxRuntime';
@@ -22,7 +24,11 @@ export function createPairingRuntime(
   }
 
   lifecycle.onStart(() => {
+    handleHostChange();
     lifecycle.onDispose(hostRepository.onChange(handleHostChange));
+    lifecycle.onDispose(
+      watchNewConnections(connectionService, (hostId) => reportLogin(dependencies, hostId)),
+    );
     syncLoop.start();
   });
   lifecycle.onDispose(inbox.relayService.onRegistered(syncLoop.start));

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { deviceLoginSchema } from '../protocols/envelope/helperApi';
 
 export const pairingSchema = z.object({
   /** The relay's `pairingId`. */
@@ -16,6 +17,8 @@ export const pairingSchema = z.object({
   /** The device under which the relay last accepted the pairing. */
   relayDeviceId: z.string().optional(),
   helperVersion: z.string().optional(),
+  /** What the host helper last learned about this phone's SSH login. */
+  reportedLogin: deviceLoginSchema.optional(),
   pairedAt: z.iso.datetime(),
 });
 

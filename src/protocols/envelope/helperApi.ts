@@ -41,14 +41,17 @@ export const deviceNameSchema = z
   .max(200)
   .transform((name) => name.replace(/[^ -~\u00a0-\uffff]/g, ''));
 
-export const deviceRegistrationSchema = z.object({
-  pairingSecret: encodedKeySchema,
-  relayUrl: serviceUrlSchema,
-  deviceName: deviceNameSchema,
+export const deviceLoginSchema = z.object({
   /** The phone's authorized_keys entry, which `revoke-device` offers to remove. */
   sshPublicKey: z.string().optional(),
   /** The HOLDFAST_CLIENT_ID of the phone's remote commands, by which `revoke-device` ends them. */
   clientId: z.uuid().optional(),
+});
+
+export const deviceRegistrationSchema = deviceLoginSchema.extend({
+  pairingSecret: encodedKeySchema,
+  relayUrl: serviceUrlSchema,
+  deviceName: deviceNameSchema,
 });
 
 export const smartNoticesSchema = z.object({
@@ -65,6 +68,7 @@ export const smartNoticesSchema = z.object({
 export const helperRequestSchema = z.discriminatedUnion('method', [
   z.object({ method: z.literal('getStatus') }),
   z.object({ method: z.literal('pair'), device: deviceRegistrationSchema }),
+  z.object({ method: z.literal('recordLogin'), pairingId: z.string(), login: deviceLoginSchema }),
   z.object({ method: z.literal('unpair'), pairingId: z.string() }),
   z.object({ method: z.literal('installHooks'), agents: z.array(agentSchema) }),
   z.object({ method: z.literal('removeHooks'), agents: z.array(agentSchema) }),
@@ -115,6 +119,7 @@ const helperErrorSchema = z.object({
   message: z.string(),
 });
 
+export type DeviceLogin = z.infer<typeof deviceLoginSchema>;
 export type DeviceRegistration = z.infer<typeof deviceRegistrationSchema>;
 export type SmartNotices = z.infer<typeof smartNoticesSchema>;
 export type HelperRequest = z.infer<typeof helperRequestSchema>;

@@ -11,6 +11,7 @@ import type {
   SshPairingOptions,
   SshPairingResult,
 } from './pairingService.types';
+import { getDeviceLogin } from './reportLogin';
 
 async function shareKey(
   { adapters, credentialService, relayService, pairingRegistry, pairingSync }: PairingDependencies,
@@ -24,18 +25,18 @@ async function shareKey(
   const pairingSecret = savedSecret ?? createPairingSecret();
 
   async function sendSecret(pairingId: string): Promise<SshPairingResult> {
-    const sshKey = credentialService.listCredentials().find(({ id }) => id === host.keyId);
+    const login = getDeviceLogin(credentialService, host);
     const device = {
       pairingSecret,
       relayUrl: relayService.requireRelayUrl(),
       deviceName: adapters.device.modelName,
-      sshPublicKey: sshKey?.publicKey,
-      clientId: host.id,
+      ...login,
     };
     const status = await callHelper(runCommand, { method: 'pair', device }, helperStatusSchema);
     await pairingRegistry.updatePairing(pairingId, {
       state: 'active',
       helperVersion: status.version,
+      reportedLogin: login,
     });
     return { pairingId, status };
   }

@@ -180,6 +180,23 @@ describe('by QR code', () => {
     expect(phone.pairingRegistry.listPairings()).toMatchObject([{ state: 'active' }]);
   });
 
+  it('lets revoke-device remove the key of the host that the user picks', async () => {
+    const { phone } = await scanCode('y');
+    const { pairingId } = await waitUntil(
+      async () => (await helper.callApi({ method: 'getStatus' })).devices[0],
+    );
+    const host = buildHost({ authMethod: 'key', keyId: await phone.keyService.generateKey('Key') });
+    await phone.hostRepository.saveRecord(host);
+    await helper.writeFile('.ssh/authorized_keys', phone.keyService.listKeys()[0].publicKeyLine);
+    jest.spyOn(phone.connectionService, 'getRemoteHost').mockReturnValue(shell);
+
+    await phone.pairingService.assignHost(pairingId, host);
+    await waitUntil(() => phone.pairingRegistry.findPairing(pairingId).reportedLogin);
+    await helper.runCommand(['revoke-device', pairingId, '--yes']);
+
+    expect(await helper.readFile('.ssh/authorized_keys')).toBe('');
+  });
+
   it('fails if the user declines on the computer', async () => {
     await expect(scanCode('n')).rejects.toMatchObject({ code: 'pairingDeclined' });
   });

@@ -11,6 +11,7 @@ import { pairByQrCode } from './pairByQrCode';
 import { toPairedComputer } from './pairedHosts';
 import type { PairingDependencies, PairingService } from './pairingService.types';
 import { pairOverSsh } from './pairOverSsh';
+import { reportLogin } from './reportLogin';
 
 export function isHelperOutdated({ helperVersion }: Pairing): boolean {
   return helperVersion !== undefined && helperVersion !== hostHelperVersion;
@@ -48,6 +49,7 @@ export function createPairingService(dependencies: PairingDependencies): Pairing
       }
       await pairingRegistry.updatePairing(pairingId, toPairedComputer(host));
       pairingSync.syncLoop.start();
+      reportLogin(dependencies, host.id);
     },
 
     async setHookedAgents(pairingId, agents) {

@@ -7,6 +7,7 @@ import type { Unsubscribe } from '../../types/subscription.types';
 import { AppError } from '../../utils/appError';
 import { combineUnsubscribes } from '../../utils/combineUnsubscribes';
 import type { ConnectionService } from '../connections/connection.types';
+import { watchNewConnections } from '../connections/watchNewConnections';
 import type { CredentialService } from '../credential.service';
 import type { EntitlementService } from '../entitlements/entitlement.service';
 import { callHelper } from '../pairing/helperClient';
@@ -50,23 +51,6 @@ async function readConfiguration(
   }
   const provider = await dependencies.noticeProviderService.readProvider();
   return provider && { ...provider, language: i18n.language, expiresAt };
-}
-
-/** Calls `listener` each time that a host goes from any other state to connected. */
-function watchNewConnections(
-  connectionService: ConnectionService,
-  listener: (hostId: string) => void,
-): Unsubscribe {
-  let statusByHostId = connectionService.getStatusByHostId();
-  return connectionService.onChange(() => {
-    const previousStatusByHostId = statusByHostId;
-    statusByHostId = connectionService.getStatusByHostId();
-    for (const [hostId, { state }] of statusByHostId) {
-      if (state === 'connected' && previousStatusByHostId.get(hostId)?.state !== state) {
-        listener(hostId);
-      }
-    }
-  });
 }
 
 export function createSmartNoticeService(
