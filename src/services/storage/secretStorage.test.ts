@@ -1,4 +1,5 @@
 import { createFakeSecureStore } from '../../../test/fakes/fakeStorage';
+import { createId } from '../../utils/createId';
 import { createSecretStorage } from './secretStorage';
 
 const LARGE_SECRET = 'ключ🔑'.repeat(400);
@@ -23,7 +24,7 @@ it('removes every chunk of a secret', async () => {
 
   await secretStorage.removeSecret('id');
 
-  expect([...secureStore.entries.keys()]).toEqual(['secret-index']);
+  expect([...secureStore.entries.keys()]).toEqual(['secret-index-0']);
 });
 
 it.each([0, 1, 2])('keeps the previous secret when write %i fails', async (failingWriteIndex) => {
@@ -45,4 +46,31 @@ it('lists the secrets that an earlier installation wrote', async () => {
   await createSecretStorage(secureStore).writeSecret('old-id', 'secret');
 
   expect(await createSecretStorage(secureStore).listSecretIds()).toEqual(['old-id']);
+});
+
+describe('with 500 secrets', () => {
+  async function writeSecrets() {
+    const secureStore = createFakeSecureStore();
+    const secretStorage = createSecretStorage(secureStore);
+    const secretIds = Array.from({ length: 500 }, () => createId());
+    await Promise.all(secretIds.map((secretId) => secretStorage.writeSecret(secretId, 'secret')));
+    return { secureStore, secretStorage, secretIds };
+  }
+
+  it('adds another with two writes', async () => {
+    const { secureStore, secretStorage } = await writeSecrets();
+    const setItem = jest.spyOn(secureStore, 'setItem');
+
+    await secretStorage.writeSecret(createId(), 'secret');
+
+    expect(setItem).toHaveBeenCalledTimes(2);
+  });
+
+  it('lists the others after the oldest are removed and the app relaunches', async () => {
+    const { secureStore, secretStorage, secretIds } = await writeSecrets();
+
+    await Promise.all(secretIds.slice(0, 100).map(secretStorage.removeSecret));
+
+    expect(await createSecretStorage(secureStore).listSecretIds()).toEqual(secretIds.slice(100));
+  });
 });

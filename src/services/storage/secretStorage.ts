@@ -3,9 +3,7 @@ import type { SecureStore } from '../../platform/storage.types';
 import { toAppError } from '../../utils/appError';
 import { runExclusive } from '../../utils/runExclusive';
 import { createChunkedSecureStore } from './chunkedSecureStore';
-
-/** The keychain cannot be enumerated and outlives an uninstall, so it holds its own index. */
-const INDEX_KEY = 'secret-index';
+import { createSecretIndex } from './secretIndex';
 
 /** Secrets of any size. A `secretId` matches `[A-Za-z0-9_-]+`. */
 export interface SecretStorage {
@@ -18,6 +16,7 @@ export interface SecretStorage {
 
 export function createSecretStorage(secureStore: SecureStore): SecretStorage {
   const store = createChunkedSecureStore(secureStore);
+  const index = createSecretIndex(store);
   const mutex = new Mutex();
 
   async function runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
@@ -28,30 +27,19 @@ export function createSecretStorage(secureStore: SecureStore): SecretStorage {
     }
   }
 
-  async function readIndex(): Promise<string[]> {
-    const index = await store.getItem(INDEX_KEY);
-    return index ? index.split(' ') : [];
-  }
-
   return {
-    listSecretIds: () => runOperation(readIndex),
+    listSecretIds: () => runOperation(index.listIds),
     readSecret: (secretId) =>
       runOperation(async () => (await store.getItem(`secret.${secretId}`)) ?? undefined),
     writeSecret: (secretId, secret) =>
       runOperation(async () => {
-        const secretIds = await readIndex();
-        if (!secretIds.includes(secretId)) {
-          await store.setItem(INDEX_KEY, [...secretIds, secretId].join(' '));
-        }
+        await index.addId(secretId);
         await store.setItem(`secret.${secretId}`, secret);
       }),
     removeSecret: (secretId) =>
       runOperation(async () => {
         await store.removeItem(`secret.${secretId}`);
-        const secretIds = await readIndex();
-        if (secretIds.includes(secretId)) {
-          await store.setItem(INDEX_KEY, secretIds.filter((id) => id !== secretId).join(' '));
-        }
+        await index.removeId(secretId);
       }),
   };
 }
