@@ -46,6 +46,15 @@ describe('online', () => {
     });
   });
 
+  it('does not post an accepted answer again with the next one', async () => {
+    const { phone, computer, itemId } = await receiveRequest();
+    await phone.answerItem(itemId, APPROVE);
+
+    await phone.answerItem((await computer.postEvent()).itemId, DENY);
+
+    expect(phone.http.listRequests(/decision/)).toHaveLength(2);
+  });
+
   it('accepts only the first of two simultaneous answers', async () => {
     const { phone, request, itemId } = await receiveRequest();
 

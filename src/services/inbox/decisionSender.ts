@@ -6,6 +6,9 @@ import { createRetryLoop } from '../relay/retryLoop';
 import type { InboxCache } from './inboxCache';
 import { applyConflict, applyExpiry, isAwaitingOutcome, updateDecision } from './itemTransitions';
 
+/** The relay keeps a decision that it accepted, unless its database is restored from a backup. */
+const RESEND_INTERVAL_MS = 30_000;
+
 type Transition = (item: InboxItem) => InboxItem;
 
 interface DecisionSenderDependencies extends RetryLoopDependencies {
@@ -16,6 +19,20 @@ interface DecisionSenderDependencies extends RetryLoopDependencies {
 /** Posts each stored decision, always as the same bytes, until its item has an outcome or expires. */
 export function createDecisionSender(dependencies: DecisionSenderDependencies): RetryLoop {
   const { adapters, relayService, cache } = dependencies;
+  /** Keeps each new answer from posting all the unconfirmed ones again. */
+  const acceptedAtMsByItemId = new Map<string, number>();
+  relayService.onRegistered(() => acceptedAtMsByItemId.clear());
+
+  function listDueItems(): InboxItem[] {
+    for (const [itemId, acceptedAtMs] of acceptedAtMsByItemId) {
+      if (Date.now() - acceptedAtMs >= RESEND_INTERVAL_MS) {
+        acceptedAtMsByItemId.delete(itemId);
+      }
+    }
+    return cache
+      .listItems()
+      .filter((item) => isAwaitingOutcome(item) && !acceptedAtMsByItemId.has(item.id));
+  }
 
   /** Resolves with the transition that the relay's response calls for. */
   async function postDecision(
@@ -28,7 +45,10 @@ export function createDecisionSender(dependencies: DecisionSenderDependencies): 
         (api) => api.POST('/inbox/{id}/decision', { params: { path: { id } }, body: { envelope } }),
         { signal },
       );
-      return (item) => updateDecision(item, { delivery: 'sent' });
+      return (item) => {
+        acceptedAtMsByItemId.set(id, Date.now());
+        return updateDecision(item, { delivery: 'sent' });
+      };
     } catch (error) {
       if (hasRelayCode(error, 'item_expired')) {
         return applyExpiry;
@@ -62,8 +82,7 @@ export function createDecisionSender(dependencies: DecisionSenderDependencies): 
   return createRetryLoop(dependencies, async (signal) => {
     // Offline is not an attempt, so the decisions can still be undone.
     if (adapters.network.isOnline()) {
-      const items = cache.listItems().filter(isAwaitingOutcome);
-      await Promise.all(items.map(({ id }) => sendDecision(id, signal)));
+      await Promise.all(listDueItems().map(({ id }) => sendDecision(id, signal)));
     }
     return cache.listItems().some(isAwaitingOutcome) ? 'retry' : 'done';
   });
