@@ -1,5 +1,9 @@
 import { createConnectionService } from '../services/connections/connection.service';
-import { createHostKeyService, knownHostSchema } from '../services/connections/hostKey.service';
+import {
+  createHostKeyService,
+  KNOWN_HOST_COLLECTION,
+  knownHostSchema,
+} from '../services/connections/hostKey.service';
 import { createConnectionStore } from '../store/connectionStore';
 import type { CoreRuntime } from './createCoreRuntime';
 
@@ -9,11 +13,11 @@ export type ConnectionRuntime = ReturnType<typeof createConnectionRuntime>;
 export function createConnectionRuntime(core: CoreRuntime) {
   const { adapters, database, hostRepository, credentialService, errorReporter, lifecycle } = core;
   const knownHostRepository = database.openRepository({
-    collection: 'knownHosts',
+    collection: KNOWN_HOST_COLLECTION,
     version: 1,
     schema: knownHostSchema,
   });
-  const hostKeyService = createHostKeyService(knownHostRepository);
+  const hostKeyService = createHostKeyService(database, knownHostRepository);
   const { dispose, ...connectionService } = createConnectionService({
     adapters,
     hostRepository,

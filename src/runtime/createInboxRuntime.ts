@@ -42,6 +42,7 @@ export function createInboxRuntime(
   }
 
   async function loadSecrets(): Promise<void> {
+    await relay.recoverDevice();
     await relay.finishInterruptedDeletion();
     await pairingRegistry.loadKeys();
   }
@@ -49,6 +50,7 @@ export function createInboxRuntime(
   lifecycle.onLoad(async () => {
     // A failing secure store disables the inbox, and leaves the rest of the app usable.
     await loadSecrets().catch(errorReporter.reportError);
+    await cache.rewindAfterQuarantine().catch(errorReporter.reportError);
     handlePairingChange();
     lifecycle.onDispose(pairingRegistry.onChange(handlePairingChange));
   });

@@ -13,9 +13,10 @@ export function UnknownHostKeyPrompt({ prompt }: PromptProps<'unknownHostKey'>) 
   return (
     <>
       <Hero
-        icon="shield"
+        icon={prompt.wasPinLost ? 'alert-triangle' : 'shield'}
+        tone={prompt.wasPinLost ? 'warning' : undefined}
         title={t('unknownKeyTitle', { name: prompt.host.name })}
-        message={t('unknownKeyMessage')}
+        message={t(prompt.wasPinLost ? 'lostKeyMessage' : 'unknownKeyMessage')}
       />
       <CodeBox>
         <Fingerprint

@@ -1,6 +1,7 @@
 import { groupBy, uniqBy } from 'es-toolkit';
 import type { Host } from '../../types/host.types';
 import { createId } from '../../utils/createId';
+import { getServerAddress } from '../connections/savedPassword';
 import type { BackupDependencies, LocalIds } from './backup.types';
 import type { BackupHost } from './backupContents';
 
@@ -23,8 +24,8 @@ export function isConflict(status: HostMatch['status']): status is HostConflict 
   return status === 'addressDiffers' || status === 'hostKeyDiffers';
 }
 
-function getAddress({ username, hostname, port, tunnelHostname }: Host): string {
-  return JSON.stringify([username, hostname.toLowerCase(), port, tunnelHostname?.toLowerCase()]);
+function getAddress(host: Host): string {
+  return JSON.stringify([host.username, getServerAddress(host)]);
 }
 
 /** Pairs each of `entries` with at most one saved host: by id, and otherwise by address. */
@@ -81,7 +82,11 @@ export async function mergeHost(
   }
   // The host key goes first, so that an interrupted restore leaves no host without it.
   if (entry.knownHost && !knownHostRepository.findById(host.id)) {
-    await knownHostRepository.saveRecord({ ...entry.knownHost, id: host.id });
+    await knownHostRepository.saveRecord({
+      ...entry.knownHost,
+      id: host.id,
+      serverAddress: getServerAddress(host),
+    });
   }
   const savedSecrets = await hostService.readSecrets(host.id);
   const hasKey = credentialService.listCredentials().some(({ id }) => id === host.keyId);

@@ -18,6 +18,7 @@ import type { ConnectionDependencies, DialHost } from './dial.types';
 import { dialHost } from './dialHost';
 import { isSameLogin } from './isSameLogin';
 import { createPromptQueue } from './promptQueue';
+import { readSavedPassword } from './savedPassword';
 import { testConnection } from './testConnection';
 
 export function createConnectionService(
@@ -143,6 +144,8 @@ export function createConnectionService(
         connection.close();
       }
     },
+    readSavedPassword: (host) => readSavedPassword(dependencies, host),
+
     forgetHost(hostId) {
       closePool(hostId);
       return hostKeyService.removeKnownHost(hostId);

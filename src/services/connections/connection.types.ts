@@ -55,7 +55,14 @@ export interface PasswordAnswer {
 }
 
 export type PromptQuestion =
-  | { kind: 'unknownHostKey'; keyType: string; fingerprint: string; accept: () => void }
+  | {
+      kind: 'unknownHostKey';
+      keyType: string;
+      fingerprint: string;
+      /** The host had a pinned key, whose record became unreadable. */
+      wasPinLost: boolean;
+      accept: () => void;
+    }
   | {
       kind: 'changedHostKey';
       fingerprint: string;
@@ -110,6 +117,8 @@ export interface ConnectionService {
   ) => Promise<void>;
   /** Logs in by password, and adds `publicKeyLine` to authorized_keys unless it is there. */
   installPublicKey: (draft: HostDraft, publicKeyLine: string) => Promise<void>;
+  /** Omits a password that was typed for another computer before the host was edited. */
+  readSavedPassword: (host: Host) => Promise<string | undefined>;
   /** Closes the host's connections and removes its pinned key. */
   forgetHost: (hostId: string) => Promise<void>;
   /** Oldest first. */

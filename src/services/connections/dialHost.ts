@@ -8,6 +8,7 @@ import type { ConnectionDependencies, DialOptions, DialResult } from './dial.typ
 import { isSameLogin } from './isSameLogin';
 import { createLoginResponder } from './loginResponder';
 import { openRoute } from './openRoute';
+import { savePassword } from './savedPassword';
 import { verifyHostKey } from './verifyHostKey';
 
 interface HandshakePlan {
@@ -38,9 +39,7 @@ async function recordLogin(
     return;
   }
   if (typedPassword?.shouldSave) {
-    const id = credentialService.findCredential('password', host.id)?.id;
-    const { password } = typedPassword;
-    await credentialService.saveCredential({ id, hostId: host.id, kind: 'password' }, password);
+    await savePassword(credentialService, host, typedPassword.password);
   }
   await hostRepository.updateRecord(host.id, { lastConnectedAt: new Date().toISOString() });
 }

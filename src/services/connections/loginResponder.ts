@@ -1,18 +1,18 @@
 import { compact, noop } from 'es-toolkit';
 import type { KeyboardInteractiveChallenge } from '../../protocols/ssh/ssh.types';
 import { AppError } from '../../utils/appError';
-import type { CredentialService } from '../credential.service';
 import type { HostDraft, PasswordAnswer, PromptQuestion } from './connection.types';
 import type { ShowPrompt } from './promptQueue';
+import type { SavedPasswordDependencies } from './savedPassword';
+import { readSavedPassword } from './savedPassword';
 
 /** A server that answers sooner was only showing a notice that happens to contain a link. */
 const BANNER_PROMPT_DELAY_MS = 1_500;
 /** How PAM asks for the account's password on Linux, macOS and FreeBSD. */
 const PASSWORD_PROMPT_PATTERN = /^password( for \S+)?:\s*$/i;
 
-interface LoginContext {
+interface LoginContext extends SavedPasswordDependencies {
   draft: HostDraft;
-  credentialService: CredentialService;
   showPrompt: ShowPrompt;
   signal: AbortSignal;
   canSavePassword: boolean;
@@ -30,7 +30,7 @@ function isPasswordChallenge({ instructions, prompts }: KeyboardInteractiveChall
 
 /** Answers the server's questions during one login, from saved secrets or by asking the user. */
 export function createLoginResponder(context: LoginContext) {
-  const { draft, credentialService, showPrompt, signal, canSavePassword, abortLogin } = context;
+  const { draft, showPrompt, signal, canSavePassword, abortLogin } = context;
   const unshownInstructions: string[] = [];
   let hasSentPassword = false;
   let typedPassword: PasswordAnswer | undefined;
@@ -48,11 +48,7 @@ export function createLoginResponder(context: LoginContext) {
   }
 
   async function readKnownPassword(): Promise<string | undefined> {
-    if (draft.password) {
-      return draft.password;
-    }
-    const credential = credentialService.findCredential('password', draft.host.id);
-    return credential && credentialService.readSecret(credential.id);
+    return draft.password || readSavedPassword(context, draft.host);
   }
 
   async function getPassword(): Promise<string> {

@@ -5,6 +5,7 @@ import { AppError } from '../../utils/appError';
 import type { PromptQuestion } from './connection.types';
 import type { HostKeyService } from './hostKey.service';
 import type { ShowPrompt } from './promptQueue';
+import { getServerAddress } from './savedPassword';
 
 interface VerificationContext {
   host: Host;
@@ -30,15 +31,16 @@ export async function verifyHostKey(
 
   function buildQuestion(submit: (isAccepted: boolean) => void): PromptQuestion {
     const accept = () => submit(true);
+    const wasPinLost = hostKeyService.wasPinQuarantined(host.id);
     return pin
       ? { kind: 'changedHostKey', fingerprint, ...pin, accept }
-      : { kind: 'unknownHostKey', fingerprint, keyType, accept };
+      : { kind: 'unknownHostKey', fingerprint, keyType, wasPinLost, accept };
   }
 
   if (!(await showPrompt(host, buildQuestion, signal))) {
     const code = pin ? 'hostKeyChanged' : 'hostKeyRejected';
     throw new AppError(code, `the user did not accept host key ${fingerprint}`);
   }
-  await hostKeyService.pinHostKey(host.id, blob);
+  await hostKeyService.pinHostKey(host.id, blob, getServerAddress(host));
   return fingerprint;
 }

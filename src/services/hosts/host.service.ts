@@ -1,6 +1,7 @@
 import type { Host } from '../../types/host.types';
 import { createId } from '../../utils/createId';
 import type { ConnectionService, HostDraft } from '../connections/connection.types';
+import { savePassword } from '../connections/savedPassword';
 import type { CredentialService } from '../credential.service';
 import type { Repository } from '../storage/repository';
 
@@ -9,7 +10,7 @@ type HostSecretKind = 'password' | 'tunnelSecret';
 interface HostServiceDependencies {
   hostRepository: Repository<Host>;
   credentialService: CredentialService;
-  connectionService: Pick<ConnectionService, 'forgetHost'>;
+  connectionService: Pick<ConnectionService, 'forgetHost' | 'readSavedPassword'>;
 }
 
 export interface HostService {
@@ -26,21 +27,21 @@ export function createHostService({
   credentialService,
   connectionService,
 }: HostServiceDependencies): HostService {
-  async function readSecret(hostId: string, kind: HostSecretKind): Promise<string | undefined> {
-    const credential = credentialService.findCredential(kind, hostId);
-    return credential && credentialService.readSecret(credential.id);
-  }
-
   async function readSecrets(hostId: string) {
+    const host = hostRepository.findById(hostId);
+    const tunnelCredential = credentialService.findCredential('tunnelSecret', hostId);
     return {
-      password: await readSecret(hostId, 'password'),
-      tunnelSecret: await readSecret(hostId, 'tunnelSecret'),
+      password: host && (await connectionService.readSavedPassword(host)),
+      tunnelSecret: tunnelCredential && (await credentialService.readSecret(tunnelCredential.id)),
     };
   }
 
-  async function writeSecret(hostId: string, kind: HostSecretKind, secret: string): Promise<void> {
-    const savedCredential = credentialService.findCredential(kind, hostId);
-    await credentialService.saveCredential({ ...savedCredential, kind, hostId }, secret);
+  async function saveTunnelSecret(hostId: string, secret: string): Promise<void> {
+    const savedCredential = credentialService.findCredential('tunnelSecret', hostId);
+    await credentialService.saveCredential(
+      { ...savedCredential, kind: 'tunnelSecret', hostId },
+      secret,
+    );
   }
 
   async function removeSecret(hostId: string, kind: HostSecretKind): Promise<void> {
@@ -54,10 +55,10 @@ export function createHostService({
     const usesPassword = host.authMethod === 'password';
     const usesTunnel = host.tunnelHostname !== undefined;
     if (usesPassword && password !== undefined) {
-      await writeSecret(host.id, 'password', password);
+      await savePassword(credentialService, host, password);
     }
     if (usesTunnel && tunnelSecret !== undefined) {
-      await writeSecret(host.id, 'tunnelSecret', tunnelSecret);
+      await saveTunnelSecret(host.id, tunnelSecret);
     }
 
     const tunnelCredential = credentialService.findCredential('tunnelSecret', host.id);

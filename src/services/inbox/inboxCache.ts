@@ -9,6 +9,7 @@ import type { PairingRegistry } from '../pairing/pairingRegistry';
 import type { Database } from '../storage/database';
 import { listEvictedItems } from './eviction';
 
+const ITEM_COLLECTION = 'inboxItems';
 const CURSOR_RECORD_ID = 'current';
 
 type SaveItem = (item: InboxItem) => Promise<void>;
@@ -25,6 +26,8 @@ export interface InboxCache {
   /** A cursor is valid only for the device to which the relay issued it. */
   getCursor: (relayDeviceId: string) => number;
   advanceCursor: (relayDeviceId: string, cursor: number) => Promise<void>;
+  /** Makes the next poll start over if an item was quarantined, since the relay may still have it. */
+  rewindAfterQuarantine: () => Promise<void>;
   /** Removes what exceeds the cache's limits, and what removed pairings have left behind. */
   pruneItems: () => Promise<void>;
   /** Call it after a change of the pairings or their keys. */
@@ -34,7 +37,7 @@ export interface InboxCache {
 
 export function createInboxCache(database: Database, pairingRegistry: PairingRegistry): InboxCache {
   const repository = database.openRepository({
-    collection: 'inboxItems',
+    collection: ITEM_COLLECTION,
     version: 1,
     schema: inboxItemSchema,
   });
@@ -99,6 +102,11 @@ export function createInboxCache(database: Database, pairingRegistry: PairingReg
           await cursorRepository.saveRecord({ id: CURSOR_RECORD_ID, relayDeviceId, cursor });
         }
       }),
+    async rewindAfterQuarantine() {
+      if (database.listQuarantined(ITEM_COLLECTION).some((record) => !record.isAcknowledged)) {
+        await cursorRepository.removeRecord(CURSOR_RECORD_ID);
+      }
+    },
     onChange: (listener) => events.on('change', listener),
     updateItem: (itemId, transition) =>
       runBatch(async () => {

@@ -7,6 +7,8 @@ import { AppError } from '../../utils/appError';
 import type { Database } from '../storage/database';
 import type { SecretStorage } from '../storage/secretStorage';
 
+const SECRET_ID_PREFIX = 'pairing-';
+
 export type PairedComputer = Pick<Pairing, 'hostId' | 'computerName' | 'hasHostnameInName'>;
 
 /** The pairings on this phone. Their secrets are in the secure store, and their keys in memory. */
@@ -27,7 +29,7 @@ export interface PairingRegistry {
 }
 
 function getSecretId(pairingId: string): string {
-  return `pairing-${pairingId}`;
+  return SECRET_ID_PREFIX + pairingId;
 }
 
 export function createPairingRegistry(
@@ -93,6 +95,11 @@ export function createPairingRegistry(
       for (const { id } of repository.getAll()) {
         await eraseSecret(id);
       }
+      // A quarantined pairing has a secret and no record.
+      const secretIds = await secretStorage.listSecretIds();
+      await Promise.all(
+        secretIds.filter((id) => id.startsWith(SECRET_ID_PREFIX)).map(secretStorage.removeSecret),
+      );
     },
   };
 }

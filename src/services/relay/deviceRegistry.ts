@@ -3,6 +3,8 @@ import type { SettingsService } from '../settings.service';
 import type { Database } from '../storage/database';
 import type { SecretStorage } from '../storage/secretStorage';
 
+const DEVICE_COLLECTION = 'relayDevices';
+
 const relayDeviceSchema = z.object({
   /** The `relayDeviceId`. */
   id: z.uuid(),
@@ -32,7 +34,7 @@ export function createDeviceRegistry({
   settingsService,
 }: DeviceRegistryDependencies) {
   const repository = database.openRepository({
-    collection: 'relayDevices',
+    collection: DEVICE_COLLECTION,
     version: 1,
     schema: relayDeviceSchema,
   });
@@ -60,6 +62,15 @@ export function createDeviceRegistry({
       await secretStorage.writeSecret(getSecretId(device), deviceToken);
       await repository.saveRecord(device);
       await updateSettings();
+    },
+
+    /** Rebuilds a quarantined registration from the id in the settings. Its token is intact. */
+    async recoverDevice(relayUrl: string): Promise<void> {
+      const { relayDeviceId: id } = settingsService.getSettings();
+      const wasQuarantined = id && database.listQuarantined(DEVICE_COLLECTION, id).length > 0;
+      if (wasQuarantined && !repository.findById(id)) {
+        await repository.saveRecord({ id, relayUrl, isTombstone: false });
+      }
     },
 
     async storeTombstones(): Promise<void> {

@@ -117,6 +117,7 @@ export function createRelayService(dependencies: RelayDependencies) {
 
     async deleteMyData() {
       await identity.retireDevice();
+      await pairingRegistry.eraseSecrets();
       for (const { id } of pairingRegistry.listPairings()) {
         await pairingRegistry.removePairing(id);
       }
@@ -140,6 +141,13 @@ export function createRelayService(dependencies: RelayDependencies) {
   return {
     relayService,
     dispose: deletionLoop.dispose,
+    recoverDevice: async () => {
+      const { relayUrl } = getState();
+      if (relayUrl) {
+        await deviceRegistry.recoverDevice(relayUrl);
+      }
+    },
+
     /** The app may have been killed between storing a tombstone and erasing the secrets. */
     finishInterruptedDeletion: async () => {
       if (tombstoneCount > 0 && !deviceRegistry.getCurrentDevice()) {

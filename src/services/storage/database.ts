@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../../platform/storage.types';
 import { toAppError } from '../../utils/appError';
 import { createId } from '../../utils/createId';
 import type { Repository, RepositoryOptions, StorageEntry, StoredRecord } from './repository';
-import { createRepository } from './repository';
+import { createRepository, getKeyPrefix } from './repository';
 
 const quarantinedRecordSchema = z.object({
   id: z.uuid(),
@@ -20,6 +20,8 @@ export interface Database {
   openRepository: <Item extends StoredRecord>(options: RepositoryOptions<Item>) => Repository<Item>;
   loadRecords: () => Promise<void>;
   quarantineRepository: Repository<QuarantinedRecord>;
+  /** Returns the quarantined records of `collection`, or only those that had `recordId`. */
+  listQuarantined: (collection: string, recordId?: string) => QuarantinedRecord[];
 }
 
 export function createDatabase(storage: KeyValueStorage): Database {
@@ -60,5 +62,12 @@ export function createDatabase(storage: KeyValueStorage): Database {
     }
   }
 
-  return { openRepository, loadRecords, quarantineRepository };
+  function listQuarantined(collection: string, recordId = ''): QuarantinedRecord[] {
+    const keyPrefix = getKeyPrefix(collection) + recordId;
+    return quarantineRepository
+      .getAll()
+      .filter(({ originalKey }) => originalKey.startsWith(keyPrefix));
+  }
+
+  return { openRepository, loadRecords, quarantineRepository, listQuarantined };
 }

@@ -41,11 +41,15 @@ export interface RepositorySource<Item extends StoredRecord> {
 
 export type StorageEntry = readonly [key: string, value: string];
 
+export function getKeyPrefix(collection: string): string {
+  return `record/${collection}/`;
+}
+
 export function createRepository<Item extends StoredRecord>(
   storage: KeyValueStorage,
   { collection, version, schema }: RepositoryOptions<Item>,
 ): RepositorySource<Item> {
-  const keyPrefix = `record/${collection}/`;
+  const keyPrefix = getKeyPrefix(collection);
   const valueSchema = jsonTextSchema.pipe(z.object({ version: z.literal(version), data: schema }));
   const recordsById = new Map<string, Item>();
   const events = createNanoEvents<{ change: () => void }>();
