@@ -1,15 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
-import { useColors } from '../../hooks/useColors';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useInboxStore } from '../../hooks/useInboxStore';
 import { useNow } from '../../hooks/useNow';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { spacing } from '../../theme/tokens';
+import { RefreshableList } from '../ui/RefreshableList';
 import { buildHistoryRows, buildWaitingRows } from './buildInboxRows';
 import type { InboxTab } from './EmptyInbox';
 import { EmptyInbox } from './EmptyInbox';
@@ -23,7 +22,6 @@ interface InboxListProps {
 
 export function InboxList({ tab, onReply }: InboxListProps) {
   const { t } = useTranslation('inbox');
-  const colors = useColors();
   const contentStyle = useContentStyle();
   const now = useNow();
   const refresh = useAction(useAppRuntime().inboxService.refreshInbox);
@@ -39,19 +37,12 @@ export function InboxList({ tab, onReply }: InboxListProps) {
   const isEmpty = (tab === 'waiting' ? waitingItems : rows).length === 0;
 
   return (
-    <FlashList
+    <RefreshableList
       data={rows}
       keyExtractor={({ type, item }) => `${type}/${item.id}`}
       getItemType={({ type }) => type}
       contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          onRefresh={refresh.runAction}
-          tintColor={colors.textTertiary}
-        />
-      }
+      refresh={refresh}
       ListHeaderComponent={
         <View
           onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}

@@ -10,10 +10,10 @@ import { formatQuote } from '../../services/repository/formatQuote';
 import type { RepositoryChanges } from '../../services/repository/readChanges';
 import type { SessionTarget } from '../../types/session.types';
 import { Button } from '../ui/Button';
+import { RefreshableList } from '../ui/RefreshableList';
 import { ScreenFooter } from '../ui/Screen';
 import { ChangeRowView } from './ChangeRowView';
 import { ChangeSummary } from './ChangeSummary';
-import { RefreshableList } from './RefreshableList';
 
 interface ChangeListProps {
   target: SessionTarget;
@@ -45,6 +45,8 @@ export function ChangeList({ target, changes, refresh }: ChangeListProps) {
     <>
       <RefreshableList
         data={rows}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
         refresh={refresh}
         ListHeaderComponent={<ChangeSummary changes={changes} />}
         renderItem={({ item: row }) => (

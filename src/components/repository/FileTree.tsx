@@ -5,8 +5,8 @@ import { useFileTree } from '../../hooks/useFileTree';
 import type { DirectoryEntry } from '../../services/files/remoteFiles';
 import { EmptyState } from '../ui/EmptyState';
 import { ListGroupItem } from '../ui/ListGroup';
+import { RefreshableList } from '../ui/RefreshableList';
 import { QueryPlaceholder } from './QueryPlaceholder';
-import { RefreshableList } from './RefreshableList';
 import { TreeRowView } from './TreeRowView';
 
 interface FileTreeProps {
@@ -35,6 +35,8 @@ export function FileTree({ hostId, directory, refresh }: FileTreeProps) {
   return (
     <RefreshableList
       data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
       refresh={refresh}
       ListEmptyComponent={<EmptyState icon="folder" title={t('emptyDirectory')} />}
       renderItem={({ item: row, index }) => (

@@ -1,9 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { groupBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
-import { useContentStyle } from '../../hooks/useContentStyle';
+import { StyleSheet, View } from 'react-native';
 import { useHostListing } from '../../hooks/useHostListing';
 import { useNow } from '../../hooks/useNow';
 import { useOpenSession } from '../../hooks/useOpenSession';
@@ -15,6 +12,7 @@ import { hasErrorCode } from '../../utils/appError';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { ListGroup, ListGroupItem } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { RefreshableList } from '../ui/RefreshableList';
 import { SectionTitle } from '../ui/Section';
 import { HostHeading } from './HostHeading';
 import { NewSessionField } from './NewSessionField';
@@ -40,8 +38,6 @@ function buildRows(hostId: string, sessions: readonly RemoteSession[]) {
 
 export function SessionPickerList({ host }: SessionPickerListProps) {
   const { t } = useTranslation(['sessions', 'common']);
-  const colors = useColors();
-  const contentStyle = useContentStyle();
   const now = useNow();
   const openSession = useOpenSession();
   const menu = useSheetSubject<SessionTarget>();
@@ -57,19 +53,11 @@ export function SessionPickerList({ host }: SessionPickerListProps) {
 
   return (
     <>
-      <FlashList
+      <RefreshableList
         data={buildRows(host.id, listing?.sessions ?? [])}
         keyExtractor={({ session }) => `${session.multiplexerKind}/${session.name}`}
-        contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={
-          <RefreshControl
-            refreshing={refresh.isPending}
-            onRefresh={refresh.runAction}
-            tintColor={colors.textTertiary}
-          />
-        }
+        refresh={refresh}
         ListHeaderComponent={
           <View style={styles.header}>
             <HostHeading host={host} />

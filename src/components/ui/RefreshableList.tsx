@@ -9,16 +9,12 @@ interface RefreshableListProps<Row> extends FlashListProps<Row> {
   refresh: Action<[]>;
 }
 
-export function RefreshableList<Row extends { key: string; type: string }>({
-  refresh,
-  ...listProps
-}: RefreshableListProps<Row>) {
+/** A screen's virtualized list, with pull-to-refresh. */
+export function RefreshableList<Row>({ refresh, ...listProps }: RefreshableListProps<Row>) {
   const colors = useColors();
 
   return (
     <FlashList
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
       contentContainerStyle={useContentStyle()}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={
