@@ -1,8 +1,8 @@
 import type { PlatformAdapters } from '../../platform/platformAdapters.types';
 import type { Unsubscribe } from '../../types/subscription.types';
+import { getBackoffDelayMs } from '../../utils/backoff';
 import { rejectOnAbort } from '../../utils/rejectOnAbort';
 import { isRetryableConnectError } from '../connections/connectErrors';
-import { getBackoffDelayMs } from '../sessions/retryBackoff';
 import type { ProgressTracker } from './progressTracker';
 
 /** The total backoff without a new byte. Time in which the app is suspended does not count. */

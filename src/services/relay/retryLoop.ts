@@ -1,11 +1,7 @@
-import { random } from 'es-toolkit';
 import type { PlatformAdapters } from '../../platform/platformAdapters.types';
+import { getJitteredBackoffDelayMs } from '../../utils/backoff';
 import type { ErrorReporter } from '../errorReporter';
-import { getBackoffDelayMs } from '../sessions/retryBackoff';
 import { isRelayFailure } from './relayClient';
-
-/** The jitter spreads the load on a restarted relay. */
-const MIN_JITTER_FACTOR = 0.5;
 
 /** `retry` runs the next attempt after a backoff delay, as a rejection does; `continue`, at once. */
 export type AttemptResult = 'done' | 'retry' | 'continue';
@@ -51,7 +47,7 @@ export function createRetryLoop(
     } else if (result === 'continue') {
       activeAttempt = runAttempt(signal, 0);
     } else {
-      const delayMs = getBackoffDelayMs(retryCount) * random(MIN_JITTER_FACTOR, 1);
+      const delayMs = getJitteredBackoffDelayMs(retryCount);
       retryTimer = setTimeout(() => {
         activeAttempt = runAttempt(signal, retryCount + 1);
       }, delayMs);

@@ -1,13 +1,13 @@
 import { delay } from 'es-toolkit';
 import type { TerminalTransportHandlers } from '../../../protocols/terminalTransport.types';
 import type { AppError } from '../../../utils/appError';
-import { getBackoffDelayMs } from '../retryBackoff';
+import { getBackoffDelayMs } from '../../../utils/backoff';
 import { isRetryableSessionError } from '../sessionErrors';
 import type { SessionTransport, TransportRequest } from './sessionBackend.types';
 
 /** mosh and ET each retry at least once a second. */
 const MIN_RECOVERY_DELAY_MS = 1_500;
-/** A slow link gets as much longer as the command took. */
+/** The command's duration, up to this limit, is added to allow for a slow link. */
 const MAX_EXTRA_DELAY_MS = 5_000;
 
 export interface DiagnosisOptions {
@@ -18,7 +18,7 @@ export interface DiagnosisOptions {
 /** Asks the host over SSH. Resolves with an error if the silent transport has to be replaced. */
 type DiagnoseSilence = (options: DiagnosisOptions) => Promise<AppError | undefined>;
 
-/** Gives a link time to recover after a command that began at `commandStartedAtMs` got through. */
+/** Waits for a link to recover after a command that began at `commandStartedAtMs` succeeded. */
 export function waitForRecovery(commandStartedAtMs: number, signal: AbortSignal): Promise<void> {
   const commandDurationMs = Math.min(Date.now() - commandStartedAtMs, MAX_EXTRA_DELAY_MS);
   return delay(MIN_RECOVERY_DELAY_MS + commandDurationMs, { signal });
@@ -58,8 +58,8 @@ export async function openWithWatchdog(
       (error: unknown) => {
         // Repeating a refused login could get this phone's address banned.
         if (isRetryableSessionError(error) && diagnosis === currentDiagnosis) {
-          const retry = () => startDiagnosis(attemptIndex + 1, false);
-          retryTimer = setTimeout(retry, getBackoffDelayMs(attemptIndex));
+          const retryDiagnosis = () => startDiagnosis(attemptIndex + 1, false);
+          retryTimer = setTimeout(retryDiagnosis, getBackoffDelayMs(attemptIndex));
         }
       },
     );
