@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RemoteLocation } from '../../services/files/remotePath';
 import {
-  abbreviatePath,
   getBaseName,
   getParentPath,
   joinPath,
   resolveTypedPath,
 } from '../../services/files/remotePath';
+import { abbreviatePath } from '../../utils/abbreviatePath';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
 import { RemoteBrowser } from './RemoteBrowser';

@@ -14,11 +14,11 @@ import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { getFilesQueryKey, useRemoteLocation } from '../../hooks/useRemoteFiles';
-import { abbreviatePath } from '../../services/files/remotePath';
 import { listChangedFiles, readChanges } from '../../services/repository/readChanges';
 import { spacing } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { SessionTarget } from '../../types/session.types';
+import { abbreviatePath } from '../../utils/abbreviatePath';
 
 function useRepository(target: SessionTarget) {
   const { connectionService } = useAppRuntime();

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { abbreviatePath, resolveTypedPath, toSafeFileName } from './remotePath';
+import { resolveTypedPath, toSafeFileName } from './remotePath';
 
 it.each([
   ['~', '/home/dev'],
@@ -14,14 +14,6 @@ it.each([
   expect(resolveTypedPath(text, { directory: '/srv/api', homeDirectory: '/home/dev' })).toBe(
     expected,
   );
-});
-
-it.each([
-  ['/home/dev', '~'],
-  ['/home/dev/code', '~/code'],
-  ['/home/developer', '/home/developer'],
-])('abbreviates %s as %s', (path, expected) => {
-  expect(abbreviatePath(path, '/home/dev')).toBe(expected);
 });
 
 it.each([

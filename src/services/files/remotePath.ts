@@ -44,12 +44,6 @@ export function resolveTypedPath(text: string, location: RemoteLocation): string
   return normalizePath(path.startsWith('/') ? path : joinPath(location.directory, path));
 }
 
-/** Replaces a leading `homeDirectory` with `~`. */
-export function abbreviatePath(absolutePath: string, homeDirectory: string): string {
-  const isInHome = `${absolutePath}/`.startsWith(`${homeDirectory}/`);
-  return isInHome ? `~${absolutePath.slice(homeDirectory.length)}` : absolutePath;
-}
-
 /** Returns `name` as one path segment. A long name loses its start, so the extension stays. */
 export function toSafeFileName(name: string): string {
   const characters = Array.from(name.replace(UNSAFE_NAME_CHARACTERS, '_')).slice(

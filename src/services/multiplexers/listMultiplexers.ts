@@ -3,6 +3,7 @@ import type { RunCommand, RunCommandOptions } from '../../protocols/remoteComman
 import type { MultiplexerKind } from '../../types/host.types';
 import { multiplexerKindSchema } from '../../types/host.types';
 import type { RemoteSession, SessionListing } from '../../types/session.types';
+import { abbreviatePath } from '../../utils/abbreviatePath';
 import { requireSuccess } from '../remoteCommand/requireSuccess';
 import { multiplexerAdapters } from './multiplexerAdapters';
 import { APPEND_LOGIN_PATH_SCRIPT } from './multiplexerCommands';
@@ -25,11 +26,6 @@ export function buildListScript(adapters: Record<MultiplexerKind, { listScript: 
   ].join('\n');
 }
 
-function abbreviateHome(directory: string, homeDirectory: string): string {
-  const isInsideHome = homeDirectory !== '' && `${directory}/`.startsWith(`${homeDirectory}/`);
-  return isInsideHome ? `~${directory.slice(homeDirectory.length)}` : directory;
-}
-
 function parseSessions(
   kind: MultiplexerKind,
   lines: string[],
@@ -39,7 +35,7 @@ function parseSessions(
     ...session,
     multiplexerKind: kind,
     titles: uniq(compact(session.titles)),
-    directory: session.directory && abbreviateHome(session.directory, homeDirectory),
+    directory: session.directory && abbreviatePath(session.directory, homeDirectory),
   }));
 }
 

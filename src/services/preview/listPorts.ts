@@ -1,10 +1,11 @@
 import { compact, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { COMMAND_NOT_FOUND_STATUS } from '../../protocols/exitStatus';
 import type { RunCommand, RunCommandOptions } from '../../protocols/remoteCommand.types';
 import type { ListeningPort } from '../../types/preview.types';
+import { abbreviatePath } from '../../utils/abbreviatePath';
 import { AppError } from '../../utils/appError';
 import { decodeUtf8 } from '../../utils/encoding';
 
-const COMMAND_NOT_FOUND_STATUS = 127;
 /** Linux has ss and macOS has lsof, which exits with 1 when nothing listens. */
 const LIST_SOCKETS_SCRIPT = 'ss -ltnp 2>/dev/null || lsof -nP +c 0 -iTCP -sTCP:LISTEN -Fpcn';
 /** Prints HOME, and then the working directory of each process id in lsof's field format. */
@@ -70,12 +71,10 @@ async function readDirectories(
 ) {
   const { stdout } = await runCommand({ script: LIST_DIRECTORIES_SCRIPT, args }, options);
   const [homeDirectory = '', ...lines] = decodeUtf8(stdout).split('\n');
-  const shortenPath = (path: string) =>
-    `${path}/`.startsWith(`${homeDirectory}/`) ? `~${path.slice(homeDirectory.length)}` : path;
   return new Map(
     parseLsofOutput(lines)
       .filter(({ name }) => name.length > 1)
-      .map(({ processId, name }) => [processId, shortenPath(name)]),
+      .map(({ processId, name }) => [processId, abbreviatePath(name, homeDirectory)]),
   );
 }
 
@@ -92,7 +91,7 @@ export async function listPorts(
     processName,
     directory: directoriesByProcessId.get(processId),
   }));
-  const countEvidence = ({ processName, directory }: ListeningPort) =>
+  const getDevServerScore = ({ processName, directory }: ListeningPort) =>
     compact([processName, directory, directory?.startsWith('~/')]).length;
-  return uniqBy(sortBy(ports, [(port) => -countEvidence(port), 'port']), ({ port }) => port);
+  return uniqBy(sortBy(ports, [(port) => -getDevServerScore(port), 'port']), ({ port }) => port);
 }
