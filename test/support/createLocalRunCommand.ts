@@ -3,10 +3,9 @@ import { mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { noop } from 'es-toolkit';
+import { SIGNAL_EXIT_STATUS_BASE } from '../../src/protocols/exitStatus';
 import type { SshConnection } from '../../src/protocols/ssh/ssh.types';
 import { createRunCommand } from '../../src/services/remoteCommand/createRunCommand';
-
-const SIGNAL_EXIT_STATUS_BASE = 128;
 
 interface LocalRunCommandOptions {
   /** The login shell. */

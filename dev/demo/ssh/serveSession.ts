@@ -3,11 +3,10 @@ import { attempt } from 'es-toolkit';
 import type { IPty } from 'node-pty';
 import { spawn as spawnPty } from 'node-pty';
 import type { PseudoTtyInfo, ServerChannel, Session } from 'ssh2';
+import { SIGNAL_EXIT_STATUS_BASE } from '../../../src/protocols/exitStatus';
 import type { DemoEnvironment } from '../createDemoHome';
 import type { ProcessGroups } from './processGroups';
 import { serveSftp } from './serveSftp';
-
-const SIGNAL_EXIT_STATUS_BASE = 128;
 
 function runWithPty(
   channel: ServerChannel,

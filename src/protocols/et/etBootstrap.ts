@@ -1,6 +1,7 @@
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
 import { AppError } from '../../utils/appError';
 import { decodeUtf8, encodeUtf8 } from '../../utils/encoding';
+import { COMMAND_NOT_FOUND_STATUS } from '../exitStatus';
 import type { CommandResult, RunCommand } from '../remoteCommand.types';
 import type { EtCredentials, EtTransportOptions } from './et.types';
 
@@ -11,7 +12,6 @@ const CLIENT_ID_LENGTH = 16;
 const PASSKEY_LENGTH = 32;
 const CREDENTIALS_PATTERN = /IDPASSKEY:([A-Za-z0-9]{16})\/([A-Za-z0-9]{32})/;
 const NO_DAEMON_PATTERN = /daemon is not running|communicating with et daemon/;
-const COMMAND_NOT_FOUND_STATUS = 127;
 const STOP_TIMEOUT_MS = 3_000;
 
 /**

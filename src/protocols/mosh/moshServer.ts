@@ -1,13 +1,13 @@
 import type { ErrorCode } from '../../types/error.types';
 import { AppError } from '../../utils/appError';
 import { decodeUtf8 } from '../../utils/encoding';
+import { COMMAND_NOT_FOUND_STATUS } from '../exitStatus';
 import type { RemoteCommand, RunCommand } from '../remoteCommand.types';
 import type { MoshBootstrapOptions, MoshRecord, MoshServerProcess } from './mosh.types';
 import { moshRecordSchema } from './mosh.types';
 
 /** A server whose client never returns exits after this time, and its shell with it. */
 const ABANDONED_SERVER_TIMEOUT_SECONDS = 7 * 24 * 60 * 60;
-const COMMAND_NOT_FOUND_STATUS = 127;
 const CONNECT_LINE_PATTERN = /MOSH CONNECT (\d+) (\S+)/;
 
 /**

@@ -1,5 +1,6 @@
 import type { ErrorCode } from '../../../types/error.types';
 import { AppError } from '../../../utils/appError';
+import { SIGNAL_EXIT_STATUS_BASE } from '../../exitStatus';
 import { MessageType } from '../messageType';
 import type { SshChannel, SshChannelHandlers } from '../ssh.types';
 import { createUnexpectedMessageError } from '../sshErrors';
@@ -8,7 +9,6 @@ import { createReceiveWindow } from './receiveWindow';
 import type { SendWindow } from './sendWindow';
 import { createSendWindow } from './sendWindow';
 
-const SIGNAL_EXIT_STATUS_BASE = 128;
 /** The signals of RFC 4254, section 6.10, whose numbers are the same on every Unix. */
 const SIGNAL_NUMBERS = new Map(
   Object.entries({

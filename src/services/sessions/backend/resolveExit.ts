@@ -1,10 +1,9 @@
+import { SIGNAL_EXIT_STATUS_BASE } from '../../../protocols/exitStatus';
 import type { DetachReason, SessionListing, SessionTarget } from '../../../types/session.types';
 import { AppError } from '../../../utils/appError';
 import { createMultiplexerMissingError } from '../../multiplexers/multiplexerCommands';
 import { isRetryableSessionError } from '../sessionErrors';
 import { findRemoteSession } from '../sessionTarget';
-
-const SIGNAL_EXIT_STATUS_BASE = 128;
 
 interface ExitQueries {
   refreshListing: () => Promise<SessionListing>;
