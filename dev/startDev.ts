@@ -8,7 +8,7 @@ import type { BackendConfig } from './backendConfig';
 import { BACKEND_CONFIG_PATH } from './backendConfig';
 import { loadDemoSecrets } from './demo/demoSecrets';
 import { describeDevServers } from './describeDevServers';
-import { choosePort, LOOPBACK_ADDRESS } from './loopback';
+import { findFreePort, LOOPBACK_ADDRESS } from './loopback';
 import { startBackend } from './startBackend';
 import { startMetro } from './startMetro';
 
@@ -42,9 +42,9 @@ async function publishConfig(config: BackendConfig): Promise<Resource> {
 }
 
 async function startDev(): Promise<void> {
-  const previewPort = await choosePort(PREFERRED_PORTS.preview);
-  const metroPort = await choosePort(PREFERRED_PORTS.metro);
-  const relay = await addResource(startRelay({ port: await choosePort(PREFERRED_PORTS.relay) }));
+  const previewPort = await findFreePort(PREFERRED_PORTS.preview);
+  const metroPort = await findFreePort(PREFERRED_PORTS.metro);
+  const relay = await addResource(startRelay({ port: await findFreePort(PREFERRED_PORTS.relay) }));
   const backend = await addResource(
     startBackend({
       allowedOrigins: ['localhost', LOOPBACK_ADDRESS].map(

@@ -1,15 +1,13 @@
-import { once } from 'node:events';
 import http from 'node:http';
 import net from 'node:net';
 import type { Duplex } from 'node:stream';
 import { noop } from 'es-toolkit';
 import type { WebSocket } from 'ws';
 import { WebSocketServer } from 'ws';
-import * as z from 'zod';
 import { splitBytes } from '../../src/utils/splitBytes';
+import { closeServer, listenOnLoopback, LOOPBACK_ADDRESS } from '../loopback';
 import { TUNNEL_STAND_IN_HOSTNAME } from './routeTunnelHostname';
 
-const LOOPBACK_ADDRESS = '127.0.0.1';
 const LOGIN_PATH = '/cdn-cgi/access/login';
 const SERVICE_TOKEN = { clientId: 'stand-in.access', clientSecret: 'stand-in-secret' };
 const DEFAULT_PING_INTERVAL_MS = 54_000;
@@ -111,19 +109,19 @@ export async function startTunnelStandIn({
       refuseUpgrade(socket, 530);
     }
   });
-  await once(server.listen(0, LOOPBACK_ADDRESS), 'listening');
+  const port = await listenOnLoopback(server);
 
   return {
     ...SERVICE_TOKEN,
     hostname: TUNNEL_STAND_IN_HOSTNAME,
-    port: z.object({ port: z.number() }).parse(server.address()).port,
+    port,
     setDaemonConnected(isConnected) {
       isDaemonConnected = isConnected;
     },
     dropConnections,
     async stop() {
       dropConnections();
-      await once(server.close(), 'close');
+      await closeServer(server);
     },
   };
 }

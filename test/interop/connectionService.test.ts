@@ -1,5 +1,6 @@
 import { readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { findFreePort } from '../../dev/loopback';
 import { routeTunnelHostname } from '../../dev/tunnel/routeTunnelHostname';
 import { startTunnelStandIn } from '../../dev/tunnel/startTunnelStandIn';
 import { generateKeyPair } from '../../src/protocols/ssh/keys/generateKeyPair';
@@ -10,7 +11,6 @@ import { nodeSockets } from '../support/nodeSockets';
 import { describeWithPrivateAccounts, stopAfterEachTest } from '../support/ssh/describeSshServers';
 import { expectEcho } from '../support/ssh/expectEcho';
 import { startRuntimeWithHost } from '../support/ssh/startRuntimeWithHost';
-import { findFreePort } from '../support/startLoginServer';
 import type { SshServer } from '../support/startSshServer';
 import { startSshServer } from '../support/startSshServer';
 

@@ -3,12 +3,12 @@ import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { range } from 'es-toolkit';
 import { WebSocket } from 'ws';
+import { findFreePort } from '../../dev/loopback';
 import { startPortForward } from '../../src/services/preview/portForward';
 import { describeWithPrograms } from '../support/describeWithPrograms';
 import { startDevServer } from '../support/preview/startDevServer';
 import { stopAfterEachTest } from '../support/ssh/describeSshServers';
 import { startRuntimeWithHost } from '../support/ssh/startRuntimeWithHost';
-import { findFreePort } from '../support/startLoginServer';
 import { startSshServer } from '../support/startSshServer';
 import { waitUntil } from '../support/waitUntil';
 

@@ -1,3 +1,4 @@
+import { findFreePort } from '../../dev/loopback';
 import { routeTunnelHostname } from '../../dev/tunnel/routeTunnelHostname';
 import { startTunnelStandIn } from '../../dev/tunnel/startTunnelStandIn';
 import { AppError } from '../../src/utils/appError';
@@ -5,7 +6,6 @@ import { describeWithPrograms } from '../support/describeWithPrograms';
 import { nodeSockets } from '../support/nodeSockets';
 import { setUpSessionHost } from '../support/sessions/setUpSessionHost';
 import type { TestPhone } from '../support/sessions/startTestPhone';
-import { findFreePort } from '../support/startLoginServer';
 import { waitUntil } from '../support/waitUntil';
 
 describeWithPrograms('a mosh session', ['sshd', 'mosh-server', 'tmux'], () => {

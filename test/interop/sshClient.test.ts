@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 import net from 'node:net';
+import { findFreePort, listenOnLoopback } from '../../dev/loopback';
 import { generateKeyPair } from '../../src/protocols/ssh/keys/generateKeyPair';
 import { formatPublicKeyLine } from '../../src/protocols/ssh/keys/publicKey';
 import { openSshTerminal, TERMINAL_WINDOW_BYTES } from '../../src/protocols/ssh/openSshTerminal';
@@ -9,7 +9,6 @@ import { connectToSshServer, executeCommandLine } from '../support/connectToSshS
 import { recordTransportEvents } from '../support/recordTransportEvents';
 import { describeSshServers, describeWithPrivateAccounts } from '../support/ssh/describeSshServers';
 import { expectEcho } from '../support/ssh/expectEcho';
-import { findFreePort } from '../support/startLoginServer';
 import type { SshServer } from '../support/startSshServer';
 import { waitUntil } from '../support/waitUntil';
 
@@ -102,8 +101,7 @@ describeSshServers((startServer) => {
   it('forwards a TCP connection until its target closes', async () => {
     const response = randomBytes(100_000);
     const target = net.createServer((socket) => socket.once('data', () => socket.end(response)));
-    await once(target.listen(0, '127.0.0.1').unref(), 'listening');
-    const { port } = target.address() as net.AddressInfo;
+    const port = await listenOnLoopback(target.unref());
     const connection = await connectToSshServer(await startServer());
     const chunks: Uint8Array[] = [];
 

@@ -2,18 +2,9 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readlinkSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import net from 'node:net';
 import { attempt } from 'es-toolkit';
 import type { LoginSandbox } from './loginSandbox';
 import { waitUntil } from './waitUntil';
-
-export async function findFreePort(): Promise<number> {
-  const server = net.createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as net.AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Returns the ids of the processes that satisfy `isRoot`, and of all their descendants. */
 function findProcessTrees(isRoot: (pid: number, parentPid: number) => boolean): number[] {

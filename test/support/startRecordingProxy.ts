@@ -1,13 +1,13 @@
-import { once } from 'node:events';
-import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import { noop } from 'es-toolkit';
+import { closeServer, listenOnLoopback, LOOPBACK_ADDRESS } from '../../dev/loopback';
 
 /** Forwards TCP to `targetPort` on loopback, and records every byte in both directions. */
 export async function startRecordingProxy(targetPort: number) {
   const chunksBySocket = new Map<Socket, Buffer[]>();
   const server = createServer((client) => {
-    const target = connect(targetPort, '127.0.0.1');
+    const target = connect(targetPort, LOOPBACK_ADDRESS);
     for (const socket of [client, target]) {
       const chunks: Buffer[] = [];
       chunksBySocket.set(socket, chunks);
@@ -15,14 +15,14 @@ export async function startRecordingProxy(targetPort: number) {
     }
     pipeline(client, target, client, noop);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnLoopback(server);
 
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://${LOOPBACK_ADDRESS}:${port}`,
     getTraffic: () => Buffer.concat([...chunksBySocket.values()].flat()),
     async stop(): Promise<void> {
       [...chunksBySocket.keys()].forEach((socket) => socket.destroy());
-      await once(server.close(), 'close');
+      await closeServer(server);
     },
   };
 }

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { listenOnLoopback, LOOPBACK_ADDRESS } from '../../dev/loopback';
 
 export type RecordedRequest = Pick<IncomingMessage, 'method' | 'url' | 'headers'> & {
   body: string;
@@ -28,10 +28,10 @@ export async function startRecordingServer(
       () => response.destroy(),
     );
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnLoopback(server);
 
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://${LOOPBACK_ADDRESS}:${port}`,
     requests,
     async stop(): Promise<void> {
       server.close().closeAllConnections();

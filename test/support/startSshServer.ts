@@ -2,11 +2,12 @@ import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { findFreePort } from '../../dev/loopback';
 import { findProgram } from './findProgram';
 import { generateKeyFile } from './generateKeyFile';
 import type { LoginSandbox, LoginSandboxOptions } from './loginSandbox';
 import { createLoginSandbox, hasPrivateAccounts } from './loginSandbox';
-import { findFreePort, startLoginServer } from './startLoginServer';
+import { startLoginServer } from './startLoginServer';
 
 const FIRST_VERSION_WITH_PENALTIES = 9.8;
 const SFTP_SERVER_DIRECTORIES = ['libexec', 'lib/openssh', 'libexec/openssh', 'lib/ssh'];

@@ -5,9 +5,9 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { attempt, once as runOnce } from 'es-toolkit';
+import { findFreePort } from '../../../dev/loopback';
 import { quoteShellWord } from '../../../src/services/remoteCommand/commandLine';
 import { findProgram } from '../findProgram';
-import { findFreePort } from '../startLoginServer';
 import { waitUntil } from '../waitUntil';
 import type { DaemonAddress } from './startStandInDaemon';
 import { startStandInDaemon } from './startStandInDaemon';
@@ -22,8 +22,6 @@ export interface EtServerOptions {
   /** For a real etserver only, for example `['ip', 'netns', 'exec', name]`. */
   commandPrefix?: string[];
 }
-
-export type EtServer = Awaited<ReturnType<typeof startEtServer>>;
 
 async function startRealDaemon(command: string[], { host, port, fifoPath }: DaemonAddress) {
   const [program = '', ...args] = command;

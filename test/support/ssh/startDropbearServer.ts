@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
+import { findFreePort } from '../../../dev/loopback';
 import { findProgram } from '../findProgram';
 import { generateKeyFile } from '../generateKeyFile';
 import { createLoginSandbox, hasPrivateAccounts } from '../loginSandbox';
-import { findFreePort, startLoginServer } from '../startLoginServer';
+import { startLoginServer } from '../startLoginServer';
 import type { SshServer, SshServerOptions } from '../startSshServer';
 
 /** Dropbear takes the home directory from the account, so this requires `hasPrivateAccounts`. */
