@@ -12,7 +12,7 @@ export const QUESTION_HOOK_FIELDS = {
 };
 
 /** An item that arrives any earlier is part of the backlog, which raises no notification. */
-export function waitForLongPoll(app: AppDriver) {
+function waitForLongPoll(app: AppDriver) {
   return waitUntil(() =>
     app.evaluate(({ runtime }) => runtime.inboxService.getSyncState().status === 'synced'),
   );

@@ -9,8 +9,6 @@ import { createSessionListingStore } from '../store/sessionListingStore';
 import { createSessionStore } from '../store/sessionStore';
 import type { CoreRuntime } from './createCoreRuntime';
 
-export type SessionRuntime = ReturnType<typeof createSessionRuntime>;
-
 /** The previous launch's tabs are present once the runtime has loaded, and dial when it starts. */
 export function createSessionRuntime(core: CoreRuntime, connectionService: ConnectionService) {
   const { adapters, lifecycle, database, secretStorage, hostRepository } = core;

@@ -39,7 +39,7 @@ export interface OpenSession extends Session {
 }
 
 /** One row of a multiplexer's session list on a host. */
-export const remoteSessionSchema = z.object({
+const remoteSessionSchema = z.object({
   multiplexerKind: multiplexerKindSchema,
   name: z.string(),
   /** Window, tab and workspace names and pane titles. */

@@ -53,7 +53,6 @@ export const shortcutSchema = shortcutDraftSchema.extend({
   order: z.int(),
 });
 
-export type NamedKey = z.infer<typeof namedKeySchema>;
 export type KeyPress = z.infer<typeof keyPressSchema>;
 export type TerminalInput = z.infer<typeof terminalInputSchema>;
 export type ShortcutDraft = z.infer<typeof shortcutDraftSchema>;

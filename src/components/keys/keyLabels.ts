@@ -11,7 +11,7 @@ export function formatKeyType(keyType: string): string {
   return keyType.includes('rsa') ? 'RSA' : 'Ed25519';
 }
 
-export function formatKeySummary({ keyType, fingerprint }: SshKey): string {
+function formatKeySummary({ keyType, fingerprint }: SshKey): string {
   const prefix = fingerprint.slice(0, FINGERPRINT_PREFIX_LENGTH);
   return `${formatKeyType(keyType)} · ${prefix}…${fingerprint.slice(-FINGERPRINT_SUFFIX_LENGTH)}`;
 }

@@ -25,7 +25,7 @@ const questionSchema = z.object({
 });
 
 /** `text` is always the whole request: command, unified diff, tool input, questions or message. */
-export const eventContentSchema = z.discriminatedUnion('type', [
+const eventContentSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('command'), text: z.string(), description: z.string().optional() }),
   z.object({ type: z.literal('edit'), text: z.string(), filePaths: z.array(z.string()) }),
   z.object({ type: z.literal('tool'), text: z.string(), toolName: z.string() }),
@@ -52,7 +52,7 @@ export const eventSchema = z.object({
 });
 
 /** A `text` reply denies an approval with that message, or answers every question with it. */
-export const answerSchema = z.union([
+const answerSchema = z.union([
   z.object({ action: z.enum(['approve', 'deny']) }),
   z.object({ action: z.literal('reply'), text: z.string() }),
   // One array per question, of option labels or free text.

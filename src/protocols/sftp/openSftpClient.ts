@@ -133,13 +133,10 @@ export async function openSftpClient(
   return {
     resolvePath: (path) => resolvePath(requests, path),
     statPath: (path) => requests.requestAttributes('stat', path),
-    lstatPath: (path) => requests.requestAttributes('lstat', path),
     listDirectory: (path) => listDirectory(requests, path),
     openFile: (path) => openFile(requests, path, OPEN_FLAG.read, NO_ATTRIBUTES),
     createFile: (path, mode) =>
       openFile(requests, path, CREATE_FLAGS, ATTRIBUTE_FLAG.permissions, mode),
-    createDirectory: (path, mode) =>
-      requests.requestStatus('mkdir', path, ATTRIBUTE_FLAG.permissions, mode),
     removeFile: (path) => requests.requestStatus('remove', path),
     close: channel.close,
   };

@@ -30,16 +30,12 @@ export interface SftpClient {
   /** Returns the canonical absolute path, as realpath(3) does. */
   resolvePath: (path: string) => Promise<string>;
   statPath: (path: string) => Promise<SftpAttributes>;
-  /** Like `statPath`, but does not follow a final symlink. */
-  lstatPath: (path: string) => Promise<SftpAttributes>;
   /** In the server's order, without `.` and `..`. */
   listDirectory: (path: string) => Promise<SftpEntry[]>;
   /** Opens a file for reading. */
   openFile: (path: string) => Promise<SftpFile>;
   /** Opens a new file for writing. Rejects with `sftpFailure` if `path` exists. */
   createFile: (path: string, mode: number) => Promise<SftpFile>;
-  /** Rejects with `sftpFailure` if `path` exists. */
-  createDirectory: (path: string, mode: number) => Promise<void>;
   removeFile: (path: string) => Promise<void>;
   /** Closes the stream. Pending and later requests reject with the code `cancelled`. */
   close: () => void;

@@ -11,11 +11,9 @@ export const REQUEST_TYPE = {
   close: 4,
   read: 5,
   write: 6,
-  lstat: 7,
   opendir: 11,
   readdir: 12,
   remove: 13,
-  mkdir: 14,
   realpath: 16,
   stat: 17,
 };

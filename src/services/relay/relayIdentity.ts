@@ -8,7 +8,6 @@ import { hasRelayCode, parseRelayData, sendRelayRequest } from './relayClient';
 import { registrationSchema } from './relaySchemas';
 
 export type DeviceApiCall = (api: RelayApi, relayDeviceId: string) => Promise<RelayResponse>;
-export type RelayIdentity = ReturnType<typeof createRelayIdentity>;
 
 /** Registers this phone on demand, and again whenever the relay has lost it. */
 export function createRelayIdentity(adapters: RelayAdapters, registry: DeviceRegistry) {

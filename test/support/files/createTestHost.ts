@@ -10,8 +10,6 @@ const disposers: (() => void)[] = [];
 
 afterEach(() => disposers.splice(0).forEach((dispose) => dispose()));
 
-export type TestHost = ReturnType<typeof createTestHost>;
-
 /** A host with a local shell and OpenSSH's sftp-server in a temporary HOME, until the test ends. */
 export function createTestHost() {
   const { runCommand, homeDirectory, environment, dispose } = createLocalRunCommand();

@@ -7,8 +7,6 @@ import type { Impairments } from '../createImpairedNetwork';
 import { createImpairedNetwork } from '../createImpairedNetwork';
 import { nodeSockets } from '../nodeSockets';
 
-export type FaultyNetwork = ReturnType<typeof createFaultyNetwork>;
-
 /** Real sockets behind a phone's unreliable link. No fault fires the OS's network-change event. */
 export function createFaultyNetwork(datagramImpairments?: Impairments) {
   const datagramNetwork = createImpairedNetwork(datagramImpairments);
@@ -29,14 +27,14 @@ export function createFaultyNetwork(datagramImpairments?: Impairments) {
 
   function wrapStream(socket: TcpStream): TcpStream {
     const socketAddressIndex = addressIndex;
-    // After an address change nothing gets through, so the host is left with a half-open socket.
-    const transmit = (action: () => void) =>
+    // After an address change nothing is delivered, so the host is left with a half-open socket.
+    const runIfReachable = (action: () => void) =>
       runWhenLinkIsUp(() => socketAddressIndex === addressIndex && action());
     const { stream, emitData, emitClose } = createByteStream({
-      write: (bytes) => transmit(() => socket.write(bytes)),
+      write: (bytes) => runIfReachable(() => socket.write(bytes)),
       pause: socket.pause,
       resume: socket.resume,
-      close: () => transmit(closeSocket),
+      close: () => runIfReachable(closeSocket),
     });
 
     function closeSocket(error?: AppError): void {
@@ -51,8 +49,8 @@ export function createFaultyNetwork(datagramImpairments?: Impairments) {
 
     resetCallbacks.add(resetSocket);
     socket.setHandlers({
-      onData: (bytes) => transmit(() => emitData(bytes)),
-      onClose: (error) => transmit(() => closeSocket(error)),
+      onData: (bytes) => runIfReachable(() => emitData(bytes)),
+      onClose: (error) => runIfReachable(() => closeSocket(error)),
     });
     const localAddress = `${socket.localAddress}%${socketAddressIndex}`;
     return { ...stream, remoteAddress: socket.remoteAddress, localAddress };
