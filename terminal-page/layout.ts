@@ -12,8 +12,8 @@ export function createLayout({ terminal, container, fitAddon, sessionId }: Emula
   function alignGrid(): void {
     const { height, cellHeight } = measureGrid(terminal);
     const cursorBottom = (terminal.buffer.active.cursorY + 1) * cellHeight;
-    const spareHeight = Math.max(0, window.innerHeight - height);
-    container.style.top = `${Math.min(spareHeight, window.innerHeight - cursorBottom)}px`;
+    const unusedHeight = Math.max(0, window.innerHeight - height);
+    container.style.top = `${Math.min(unusedHeight, window.innerHeight - cursorBottom)}px`;
   }
 
   function fitGrid(): void {

@@ -33,13 +33,13 @@ export async function startServer(options: AppOptions) {
 
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
-  services.retention.start();
+  services.retention.startCleanups();
 
   async function stop(): Promise<void> {
     logger.info({ pollCount: services.longPolls.countPolls() }, 'relay stopping');
     services.longPolls.close();
     await drainConnections(httpServer);
-    await Promise.all([services.retention.stop(), services.push.flushPushes()]);
+    await Promise.all([services.retention.stopCleanups(), services.push.flushPushes()]);
     await database.sequelize.close();
   }
 

@@ -17,7 +17,7 @@ export function createLongPollService() {
   let isClosed = false;
 
   /** `wakeup` resolves on the next publication, on the timeout, or when `signal` aborts. */
-  function subscribe(topic: Topic, { timeoutMs, signal }: PollOptions) {
+  function subscribeToTopic(topic: Topic, { timeoutMs, signal }: PollOptions) {
     let resolveWakeup: (error?: ApiError) => void;
     const wakeup = new Promise<ApiError | undefined>((resolve) => {
       resolveWakeup = resolve;
@@ -49,7 +49,10 @@ export function createLongPollService() {
 
     do {
       // Subscribe before reading, so that a write committed during the read is not missed.
-      const { wakeup, unsubscribe } = subscribe(topic, { timeoutMs: getRemainingMs(), signal });
+      const { wakeup, unsubscribe } = subscribeToTopic(topic, {
+        timeoutMs: getRemainingMs(),
+        signal,
+      });
       try {
         const result = await readResult();
         if (result !== null || !canWait()) {

@@ -46,7 +46,7 @@ export function createRetentionService(database: Database, devices: DeviceServic
     await database.truncateWriteAheadLog();
   }
 
-  function start(): void {
+  function startCleanups(): void {
     timer = setInterval(() => {
       lastCleanup = lastCleanup
         .then(eraseExpiredData)
@@ -54,10 +54,10 @@ export function createRetentionService(database: Database, devices: DeviceServic
     }, CLEANUP_INTERVAL_MS);
   }
 
-  async function stop(): Promise<void> {
+  async function stopCleanups(): Promise<void> {
     clearInterval(timer);
     await lastCleanup;
   }
 
-  return { eraseExpiredData, start, stop };
+  return { eraseExpiredData, startCleanups, stopCleanups };
 }

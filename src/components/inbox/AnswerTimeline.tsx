@@ -9,7 +9,7 @@ import { ListGroup } from '../ui/ListGroup';
 import type { ListRowProps } from '../ui/ListRow';
 import { ListRow } from '../ui/ListRow';
 import { STATUS_APPEARANCES } from './itemAppearance';
-import { describeStatus, isAnsweredHere } from './itemLabels';
+import { describeStatus, isAnsweredByThisDevice } from './itemLabels';
 import { UndoButton } from './UndoButton';
 
 const ACTION_APPEARANCES = {
@@ -36,7 +36,7 @@ function getReplyText(answer: Answer): string | undefined {
   return 'text' in answer ? answer.text : undefined;
 }
 
-/** What this phone answered, how far the answer has got, and how the request ended otherwise. */
+/** This device's answer, its delivery state, and any other outcome of the request. */
 export function AnswerTimeline({ item }: AnswerTimelineProps) {
   const { t, i18n } = useTranslation('inbox');
   const isOnline = useIsOnline();
@@ -79,7 +79,7 @@ export function AnswerTimeline({ item }: AnswerTimelineProps) {
           value={decision.delivery === 'confirmed' ? resolvedTime : undefined}
         />
       )}
-      {!(decision && isAnsweredHere(item)) && (
+      {!(decision && isAnsweredByThisDevice(item)) && (
         <ListRow
           {...STATUS_APPEARANCES[status]}
           title={describeStatus(t, item)}

@@ -44,7 +44,7 @@ export function describeStatus(t: Translate, { status, outcome }: OpenedItem): s
 }
 
 /** Whether the status comes from this phone's answer. */
-export function isAnsweredHere({ status }: OpenedItem): boolean {
+export function isAnsweredByThisDevice({ status }: OpenedItem): boolean {
   return status === 'approved' || status === 'denied' || status === 'answered';
 }
 
@@ -55,6 +55,8 @@ export function describeResult(t: Translate, item: OpenedItem): string {
     return joinLabels([summarizeEvent(t, event), computerName]);
   }
   const delivery =
-    decision && isAnsweredHere(item) && t(`delivery.${decision.delivery}`, { computerName });
+    decision &&
+    isAnsweredByThisDevice(item) &&
+    t(`delivery.${decision.delivery}`, { computerName });
   return joinLabels([describeStatus(t, item), delivery]);
 }

@@ -23,7 +23,7 @@ interface HostChooserProps {
   onChoose: (host: Host) => void;
 }
 
-interface HostRowProps extends Pick<HostChooserProps, 'onChoose'> {
+interface HostChoiceRowProps extends Pick<HostChooserProps, 'onChoose'> {
   host: Host;
 }
 
@@ -58,7 +58,7 @@ export function HostChooser({ title, message, initialValues, footer, onChoose }:
         }
         renderItem={({ item: host, index }) => (
           <ListGroupItem isFirst={index === 0} isLast={false}>
-            <HostRow host={host} onChoose={onChoose} />
+            <HostChoiceRow host={host} onChoose={onChoose} />
           </ListGroupItem>
         )}
       />
@@ -67,7 +67,7 @@ export function HostChooser({ title, message, initialValues, footer, onChoose }:
   );
 }
 
-function HostRow({ host, onChoose }: HostRowProps) {
+function HostChoiceRow({ host, onChoose }: HostChoiceRowProps) {
   const { t } = useTranslation('pairing');
   const isPaired = useIsHostPaired(host.id);
 

@@ -72,7 +72,7 @@ export async function openEtTransport(options: EtTransportOptions): Promise<Term
   const instanceId = createId();
   const maxCatchUpBytes = commandLine ? MAX_MULTIPLEXER_CATCH_UP_BYTES : MAX_SHELL_CATCH_UP_BYTES;
 
-  function connect(connectSignal?: AbortSignal): Promise<ByteStream> {
+  function connectToServer(connectSignal?: AbortSignal): Promise<ByteStream> {
     return connectTcp({ host, port, timeoutMs: CONNECT_TIMEOUT_MS, signal: connectSignal });
   }
 
@@ -82,7 +82,7 @@ export async function openEtTransport(options: EtTransportOptions): Promise<Term
   }
 
   // Connecting first avoids starting an etterminal that no client can reach.
-  const firstStream = await connect(signal).catch((error: unknown) => {
+  const firstStream = await connectToServer(signal).catch((error: unknown) => {
     const isCancelled = hasErrorCode(error, 'cancelled');
     throw isCancelled ? error : createServerUnavailableError(port, toAppError(error).message);
   });
@@ -90,7 +90,15 @@ export async function openEtTransport(options: EtTransportOptions): Promise<Term
   try {
     const credentials = await startEtTerminal(options, instanceId);
     return await openTerminal(
-      { firstStream, connect, credentials, maxCatchUpBytes, size, handlers, stopTerminal },
+      {
+        firstStream,
+        connect: connectToServer,
+        credentials,
+        maxCatchUpBytes,
+        size,
+        handlers,
+        stopTerminal,
+      },
       signal,
     ).catch((error: unknown) => {
       const isSilent = hasErrorCode(error, 'connectTimeout', 'connectionLost');

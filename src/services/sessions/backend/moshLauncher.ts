@@ -21,7 +21,7 @@ import type {
   TransportRequest,
 } from './sessionBackend.types';
 
-/** A resume that is answered within this time never touches SSH. */
+/** A resume that is answered within this time opens no SSH connection. */
 const RESUME_DIAGNOSIS_DELAY_MS = 2_000;
 /** A server that missed the first datagram answers with its next heartbeat, up to 3 s later. */
 const MIN_RESUME_DURATION_MS = 4_000;
@@ -80,7 +80,7 @@ export function createMoshLauncher(
     return new AppError(code, message, { parameters: { port } });
   }
 
-  function connect(
+  function connectToServer(
     record: MoshRecord,
     request: TransportRequest,
     limits: Pick<MoshConnectOptions, 'signal' | 'timeoutMs'>,
@@ -124,7 +124,7 @@ export function createMoshLauncher(
     const minimumDuration = delay(MIN_RESUME_DURATION_MS, { signal }).catch(noop);
     try {
       return await Promise.race([
-        connect(record, request, { signal, timeoutMs: RESUME_TIMEOUT_MS }).catch(
+        connectToServer(record, request, { signal, timeoutMs: RESUME_TIMEOUT_MS }).catch(
           rethrowIfRetryable,
         ),
         delay(RESUME_DIAGNOSIS_DELAY_MS, { signal })
@@ -193,7 +193,7 @@ export function createMoshLauncher(
         signal,
       });
       try {
-        return await connect(record, request, { signal });
+        return await connectToServer(record, request, { signal });
       } catch (error) {
         if (!signal.aborted) {
           endServer(record);
