@@ -93,10 +93,7 @@ test('a truncated request has no Approve', async ({ page, backend }) => {
   await expect(getButton(page, 'Approve')).toBeHidden();
 });
 
-test('a card that has just moved under the finger does not take the tap', async ({
-  page,
-  backend,
-}) => {
+test('a card ignores a tap just after it has moved', async ({ page, backend }) => {
   raiseRequest(backend.hosts.studio, { tool_input: { command: 'npm test' } });
   raiseRequest(backend.hosts.studio, { tool_input: { command: 'npm publish' } });
   await expect(getButton(page, 'Approve')).toHaveCount(2);

@@ -73,7 +73,7 @@ test.describe('a dev server', () => {
       .toBe('ECONNREFUSED');
   });
 
-  test('gives way to the paywall when Pro expires', async ({ app, page, devServer }) => {
+  test('is replaced by the paywall when Pro expires', async ({ app, page, devServer }) => {
     await setStoreState(app, { entitlement: buildExpiredEntitlement() });
 
     await expect(getButton(page, 'Subscribe')).toBeVisible();

@@ -96,7 +96,7 @@ test('a tap on a question opens it in Chat View', async ({ app, page, backend })
   await expect(page.getByPlaceholder('Type your own answer')).toBeVisible();
 });
 
-test('a banner leaves by itself', async ({ app, page, pairedHost }) => {
+test('a banner is dismissed after its timeout', async ({ app, page, pairedHost }) => {
   await enableBanners(app);
 
   raiseRequest(pairedHost);

@@ -79,7 +79,7 @@ export async function createDemoHome({ name, setupScripts, sessions }: DemoHostD
   return {
     environment,
     runProgram,
-    /** Idempotent. Deferring it keeps a host that a test never uses nearly free. */
+    /** Idempotent. It is lazy, so a host that a test never uses starts no process. */
     provisionHome: () => (provisioning ??= createContent()),
     removeHome: async () => {
       await provisioning?.then(endMultiplexers, endMultiplexers);

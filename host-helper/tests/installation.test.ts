@@ -35,7 +35,7 @@ it('reports the version that the app embeds, and the agents found', async () => 
   });
 });
 
-it('keeps the installed bundle if an upload is cut short', async () => {
+it('keeps the installed bundle if an upload is truncated', async () => {
   const upload = helper.startProcess('sh', ['-c', getHelperInstallScript(100)], {
     stdin: 'partial',
   });

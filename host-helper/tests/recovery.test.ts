@@ -48,7 +48,7 @@ it('reports the outcome of a request that the relay has lost', async () => {
   expect((await fixture.phone.waitForOutcome(item)).status).toBe('resolvedExternally');
 });
 
-it('sends only content-free probes, with back-off, while the relay refuses it', async () => {
+it('sends only content-free probes, with backoff, while the relay refuses it', async () => {
   const refusal = JSON.stringify({ code: 'pairing_not_found', message: '' });
   const relay = await startRecordingServer((_request, response) =>
     response.writeHead(404).end(refusal),

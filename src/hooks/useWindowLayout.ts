@@ -9,7 +9,7 @@ export function useIsShortWindow(): boolean {
   return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 }
 
-/** A phone in landscape is as wide as a tablet, but has no room to spare. */
+/** A phone in landscape is as wide as a tablet, so the height is checked too. */
 export function useIsTabletWindow(): boolean {
   const isShort = useIsShortWindow();
   return useBreakpoint() === 'expanded' && !isShort;

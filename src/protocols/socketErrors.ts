@@ -1,7 +1,7 @@
 import type { ErrorCode } from '../types/error.types';
 import { AppError } from '../utils/appError';
 
-/** iOS, Android and Node report a failed connect only as text, each in its own words. */
+/** iOS, Android and Node report a failed connect only as text, each with its own messages. */
 const CONNECT_ERROR_PATTERNS: [RegExp, ErrorCode][] = [
   [/ENOTFOUND|EAI_|nodename nor servname|unable to resolve host|unknownhost/i, 'dnsLookupFailed'],
   [/ECONNREFUSED|connection refused/i, 'connectionRefused'],

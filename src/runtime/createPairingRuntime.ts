@@ -8,7 +8,7 @@ import { createPairingStore } from '../store/pairingStore';
 import type { CoreRuntime } from './createCoreRuntime';
 import type { InboxRuntime } from './createInboxRuntime';
 
-/** Builds pairing, and keeps the pairings in step with the saved hosts and the relay. */
+/** Builds pairing, and keeps the pairings in sync with the saved hosts and the relay. */
 export function createPairingRuntime(
   core: CoreRuntime,
   inbox: InboxRuntime,

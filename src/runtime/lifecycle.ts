@@ -1,6 +1,6 @@
 type LifecycleTask = () => void | Promise<void>;
 
-/** Lets each area of the runtime register work for the three phases of its life. */
+/** Lets each area of the runtime register work for the load, start and dispose phases. */
 export interface Lifecycle {
   /** Runs in registration order before the first screen or background task. Storage only. */
   onLoad: (task: LifecycleTask) => void;

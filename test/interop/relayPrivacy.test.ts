@@ -122,7 +122,7 @@ describeWithPrograms('a phone and a tablet paired with one computer', ['tmux', '
     });
   });
 
-  describe('after a day of use', () => {
+  describe('after a terminal command, each kind of request and a crash', () => {
     const records = {} as Record<'database' | 'logs' | 'traffic', Buffer>;
     const listPairingKeys = () =>
       [phone, tablet].map(({ pairingRegistry }) =>

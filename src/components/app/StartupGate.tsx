@@ -12,7 +12,7 @@ interface StartupGateProps {
   children: ReactNode;
 }
 
-/** Holds back the screens until the fonts and the stored records have loaded. */
+/** Renders no screen until the fonts and the stored records have loaded. */
 export function StartupGate({ onReady, children }: StartupGateProps) {
   const { lifecycle } = useAppRuntime();
   const {

@@ -29,7 +29,7 @@ function buildSection(items: readonly InboxItem[]): ResolvedRow[] {
   }));
 }
 
-/** The pending items, then every answer that is still on its way, then today's latest. */
+/** The pending items, then every unconfirmed answer, then today's latest. */
 export function buildWaitingRows(items: readonly InboxItem[], now: Date): InboxRow[] {
   const dayStart = startOfDay(now).toISOString();
   const [waitingItems, otherItems] = partition(items, ({ status }) => status === 'pending');

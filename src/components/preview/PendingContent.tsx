@@ -13,7 +13,7 @@ interface PendingContentProps {
   retry: Action<[]>;
 }
 
-/** Stands in for a page or a frame that is not there: with its error, or else with `message`. */
+/** The placeholder of a page or frame that has not loaded: its error, or else `message`. */
 export function PendingContent({ message, error, retry }: PendingContentProps) {
   return (
     <Screen>

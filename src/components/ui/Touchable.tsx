@@ -9,7 +9,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   onLongPress?: () => void;
 }
 
-/** Has the pressed and disabled looks. A long-press gets a haptic and an accessibility action. */
+/** Has the pressed and disabled styles. A long-press gets a haptic and an accessibility action. */
 export function Touchable({ style, onPress, onLongPress, ...pressableProps }: TouchableProps) {
   const { t } = useTranslation();
   const playHaptic = useHaptics();

@@ -53,7 +53,7 @@ export function connectSsh(options: SshConnectOptions): Promise<SshConnection> {
       finishHandshake();
       transport.close();
       keepalive.dispose(error);
-      // The owner hears first, so that a channel's user who reconnects gets a new connection.
+      // The owner is notified first, so that a channel's consumer reconnects on a new connection.
       reportEnd?.(error);
       channels.dispose(error);
     }

@@ -19,7 +19,7 @@ interface PendingKeepalive {
   reject: (error: AppError) => void;
 }
 
-/** Measures the round-trip time, and calls `onFailure` when the server has fallen silent. */
+/** Measures the round-trip time, and calls `onFailure` when a keepalive times out. */
 export function createKeepalive(sendMessage: SendMessage, onFailure: (error: unknown) => void) {
   const events = createNanoEvents<{ roundTrip: (roundTripMs: number) => void }>();
   const pendingKeepalives: PendingKeepalive[] = [];

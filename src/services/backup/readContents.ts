@@ -21,7 +21,7 @@ export async function readDictationSecret({
   return credential && credentialService.readSecret(credential.id);
 }
 
-/** The result passes through the schema, which strips every field that must not travel. */
+/** The result passes through the schema, which strips every field that must not be exported. */
 export async function readContents(
   dependencies: BackupDependencies,
   hasCredentials: boolean,

@@ -31,7 +31,7 @@ describe('sharing', () => {
     expect(peers).toHaveLength(3);
   });
 
-  it('gives up on a server that refuses every channel', async () => {
+  it('rejects if the server refuses every channel', async () => {
     const { openTerminal } = await startConnectionHarness({ script: { maxChannelCount: 0 } });
 
     await expect(openTerminal()).rejects.toMatchObject({ code: 'channelRefused' });
@@ -217,7 +217,7 @@ describe('network changes', () => {
     await expect(connecting).resolves.toMatchObject({ route: 'direct' });
   });
 
-  it('leaves an attempt alone while the user is answering it', async () => {
+  it('does not restart an attempt whose prompt is open', async () => {
     const { getConnection, waitForPrompt, adapters } = await startConnectionHarness({
       isPinned: false,
     });

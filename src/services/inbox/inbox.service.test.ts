@@ -78,7 +78,7 @@ describe('receiving', () => {
     });
   });
 
-  it('gives up on a slow relay after 10 seconds', async () => {
+  it('times out a relay request after 10 seconds', async () => {
     const { phone } = await startPairedPhone();
     phone.http.send = () => new Promise(() => {});
     jest.useFakeTimers();

@@ -7,7 +7,7 @@ import type { PairingRegistry } from '../pairing/pairingRegistry';
 import type { InboxCache } from './inboxCache';
 import { applyExpiry, isUnresolved } from './itemTransitions';
 
-/** Timers do not count the time for which the phone sleeps, so a long delay is taken in parts. */
+/** Timers do not count the time for which the phone sleeps, so a long delay is split up. */
 const MAX_TIMER_DELAY_MS = 60_000;
 
 interface ItemExpiryDependencies {

@@ -47,7 +47,7 @@ it('starts one more refresh for each that ends', async () => {
   expect(refreshes).toHaveLength(MAX_CONCURRENT_REFRESH_COUNT + 1);
 });
 
-it('keeps to the concurrency limit when Search is opened again', () => {
+it('respects the concurrency limit when Search is opened again', () => {
   const { service, refreshes } = setUpService({ hosts: buildManyHosts() });
 
   service.closeSearch();

@@ -25,7 +25,7 @@ function toFailureEvent(cause: unknown): TransportEvent {
     : { type: 'attemptFailed', error, isRetryable: isRetryableSessionError(error) };
 }
 
-/** Opens one transport into `slot`, and reports its whole life as reducer events. */
+/** Opens one transport into `slot`, and reports its lifecycle as reducer events. */
 export function runAttempt(options: AttemptOptions): void {
   const { backend, slot, signal, onEvent } = options;
   let lastContactAtMs = 0;

@@ -45,7 +45,7 @@ it('keeps a new order across a relaunch', async () => {
   ]);
 });
 
-it('does not bring the defaults back after all were deleted', async () => {
+it('does not restore the defaults after all were deleted', async () => {
   const service = await startShortcuts();
   await Promise.all(service.getShortcuts().map(({ id }) => service.deleteShortcut(id)));
   expect(await service.readAfterRelaunch()).toEqual([]);

@@ -136,7 +136,7 @@ it('does not repeat a refused login', async () => {
   expect(computer.attemptCount).toBe(1);
 });
 
-it('catches up when the user logs in to the computer', async () => {
+it('syncs when the user logs in to the computer', async () => {
   const { phone, computer } = await startEnabledPhone('promptRequired');
   computer.errorCode = undefined;
 

@@ -15,7 +15,7 @@ const token = fc.constantFrom(
   '\x1b]0;é\x07',
 );
 
-it('holds back exactly the unfinished sequence or character', () => {
+it('buffers exactly the unfinished sequence or character', () => {
   fc.assert(
     fc.property(fc.string({ unit: token }), token, fc.nat(), (text, lastToken, cutOffset) => {
       const [completeBytes, lastBytes] = [encodeUtf8(text), encodeUtf8(lastToken)];

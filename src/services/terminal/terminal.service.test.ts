@@ -87,7 +87,7 @@ describe('a new page', () => {
     ]);
   });
 
-  it('silences the page that it replaces', () => {
+  it('makes the service ignore the page that it replaces', () => {
     const firstPage = app.connectPage();
     app.connectPage();
     firstPage.receiveMessage({ type: 'report', sessionId: app.sessionId, base64: 'YQ==' });

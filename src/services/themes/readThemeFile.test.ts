@@ -25,7 +25,7 @@ describe.each([
   ['Ghostty', buildGhosttyTheme],
   ['iTerm2', buildItermColors],
 ])('a file in the %s format', (_format, buildText) => {
-  it('gives back the colours that it was written from', () =>
+  it('round-trips its colours', () =>
     fc.assert(
       fc.asyncProperty(colorsArbitrary, async (colors) => {
         expect(await readTheme(buildText(colors))).toEqual({ name: 'Dusk', ...colors });

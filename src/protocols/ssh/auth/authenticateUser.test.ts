@@ -44,7 +44,7 @@ it('asks for another password after a refusal', async () => {
   expect(getPassword.mock.calls).toEqual([[0], [1]]);
 });
 
-it('gives up after three refused passwords', async () => {
+it('rejects after three refused passwords', async () => {
   const getPassword = jest.fn().mockResolvedValue('wrong');
 
   const { ended } = startScriptedHandshake(requirePassword('secret'), { getPassword });
@@ -119,7 +119,7 @@ it.each([
   expect(await ended).toMatchObject({ code: 'sshProtocolError' });
 });
 
-it('gives up on a server that only ever reports partial success', async () => {
+it('rejects a server that only ever reports partial success', async () => {
   const script = repeatReply(MessageType.userAuthFailure, 'publickey', true);
 
   const { ended } = startScriptedHandshake(script, { privateKeyText });

@@ -4,7 +4,7 @@ import { tryKeyboardInteractive, tryNone, tryPassword, tryPublicKey } from './au
 
 /** Refused passwords and challenges, counted together. */
 const MAX_REFUSAL_COUNT = 3;
-/** Bounds a server that reports partial success for ever. */
+/** Bounds a server that reports partial success indefinitely. */
 const MAX_ATTEMPT_COUNT = 16;
 
 /** In order of preference. `none` needs no offer, and is tried when no other method applies. */

@@ -35,7 +35,7 @@ it("sends no more than the server's window allows", async () => {
   expect(sumBy(messages, (reader) => reader.readBytes().length)).toBe(15);
 });
 
-it('holds EOF back while data is queued', async () => {
+it('defers EOF while data is queued', async () => {
   const { peer, channel } = await openChannel({ channelWindowBytes: 10 });
 
   channel.write(new Uint8Array(11));

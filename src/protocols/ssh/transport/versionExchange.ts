@@ -5,7 +5,7 @@ export const CLIENT_VERSION = 'SSH-2.0-Holdfast';
 export const MAX_GREETING_BYTES = 32 * 1024;
 const MAX_QUOTED_LENGTH = 100;
 const LINE_FEED = 0x0a;
-/** What sshd says before closing when it limits a client's connection rate. */
+/** What sshd sends before closing when it limits a client's connection rate. */
 const RATE_LIMIT_PATTERN = /^(Not allowed at this time|Exceeded MaxStartups)/;
 
 /** Finds the server's version line among the lines that may precede it (RFC 4253, section 4.2). */
