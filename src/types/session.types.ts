@@ -32,8 +32,6 @@ export interface OpenSession extends Session {
   error?: AppError;
   /** Why the session is `detached`. */
   detachReason?: DetachReason;
-  /** When a reconnecting session dials again; absent while an attempt is running. */
-  nextRetryAtMs?: number;
   /** `scrollSession` has left the pane showing its history. */
   isScrolledBack?: boolean;
 }

@@ -69,7 +69,6 @@ export function createSessionController(options: SessionControllerOptions) {
       return;
     }
     retryTimer = setTimeout(() => dispatch({ type: 'attemptRequested' }), delayMs);
-    dispatch({ type: 'retryScheduled', atMs: Date.now() + delayMs });
   }
 
   function dispatch(event: SessionEvent): void {

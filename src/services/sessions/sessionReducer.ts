@@ -21,7 +21,6 @@ export type TransportEvent =
 export type SessionEvent =
   | (TransportEvent & { transportId: number })
   | { type: 'attemptRequested' }
-  | { type: 'retryScheduled'; atMs: number }
   /** A mosh or ET transport outlives the timeout, so that its shell can still be recovered. */
   | { type: 'timedOut'; error: AppError; hasTransport: boolean }
   | { type: 'linkProbed' }
@@ -40,7 +39,6 @@ function enterState(
     error: undefined,
     errorMessage: changes.error?.message,
     detachReason: undefined,
-    nextRetryAtMs: undefined,
     roundTripMs: undefined,
     ...changes,
   });
@@ -107,13 +105,11 @@ export function reduceSession(
   switch (event.type) {
     case 'attemptRequested':
       if (session.state === 'reconnecting') {
-        return updateSession(replaceTransport(state), { nextRetryAtMs: undefined });
+        return replaceTransport(state);
       }
       return enterState(replaceTransport(state), {
         state: session.state === 'failed' && state.hasBeenLive ? 'reconnecting' : 'connecting',
       });
-    case 'retryScheduled':
-      return updateSession(state, { nextRetryAtMs: event.atMs });
     case 'timedOut':
       return enterState(event.hasTransport ? state : replaceTransport(state), {
         state: 'failed',
