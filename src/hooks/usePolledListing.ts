@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import type { RunCommand, RunCommandOptions } from '../protocols/remoteCommand.types';
 import { useAppRuntime } from './useAppRuntime';
+import { useAppState } from './useAppState';
 
 const POLL_INTERVAL_MS = 5_000;
 
@@ -12,8 +12,8 @@ export function usePolledListing<Item>(
   hostId: string,
   listItems: (runCommand: RunCommand, options: RunCommandOptions) => Promise<Item[]>,
 ) {
-  const { connectionService, adapters } = useAppRuntime();
-  const appState = useSyncExternalStore(adapters.appState.onChange, adapters.appState.getState);
+  const { connectionService } = useAppRuntime();
+  const appState = useAppState();
   const isVisible = useIsFocused() && appState === 'active';
 
   return useQuery({

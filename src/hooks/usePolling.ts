@@ -1,13 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { QueryKey } from '@tanstack/react-query';
 import { useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { isRetryableSessionError } from '../services/sessions/sessionErrors';
 import type { AppError } from '../utils/appError';
 import { toAppError } from '../utils/appError';
 import { useAction } from './useAction';
 import { useIsAppLocked } from './useAppLock';
-import { useAppRuntime } from './useAppRuntime';
+import { useAppState } from './useAppState';
 
 interface PollingOptions<Value> {
   queryKey: QueryKey;
@@ -23,9 +22,7 @@ interface PollResult<Value> {
 }
 
 function useIsScreenVisible(): boolean {
-  const { appState } = useAppRuntime().adapters;
-  const isInBackground =
-    useSyncExternalStore(appState.onChange, appState.getState) === 'background';
+  const isInBackground = useAppState() === 'background';
   const isLocked = useIsAppLocked();
   return useIsFocused() && !isInBackground && !isLocked;
 }

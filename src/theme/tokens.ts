@@ -65,6 +65,8 @@ export const breakpoints = { medium: 400, expanded: 700 };
 
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
+/** Limits the OS's text scaling in headers, tabs and badges, whose space is fixed. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
 export const MOTION_DURATION_MS = 200;
 
 export const fontFamilies = {

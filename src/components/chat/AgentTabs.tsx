@@ -5,13 +5,11 @@ import { useColors } from '../../hooks/useColors';
 import { AGENT_NAMES } from '../../protocols/envelope/payloads';
 import type { ChatPane } from '../../services/chat/chatPanes';
 import { getBaseName } from '../../services/files/remotePath';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { StatusDot } from '../ui/StatusPill';
 import { Touchable } from '../ui/Touchable';
 import { STATE_TONES } from './stateTones';
-
-const MAX_FONT_SCALE = 1.3;
 
 interface AgentTabsProps {
   panes: ChatPane[];
@@ -55,7 +53,7 @@ export function AgentTabs({ panes, selectedPane, onSelect }: AgentTabsProps) {
             weight="medium"
             color={isSelected ? 'text' : 'textSecondary'}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.name}
           >
             {name}

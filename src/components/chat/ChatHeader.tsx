@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Chat } from '../../hooks/useChat';
 import { useColors } from '../../hooks/useColors';
 import { useHost } from '../../hooks/useHostStore';
-import { spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import type { SessionTarget } from '../../types/session.types';
 import { AppText } from '../ui/AppText';
 import { BackButton } from '../ui/BackButton';
@@ -14,7 +14,7 @@ import { StatusPill } from '../ui/StatusPill';
 import { AgentTabs } from './AgentTabs';
 import { STATE_TONES } from './stateTones';
 
-const TEXT_LIMITS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const TEXT_LIMITS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 
 interface ChatHeaderProps {
   chat: Chat;

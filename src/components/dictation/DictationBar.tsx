@@ -3,13 +3,12 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import type { DictationControl } from '../../hooks/useDictation';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { RoundButton } from '../ui/RoundButton';
 
 const BAR_WIDTH = 3;
 const MAX_BAR_HEIGHT = 26;
-const MAX_FONT_SCALE = 1.3;
 
 interface DictationBarProps {
   dictation: DictationControl;
@@ -37,7 +36,7 @@ export function DictationBar({ dictation, style }: DictationBarProps) {
           variant="footnote"
           weight="medium"
           color="textSecondary"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {t(isListening ? 'listening' : 'transcribing')}
         </AppText>

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { InboxButton } from '../inbox/InboxButton';
 import { SearchButton } from '../search/SearchButton';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
-
-const MAX_FONT_SCALE = 1.3;
 
 export function HostsHeader() {
   const { t } = useTranslation(['hosts', 'settings']);
@@ -19,7 +17,7 @@ export function HostsHeader() {
         role="heading"
         variant="largeTitle"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.title}
       >
         {t('title')}

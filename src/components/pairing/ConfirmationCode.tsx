@@ -2,15 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { CodeBox } from '../ui/CodeBox';
 import { Screen } from '../ui/Screen';
 import { Spinner } from '../ui/Spinner';
 import { PairingHero } from './PairingHero';
-
-const MAX_FONT_SCALE = 1.3;
 
 interface ConfirmationCodeProps {
   code: string;
@@ -37,7 +35,7 @@ export function ConfirmationCode({ code }: ConfirmationCodeProps) {
           isMono
           variant="largeTitle"
           align="center"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.code}
         >
           {code}

@@ -7,7 +7,7 @@ import { useColors } from '../../hooks/useColors';
 import { useInboxStore } from '../../hooks/useInboxStore';
 import { useSessionStore } from '../../hooks/useSessionStore';
 import { isSameTarget } from '../../services/sessions/sessionTarget';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import type { OpenSession } from '../../types/session.types';
 import { getSessionTone } from '../sessions/sessionTone';
 import { AppText } from '../ui/AppText';
@@ -15,7 +15,6 @@ import { IconButton } from '../ui/IconButton';
 import { StatusDot } from '../ui/StatusPill';
 import { Touchable } from '../ui/Touchable';
 
-const MAX_FONT_SCALE = 1.3;
 /** Keeps part of the previous tab in view beside the active one. */
 const SCROLL_MARGIN = 96;
 
@@ -63,7 +62,7 @@ export function SessionTabs({ activeSession }: SessionTabsProps) {
             variant="footnote"
             color={isActive ? 'text' : 'textSecondary'}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.title}
           >
             {session.title}

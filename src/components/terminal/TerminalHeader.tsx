@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useHost } from '../../hooks/useHostStore';
 import { useIsTabletWindow } from '../../hooks/useWindowLayout';
 import { pickSessionTarget } from '../../services/sessions/sessionTarget';
-import { spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import type { OpenSession } from '../../types/session.types';
 import { SessionStatusPill } from '../sessions/SessionStatusPill';
 import { SidebarToggle } from '../sidebar/SidebarToggle';
@@ -15,7 +15,7 @@ import { BackButton } from '../ui/BackButton';
 import { IconButton } from '../ui/IconButton';
 
 /** Larger text would leave the terminal too few rows. */
-const TEXT_LIMITS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const TEXT_LIMITS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 
 interface TerminalHeaderProps {
   session: OpenSession;
