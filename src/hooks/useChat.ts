@@ -34,7 +34,7 @@ function useUnresolvedItems(hostId: string): OpenedItem[] {
   );
 }
 
-/** The first pane found stays selected, so that a message never goes to another than the one shown. */
+/** The first pane found stays selected, so that a message always goes to the pane on screen. */
 function usePaneSelection(panes: ChatPane[], initialPane: ChatPane | undefined) {
   const [selectedKey, selectPane] = useState<string>();
   if (selectedKey === undefined && initialPane) {

@@ -16,14 +16,14 @@ export function MarkdownSpans({ spans }: MarkdownSpansProps) {
   const colors = useColors();
   const openLink = use(OpenLinkContext);
 
-  return spans.map(({ text, isBold, isItalic, isStruck, isCode, url }, index) => (
+  return spans.map(({ text, isBold, isItalic, isStrikethrough, isCode, url }, index) => (
     <Text
       key={index}
       {...(url !== undefined && { role: 'link', onPress: () => openLink(url) })}
       style={[
         isItalic && styles.italic,
         isBold && styles.bold,
-        isStruck && styles.struck,
+        isStrikethrough && styles.struck,
         isCode && [styles.code, { backgroundColor: colors.surfaceRaised }],
         url !== undefined && [styles.link, { color: colors.primary }],
       ]}

@@ -10,7 +10,7 @@ export interface TextSpan {
   text: string;
   isBold?: boolean;
   isItalic?: boolean;
-  isStruck?: boolean;
+  isStrikethrough?: boolean;
   isCode?: boolean;
   /** Always http or https. */
   url?: string;
@@ -38,7 +38,7 @@ function toSpans(tokens: Token[], format: Omit<TextSpan, 'text'> = {}): TextSpan
       case 'em':
         return toSpans(token.tokens, { ...format, isItalic: true });
       case 'del':
-        return toSpans(token.tokens, { ...format, isStruck: true });
+        return toSpans(token.tokens, { ...format, isStrikethrough: true });
       // An image is never fetched, because its URL could carry data out of the conversation.
       case 'image':
       case 'link':

@@ -28,20 +28,20 @@ until ${FIND_SCRIPT}; do
 done
 printf '%s\\n' "$1"`;
 
-const optionalText = z.string().optional().catch(undefined);
+const optionalTextSchema = z.string().optional().catch(undefined);
 
 const workspaceListSchema = jsonTextSchema.pipe(
-  z.object({ result: z.object({ workspaces: z.array(z.object({ label: optionalText })) }) }),
+  z.object({ result: z.object({ workspaces: z.array(z.object({ label: optionalTextSchema })) }) }),
 );
 
 const paneSchema = z.object({
   pane_id: z.string(),
   focused: z.boolean().optional(),
-  cwd: optionalText,
-  foreground_cwd: optionalText,
-  label: optionalText,
-  terminal_title: optionalText,
-  agent: optionalText,
+  cwd: optionalTextSchema,
+  foreground_cwd: optionalTextSchema,
+  label: optionalTextSchema,
+  terminal_title: optionalTextSchema,
+  agent: optionalTextSchema,
 });
 
 export const paneListSchema = jsonTextSchema.pipe(

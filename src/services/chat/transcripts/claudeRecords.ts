@@ -7,23 +7,23 @@ import type { TranscriptEvent } from './transcript.types';
 
 /** Bounds the quadratic cost of comparing two unrelated texts. */
 const MAX_EDIT_LINE_COUNT = 1_000;
-/** Claude Code records its own bookkeeping as user messages in these tags. */
+/** Claude Code records its own metadata as user messages in these tags. */
 const INJECTED_TEXT_PATTERN =
   /^<(?:command-|local-command-|bash-|system-reminder|task-notification)/;
 const INTERRUPTION_PATTERN = /^\[(Request interrupted.*)\]$/;
 
-const optionalText = z.string().optional().catch(undefined);
+const optionalTextSchema = z.string().optional().catch(undefined);
 
 const toolInputSchema = z.object({
-  command: optionalText,
-  file_path: optionalText,
-  pattern: optionalText,
-  query: optionalText,
-  url: optionalText,
-  description: optionalText,
-  old_string: optionalText,
-  new_string: optionalText,
-  content: optionalText,
+  command: optionalTextSchema,
+  file_path: optionalTextSchema,
+  pattern: optionalTextSchema,
+  query: optionalTextSchema,
+  url: optionalTextSchema,
+  description: optionalTextSchema,
+  old_string: optionalTextSchema,
+  new_string: optionalTextSchema,
+  content: optionalTextSchema,
   questions: z
     .array(z.object({ question: z.string() }))
     .optional()
@@ -33,7 +33,7 @@ const toolInputSchema = z.object({
 const resultTextSchema = z.union([
   z.string(),
   z
-    .array(z.object({ text: optionalText }))
+    .array(z.object({ text: optionalTextSchema }))
     .transform((parts) => parts.flatMap(({ text }) => text ?? []).join('\n')),
 ]);
 
