@@ -1,3 +1,4 @@
+import { createFakeStorage } from '../../test/fakes/fakeStorage';
 import { setUpInbox } from '../../test/support/inbox/setUpInbox';
 import { startConnectionHarness } from '../../test/support/ssh/startConnectionHarness';
 import { waitUntil } from '../../test/support/waitUntil';
@@ -13,6 +14,28 @@ function relaunchWithCorruption({ lifecycle, adapters }, collection) {
   keys.forEach((key) => entries.set(key, entries.get(key).slice(0, -5)));
   return startPhone(adapters);
 }
+
+it.each([
+  'credentials',
+  'downloads',
+  'entitlement',
+  'fonts',
+  'quarantinedRecords',
+  'sessionListings',
+  'sessions',
+  'sessionWorkspace',
+  'shortcutFlags',
+  'shortcuts',
+  'smartNoticeDeliveries',
+  'telemetryEvents',
+  'themes',
+])('starts, and reports an unreadable record of %s', async (collection) => {
+  const storage = createFakeStorage(new Map([[`record/${collection}/current`, '{"version":1']]));
+
+  const { database } = await startPhone({ storage });
+
+  expect(database.listQuarantined(collection)).toMatchObject([{ isAcknowledged: false }]);
+});
 
 it.each(['hosts', 'settings', 'inboxItems', 'inboxCursor', 'relayDevices'])(
   'answers a pending request after a record of %s is quarantined',

@@ -21,7 +21,6 @@ export function createDecisionSender(dependencies: DecisionSenderDependencies): 
   const { adapters, relayService, cache } = dependencies;
   /** Keeps each new answer from posting all the unconfirmed ones again. */
   const acceptedAtMsByItemId = new Map<string, number>();
-  relayService.onRegistered(() => acceptedAtMsByItemId.clear());
 
   function listDueItems(): InboxItem[] {
     for (const [itemId, acceptedAtMs] of acceptedAtMsByItemId) {
@@ -79,11 +78,18 @@ export function createDecisionSender(dependencies: DecisionSenderDependencies): 
     );
   }
 
-  return createRetryLoop(dependencies, async (signal) => {
+  const loop = createRetryLoop(dependencies, async (signal) => {
     // Offline is not an attempt, so the decisions can still be undone.
     if (adapters.network.isOnline()) {
       await Promise.all(listDueItems().map(({ id }) => sendDecision(id, signal)));
     }
     return cache.listItems().some(isAwaitingOutcome) ? 'retry' : 'done';
   });
+
+  // A new registration means that the relay has lost every decision.
+  relayService.onRegistered(() => {
+    acceptedAtMsByItemId.clear();
+    loop.start();
+  });
+  return loop;
 }
