@@ -1,15 +1,13 @@
 // Every hook loads this module, so it has no dependencies at run time.
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
-import type { AgentEvent } from '../../src/protocols/envelope/payloads';
 
 /**
  * A client sends one `DaemonCall` line. The daemon closes the connection, or first sends one line
  * for the agent, to which the client replies with ACCEPTED_LINE once the agent has received it.
  */
 export type DaemonCall =
-  | { type: 'hook'; agent: AgentEvent['agent']; input: string; environment: NodeJS.ProcessEnv }
-  | { type: 'stop' };
+  { type: 'hook'; agent: string; input: string; environment: NodeJS.ProcessEnv } | { type: 'stop' };
 
 export const ACCEPTED_LINE = 'accepted';
 
