@@ -3,6 +3,7 @@ import { connectTunnel } from '../../protocols/tunnel/connectTunnel';
 import { AppError } from '../../utils/appError';
 import type { CredentialService } from '../credential.service';
 import type { ConnectionRoute, HostDraft } from './connection.types';
+import { connectStaggered } from './connectStaggered';
 import type { ConnectionDependencies, Endpoint } from './dial.types';
 
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -43,7 +44,12 @@ export async function openRoute(
     return { stream, endpoint: { route } };
   }
   const timeoutMs = tunnelHostname ? CONNECT_TIMEOUT_WITH_TUNNEL_MS : CONNECT_TIMEOUT_MS;
-  const stream = await adapters.connectTcp({ host: hostname, port, timeoutMs, signal });
+  const stream = await connectStaggered(adapters.connectTcp, {
+    host: hostname,
+    port,
+    timeoutMs,
+    signal,
+  });
   const { remoteAddress, localAddress } = stream;
   return { stream, endpoint: { route, remoteAddress, localAddress } };
 }
