@@ -166,6 +166,16 @@ describe('an outage', () => {
     expect(handlers.onLinkChange.mock.calls).toEqual([[{ isUp: false, lastContactAtMs }]]);
   });
 
+  it('is reported 1.2 seconds after a network change', async () => {
+    const transport = await connectClient();
+    server.link.isUp = false;
+
+    transport.probeLink('networkChange');
+    await interruptLink(1_200);
+
+    expect(getLinkReports()).toEqual(['down']);
+  });
+
   it('of 20 seconds ends within 200 ms and a round trip', async () => {
     await connectClient();
     await interruptLink(20_000);

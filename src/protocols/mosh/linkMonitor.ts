@@ -1,10 +1,12 @@
-import type { TerminalTransportHandlers } from '../terminalTransport.types';
+import type { ProbeReason, TerminalTransportHandlers } from '../terminalTransport.types';
 
 /** The server sends a heartbeat every 3 s. */
 const SILENCE_TIMEOUT_MS = 4_000;
 /** Our heartbeat can wait for the server's next one before it is acknowledged. */
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 7_000;
 const PROBE_TIMEOUT_MS = 2_500;
+/** The radio is awake then, and a network that blocks UDP needs the fallback to SSH within 5 s. */
+const NETWORK_CHANGE_PROBE_TIMEOUT_MS = 1_200;
 const SOCKET_REPLACEMENT_INTERVAL_MS = 10_000;
 /** Most outages are short. A long one falls back to the heartbeat, to save the battery. */
 const PROBE_SCHEDULE = [
@@ -47,9 +49,11 @@ export function createLinkMonitor({ onLinkChange, onSilence, replaceSocket }: Li
     reportLink(false);
   }
 
-  function startProbing(): void {
+  function startProbing(reason?: ProbeReason): void {
+    const timeoutMs =
+      reason === 'networkChange' ? NETWORK_CHANGE_PROBE_TIMEOUT_MS : PROBE_TIMEOUT_MS;
     probeStartedAtMs = performance.now();
-    restartTimer(handleProbeTimeout, PROBE_TIMEOUT_MS);
+    restartTimer(handleProbeTimeout, timeoutMs);
   }
 
   /** An instruction counts as contact only while the server is also receiving ours. */

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import { toAppError } from '../../utils/appError';
-import type { TerminalSize, TransportEnd } from '../terminalTransport.types';
+import type { ProbeReason, TerminalSize, TransportEnd } from '../terminalTransport.types';
 import { createDisplay } from './display';
 import { createInputSender } from './inputSender';
 import { createInputStates } from './inputStates';
@@ -98,8 +98,8 @@ export function createMoshClient(options: MoshClientOptions) {
   }
 
   /** The server answers any input promptly, and a resize to the current size has no effect. */
-  function sendProbe(): void {
-    linkMonitor.startProbing();
+  function sendProbe(reason?: ProbeReason): void {
+    linkMonitor.startProbing(reason);
     if (!inputStates.hasInFlightEvents()) {
       inputStates.queueResize(display.getSize());
     }
@@ -183,9 +183,9 @@ export function createMoshClient(options: MoshClientOptions) {
     }
   }
 
-  function probeLink(): void {
+  function probeLink(reason: ProbeReason): void {
     if (phase === 'open') {
-      sendProbe();
+      sendProbe(reason);
       socket.replaceSocket();
     }
   }
