@@ -1,4 +1,4 @@
-import { x25519 } from '@noble/curves/ed25519.js';
+import { ed25519, x25519 } from '@noble/curves/ed25519.js';
 import { p256 } from '@noble/curves/nist.js';
 import { bytesToNumberBE } from '@noble/curves/utils.js';
 import { sha256 } from '@noble/hashes/sha2.js';
@@ -7,6 +7,14 @@ import { ml_kem768 as mlKem768 } from '@noble/post-quantum/ml-kem.js';
 import type { WireField } from '../wire';
 
 const X25519_KEY_BYTES = 32;
+/**
+ * @noble builds a curve's tables during the first handshake of a launch. Its default of 6 bits
+ * suits thousands of operations, and doubles the CPU time of that handshake.
+ */
+const PRECOMPUTE_WINDOW_BITS = 3;
+
+ed25519.Point.BASE.precompute(PRECOMPUTE_WINDOW_BITS);
+p256.Point.BASE.precompute(PRECOMPUTE_WINDOW_BITS);
 
 export interface KeyShare {
   publicKey: Uint8Array;
