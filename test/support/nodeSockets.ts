@@ -2,7 +2,6 @@ import dgram from 'node:dgram';
 import { once } from 'node:events';
 import net from 'node:net';
 import { noop } from 'es-toolkit';
-import { WebSocket } from 'ws';
 import { createByteStream } from '../../src/protocols/byteStream';
 import type {
   ConnectTcp,
@@ -57,6 +56,8 @@ const connectTcp: ConnectTcp = async ({ host, port, ...limits }) => {
 };
 
 const connectWebSocket: ConnectWebSocket = async ({ url, headers, ...limits }) => {
+  // ws loads Node's HTTP and TLS modules, which a client on the direct route never needs.
+  const { WebSocket } = await import('ws');
   const socket = new WebSocket(url, { headers, perMessageDeflate: false });
   const { stream, emitData, emitClose } = createByteStream({
     write: (bytes) => socket.send(bytes),
