@@ -5,7 +5,10 @@ import type { SftpClient, SftpFile } from './sftp.types';
 import { MAX_DATA_BYTES } from './sftpRequests';
 
 /** Bytes requested but not yet delivered. Open the SSH channel with a window of the same size. */
-export const DOWNLOAD_WINDOW_BYTES = 3 * 1024 * 1024;
+export const DOWNLOAD_WINDOW_BYTES = 3.5 * 1024 * 1024;
+const WINDOW_BLOCK_COUNT = DOWNLOAD_WINDOW_BYTES / MAX_DATA_BYTES;
+/** A batch shares one SSH packet. A packet for each request costs a third of the CPU time. */
+const BATCH_BLOCK_COUNT = 8;
 
 export interface DownloadOptions {
   path: string;
@@ -42,19 +45,19 @@ export async function downloadFile(
   const pendingBlocks: Promise<Uint8Array[]>[] = [];
   let nextOffset = startOffset;
 
-  function requestBlock(file: SftpFile): void {
-    const block = readBlock(file, nextOffset);
-    // A failure is thrown when its block is due, and is irrelevant once the download has ended.
-    block.catch(noop);
-    pendingBlocks.push(block);
-    nextOffset += MAX_DATA_BYTES;
+  function fillWindow(file: SftpFile): void {
+    while (pendingBlocks.length < WINDOW_BLOCK_COUNT) {
+      const block = readBlock(file, nextOffset);
+      // A failure is thrown when its block is due, and is irrelevant once the download has ended.
+      block.catch(noop);
+      pendingBlocks.push(block);
+      nextOffset += MAX_DATA_BYTES;
+    }
   }
 
   try {
     const file = await rejectOnAbort(opening, signal);
-    while (nextOffset < startOffset + DOWNLOAD_WINDOW_BYTES) {
-      requestBlock(file);
-    }
+    fillWindow(file);
     for (let block = pendingBlocks.shift(); block; block = pendingBlocks.shift()) {
       const chunks = await rejectOnAbort(block, signal);
       for (const chunk of chunks) {
@@ -63,7 +66,9 @@ export async function downloadFile(
       if (sumBy(chunks, (chunk) => chunk.length) < MAX_DATA_BYTES) {
         return;
       }
-      requestBlock(file);
+      if (pendingBlocks.length <= WINDOW_BLOCK_COUNT - BATCH_BLOCK_COUNT) {
+        fillWindow(file);
+      }
     }
   } finally {
     // Not awaited: the response queues behind every pending read, and cannot change the result.

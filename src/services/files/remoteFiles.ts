@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import { coalesceWrites } from '../../protocols/coalesceWrites';
 import { DOWNLOAD_WINDOW_BYTES } from '../../protocols/sftp/downloadFile';
 import { openSftpClient } from '../../protocols/sftp/openSftpClient';
 import type { SftpAttributes, SftpClient } from '../../protocols/sftp/sftp.types';
@@ -24,7 +25,7 @@ export async function runWithSftp<Result>(
   // A stream that opens after an abort is closed by `openSftpClient`.
   const opening = host
     .openSubsystem('sftp', { windowBytes: DOWNLOAD_WINDOW_BYTES })
-    .then((stream) => openSftpClient(stream, signal));
+    .then((stream) => openSftpClient(coalesceWrites(stream), signal));
   const sftp = await rejectOnAbort(opening, signal);
   try {
     return await task(sftp);
