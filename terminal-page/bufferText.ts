@@ -11,7 +11,7 @@ const SYMBOL_PATTERN = /\p{Co}/gu;
 const WORD_SEPARATOR_PATTERN = /[\s"'`()<>[\]{},;|\u2500-\u259f]/;
 const LINK_SEPARATOR_PATTERN = /[\s"`<>\u2500-\u259f]/;
 
-export type TextGrid = Pick<Terminal, 'cols' | 'rows'> & { buffer: { active: IBuffer } };
+type TextGrid = Pick<Terminal, 'cols' | 'rows'> & { buffer: { active: IBuffer } };
 
 /** Inclusive cell indexes. A cell's index is `bufferRow * cols + column`. */
 export interface CellRange {

@@ -4,7 +4,7 @@ const LONG_PRESS_DELAY_MS = 450;
 const TOUCH_SLOP_PX = 8;
 const VELOCITY_WINDOW_MS = 100;
 
-export interface GestureHandlers {
+interface GestureHandlers {
   /** Returns true if the touch only stops a fling, and so is not a tap. */
   onTouchStart: () => boolean;
   onTap: (point: Point) => void;

@@ -15,7 +15,7 @@ export type FieldEvent =
   /** The remote line changed by other means, such as the key bar or a paste. */
   | { type: 'reset' };
 
-export interface FieldState {
+interface FieldState {
   /** What the field must contain after the event. */
   value: string;
   isComposing: boolean;
@@ -24,7 +24,7 @@ export interface FieldState {
   wasSpaceDeleted: boolean;
 }
 
-export interface Translation {
+interface Translation {
   state: FieldState;
   /** The input for the host. */
   text: string;

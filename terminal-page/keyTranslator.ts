@@ -14,7 +14,7 @@ export interface KeyDown {
   metaKey: boolean;
 }
 
-export type KeyAction = { type: 'key'; keyPress: KeyPress } | { type: 'command'; key: string };
+type KeyAction = { type: 'key'; keyPress: KeyPress } | { type: 'command'; key: string };
 
 /** Returns the unmodified US-layout character of the letter, digit and period keys. */
 function getBaseCharacter(code: string): string | undefined {

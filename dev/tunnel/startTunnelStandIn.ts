@@ -16,7 +16,7 @@ const MAX_CLIENT_MESSAGE_BYTES = 16 * 1024;
 /** A prime, so that message boundaries do not align with SSH packets. */
 const MAX_SERVER_MESSAGE_BYTES = 4093;
 
-export interface TunnelStandInOptions {
+interface TunnelStandInOptions {
   /** The loopback port that the tunnel's ingress rule targets. */
   targetPort: number;
   /** The answer to a missing or wrong token. Default: 302. */
@@ -24,7 +24,7 @@ export interface TunnelStandInOptions {
   pingIntervalMs?: number;
 }
 
-export interface TunnelStandIn {
+interface TunnelStandIn {
   hostname: string;
   port: number;
   clientId: string;

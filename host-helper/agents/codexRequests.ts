@@ -32,9 +32,9 @@ const plainCommandSchema = z.object({
 });
 const questionListSchema = z.array(agentQuestionSchema.extend({ id: z.string() }));
 
-export type FileChanges = z.infer<typeof fileChangeListSchema>;
+type FileChanges = z.infer<typeof fileChangeListSchema>;
 
-export interface CodexRequest {
+interface CodexRequest {
   content: EventContent;
   /** Returns the JSON-RPC result. Absent if the request can be answered only in the terminal. */
   formatResult?: (answer: Answer) => object;

@@ -3,7 +3,7 @@ import type { Agent } from '../../src/protocols/envelope/payloads';
 /** Identifies the host helper's entries in a settings file. */
 export const HOOK_COMMAND_PREFIX = '"$HOME/.holdfast/helper" handle-hook';
 
-export type HookAgent = Exclude<Agent, 'opencode'>;
+type HookAgent = Exclude<Agent, 'opencode'>;
 
 interface HookDeclaration {
   matcher?: string;

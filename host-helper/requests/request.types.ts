@@ -7,7 +7,7 @@ export interface RequestSource {
 }
 
 /** The channel back to the agent that is waiting for an answer. */
-export interface Responder {
+interface Responder {
   /** Resolves with false if the agent no longer waits for it. */
   applyAnswer(answer: Answer): Promise<boolean>;
   /** Called once the request has ended, with or without an answer. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-export interface Disclosure {
+interface Disclosure {
   isOpen: boolean;
   onOpen: () => void;
   onClose: () => void;

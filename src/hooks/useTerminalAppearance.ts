@@ -6,7 +6,7 @@ import { useTerminalFont } from './useTerminalFont';
 import { useTheme } from './useThemeStore';
 
 /** `colors` and `font` are sent to the page whenever their identity changes. */
-export interface TerminalAppearance {
+interface TerminalAppearance {
   colors: TerminalColors;
   fontSize: number;
   /** Absent for JetBrains Mono, which is part of the page. */

@@ -20,7 +20,7 @@ interface Cipher<Bytes> {
 }
 
 /** The part of Node's crypto API that react-native-quick-crypto has too. `Bytes` is its Buffer. */
-export interface NodeStyleCrypto<Bytes extends Uint8Array> {
+interface NodeStyleCrypto<Bytes extends Uint8Array> {
   createHash(algorithm: HashAlgorithm): Digest;
   createHmac(algorithm: HashAlgorithm, key: Bytes): Digest;
   createCipheriv(

@@ -1,6 +1,6 @@
 import type { PurchaseResult } from '../types/entitlement.types';
 
-export interface PricingPhase {
+interface PricingPhase {
   displayPrice: string;
   isFree: boolean;
   /** An ISO 8601 duration, such as `P1W`. */

@@ -1,5 +1,5 @@
 /** Reassembles a stream's chunks into fields of known length, copying each byte at most once. */
-export interface ByteQueue {
+interface ByteQueue {
   appendBytes: (bytes: Uint8Array) => void;
   /** Removes and returns `byteCount` bytes, or returns undefined while fewer are queued. */
   takeBytes: (byteCount: number) => Uint8Array | undefined;

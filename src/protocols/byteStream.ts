@@ -7,7 +7,7 @@ export interface ByteStreamHandlers {
 }
 
 /** The operations that a socket, a WebSocket or an SSH channel supplies to a ByteStream. */
-export interface ByteStreamBackend {
+interface ByteStreamBackend {
   /** Takes ownership of `bytes`. A write failure is reported through `onClose`. */
   write: (bytes: Uint8Array) => void;
   /** Omitted by a backend that does not report its queue, whose writes count as sent at once. */
@@ -26,7 +26,7 @@ export interface ByteStream extends ByteStreamBackend {
   setHandlers: (handlers: ByteStreamHandlers) => void;
 }
 
-export interface ByteStreamSource {
+interface ByteStreamSource {
   stream: ByteStream;
   emitData: (bytes: Uint8Array) => void;
   emitClose: (error?: AppError) => void;

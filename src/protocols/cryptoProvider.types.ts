@@ -1,6 +1,6 @@
 export type HashAlgorithm = 'sha256' | 'sha384' | 'sha512';
 
-export interface IncrementalHash {
+interface IncrementalHash {
   update: (bytes: Uint8Array) => void;
   digest: () => Uint8Array;
 }
@@ -10,13 +10,13 @@ export interface StreamCipher {
 }
 
 /** The length of `key`, 16 or 32 bytes, selects AES-128 or AES-256. */
-export interface AesGcmParameters {
+interface AesGcmParameters {
   key: Uint8Array;
   nonce: Uint8Array;
   associatedData: Uint8Array;
 }
 
-export interface ScryptParameters {
+interface ScryptParameters {
   salt: Uint8Array;
   cost: number;
   blockSize: number;

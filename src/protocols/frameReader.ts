@@ -13,7 +13,7 @@ export interface FrameFormat {
 }
 
 /** Splits a stream into length-prefixed frames. The format may change between frames. */
-export interface FrameReader {
+interface FrameReader {
   appendBytes: (bytes: Uint8Array) => void;
   /** Returns the next frame's body, or undefined while it is incomplete. */
   readFrame: (format: FrameFormat) => Uint8Array | undefined;

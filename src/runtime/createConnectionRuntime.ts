@@ -7,8 +7,6 @@ import {
 import { createConnectionStore } from '../store/connectionStore';
 import type { CoreRuntime } from './createCoreRuntime';
 
-export type ConnectionRuntime = ReturnType<typeof createConnectionRuntime>;
-
 /** Builds the shared SSH connections, their prompts and the pinned host keys. */
 export function createConnectionRuntime(core: CoreRuntime) {
   const { adapters, database, hostRepository, credentialService, errorReporter, lifecycle } = core;

@@ -1,7 +1,7 @@
 import type { TrackingPermission } from '../platform/privacy.types';
 import type { SettingsService } from './settings.service';
 
-export interface AttributionService {
+interface AttributionService {
   /** Allowing it asks for the OS permission, which the user may refuse. */
   setAllowed: (isAllowed: boolean) => Promise<'saved' | 'permissionRefused'>;
   /** Turns attribution off if the permission was withdrawn in the OS settings. */

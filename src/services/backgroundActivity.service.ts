@@ -11,7 +11,7 @@ import { runExclusive } from '../utils/runExclusive';
 /** The notification names the first of these that has a hold. */
 const HOLD_REASONS = ['downloads', 'sessions', 'inbox'] as const;
 
-export type HoldReason = (typeof HOLD_REASONS)[number];
+type HoldReason = (typeof HOLD_REASONS)[number];
 
 export interface BackgroundActivityService {
   /** Keeps the foreground service running until every hold's returned function has been called. */

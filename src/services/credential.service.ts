@@ -6,7 +6,7 @@ import type { Database } from './storage/database';
 import type { SecretStorage } from './storage/secretStorage';
 
 /** With an `id`, replaces that credential; without one, creates a credential. */
-export type CredentialInput = Partial<Credential> & Pick<Credential, 'kind'>;
+type CredentialInput = Partial<Credential> & Pick<Credential, 'kind'>;
 
 export interface CredentialService {
   listCredentials: () => readonly Credential[];

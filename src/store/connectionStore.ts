@@ -5,7 +5,7 @@ import type {
 } from '../services/connections/connection.types';
 import { createDerivedStore } from './createDerivedStore';
 
-export interface ConnectionState {
+interface ConnectionState {
   /** Oldest first. */
   prompts: readonly ConnectionPrompt[];
   /** A host that is neither connected nor connecting is absent. */

@@ -3,7 +3,7 @@ import type { KeyService, SshKey } from '../services/keys/key.service';
 import type { Credential } from '../types/credential.types';
 import { createDerivedStore } from './createDerivedStore';
 
-export interface CredentialState {
+interface CredentialState {
   credentials: readonly Credential[];
   keys: readonly SshKey[];
 }

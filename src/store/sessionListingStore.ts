@@ -2,7 +2,7 @@ import type { SessionListingService } from '../services/sessions/sessionService.
 import type { SessionListing } from '../types/session.types';
 import { createDerivedStore } from './createDerivedStore';
 
-export interface SessionListingState {
+interface SessionListingState {
   listingsByHostId: ReadonlyMap<string, SessionListing>;
 }
 

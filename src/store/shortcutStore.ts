@@ -2,7 +2,7 @@ import type { ShortcutService } from '../services/shortcuts/shortcut.service';
 import type { Shortcut } from '../types/shortcut.types';
 import { createDerivedStore } from './createDerivedStore';
 
-export interface ShortcutState {
+interface ShortcutState {
   shortcuts: readonly Shortcut[];
 }
 

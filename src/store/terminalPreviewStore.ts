@@ -1,7 +1,7 @@
 import type { TerminalService } from '../services/terminal/terminal.service';
 import { createDerivedStore } from './createDerivedStore';
 
-export interface TerminalPreviewState {
+interface TerminalPreviewState {
   /** The last four meaningful lines of each open session. */
   linesBySessionId: ReadonlyMap<string, readonly string[]>;
 }

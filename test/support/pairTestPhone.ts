@@ -10,7 +10,7 @@ import type { HostHelper } from './createHostHelper';
 const WAIT_TIMEOUT_MS = 100_000;
 
 type RelayItem = components['schemas']['InboxItem'];
-export type ReceivedItem = EnvelopeContext & ReturnType<typeof openEvent>;
+type ReceivedItem = EnvelopeContext & ReturnType<typeof openEvent>;
 export type TestPhone = ReturnType<typeof createTestPhone>;
 
 /** The phone's side of the relay protocol, without the app. */

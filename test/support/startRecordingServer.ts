@@ -3,7 +3,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import { text } from 'node:stream/consumers';
 import { listenOnLoopback, LOOPBACK_ADDRESS } from '../../dev/loopback';
 
-export type RecordedRequest = Pick<IncomingMessage, 'method' | 'url' | 'headers'> & {
+type RecordedRequest = Pick<IncomingMessage, 'method' | 'url' | 'headers'> & {
   body: string;
 };
 export type RecordingServer = Awaited<ReturnType<typeof startRecordingServer>>;

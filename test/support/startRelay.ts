@@ -11,7 +11,7 @@ const LISTENING_LOG_PATTERN = /"port":(\d+).*"relay listening"/;
 /** Every local client has the same address, so the per-address limits must not apply. */
 const UNREACHABLE_LIMIT = String(Number.MAX_SAFE_INTEGER);
 
-export interface RelayOptions {
+interface RelayOptions {
   /** Defaults to an ephemeral port. */
   port?: number;
   host?: string;

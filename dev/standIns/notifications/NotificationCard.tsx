@@ -6,7 +6,7 @@ import type { StandInPushChannel } from './standInPushChannel';
 
 const TAP = { type: 'open', opensApp: true } as const;
 
-export interface NotificationCardProps {
+interface NotificationCardProps {
   channel: StandInPushChannel;
   notification: LocalNotification;
   /** On the lock screen: asks for the unlock, and calls `onUnlock` if the user passes it. */

@@ -13,7 +13,7 @@ const STATE_KEY = 'notifications/state';
 const PERMISSION_KEY = 'notifications/permission';
 
 export type StandInPushChannel = ReturnType<typeof createStandInPushChannel>;
-export type PressedButton = Pick<NotificationButton, 'type' | 'opensApp'>;
+type PressedButton = Pick<NotificationButton, 'type' | 'opensApp'>;
 
 interface StandInPushOptions {
   device: DeviceInfo;

@@ -21,7 +21,7 @@ interface PushGatewayOptions {
   apnsTopic?: string;
 }
 
-export interface PushMessage {
+interface PushMessage {
   registration: Schemas['PushRegistration'];
   computerName: string;
   expiresAt: Date;

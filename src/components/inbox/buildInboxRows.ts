@@ -5,12 +5,12 @@ import type { InboxItem } from '../../types/inbox.types';
 
 const MAX_RECENT_ITEM_COUNT = 5;
 
-export interface WaitingRow {
+interface WaitingRow {
   type: 'waiting';
   item: InboxItem;
 }
 
-export interface ResolvedRow {
+interface ResolvedRow {
   type: 'resolved';
   item: InboxItem;
   /** The row's position in its section. */

@@ -7,7 +7,7 @@ import type { RootStackParamList } from '../../types/navigation.types';
 type FieldName = keyof (typeof englishResources)['privacy']['stored']['fields'];
 type RecordGroup = RootStackParamList['StoredRecords']['group'];
 
-export type StoredField = [name: FieldName, value: string | number | undefined];
+type StoredField = [name: FieldName, value: string | number | undefined];
 
 export interface RecordDescription {
   key: string;

@@ -5,7 +5,7 @@ import { pickSessionTarget } from '../../services/sessions/sessionTarget';
 import type { OpenSession } from '../../types/session.types';
 import type { IconName } from '../ui/Icon';
 
-export interface MenuTile {
+interface MenuTile {
   label: string;
   icon: IconName;
   badge?: string;

@@ -107,7 +107,7 @@ export const helperStatusSchema = z.object({
 export const sentTestSchema = z.object({ itemId: z.string() });
 
 /** The transcript that an agent last reported from a pane. */
-export const paneTranscriptSchema = paneSchema.required().extend({
+const paneTranscriptSchema = paneSchema.required().extend({
   agent: agentSchema,
   transcriptPath: z.string(),
   reportedAt: z.iso.datetime(),

@@ -23,7 +23,7 @@ export interface PairingOffer {
   username: string;
 }
 
-export interface PairingAgreement {
+interface PairingAgreement {
   pairingSecret: string;
   /** Shown on both sides. Equal codes prove that the claim came from the user's phone. */
   confirmationCode: string;

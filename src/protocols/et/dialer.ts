@@ -13,7 +13,7 @@ interface DialerOptions {
 }
 
 /** Starts overlapping connection attempts until one succeeds, then cancels the others. */
-export interface Dialer {
+interface Dialer {
   /** Schedules the next attempt `delayMs` from now. Attempts in progress continue. */
   startDialing: (delayMs: number) => void;
   stopDialing: () => void;

@@ -22,14 +22,14 @@ import type { ReceiveBuffer } from './receiveBuffer';
 import type { SendBuffer } from './sendBuffer';
 
 /** The state that outlives each TCP connection. */
-export interface EtSessionState {
+interface EtSessionState {
   clientId: string;
   sendBuffer: SendBuffer;
   receiveBuffer: ReceiveBuffer;
   maxCatchUpBytes: number;
 }
 
-export interface EtConnectionHandlers {
+interface EtConnectionHandlers {
   /** Bytes have arrived, and any packets that they complete are in the receive buffer. */
   onReceive: () => void;
   /** The stream has ended. Another connection can recover the session. */

@@ -26,7 +26,7 @@ export interface EtLinkOptions extends Omit<TerminalTransportHandlers, 'onOutput
   onPacket: (packet: EtPacket) => void;
 }
 
-export interface EtLink {
+interface EtLink {
   sendPacket: (packet: EtPacket) => void;
   pauseOutput: () => void;
   resumeOutput: () => void;

@@ -13,7 +13,7 @@ interface LinkMonitorHandlers extends Pick<TerminalTransportHandlers, 'onLinkCha
   onTimeout: () => void;
 }
 
-export interface LinkMonitor {
+interface LinkMonitor {
   recordContact: () => void;
   /** Restarts the timeout, which is longer while `isRecovering`. */
   restartTimeout: (state: { isRecovering: boolean }) => void;

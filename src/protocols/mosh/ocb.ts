@@ -5,7 +5,7 @@ const BLOCK_BYTES = 16;
 export const OCB_NONCE_BYTES = 12;
 export const OCB_TAG_BYTES = 16;
 
-export interface OcbCipher {
+interface OcbCipher {
   /** Returns the ciphertext followed by the tag. */
   encrypt: (nonce: Uint8Array, plaintext: Uint8Array) => Uint8Array;
   /** Returns undefined if the tag at the end of `sealed` does not verify. */

@@ -20,7 +20,7 @@ export interface Timestamps {
   timestampReply?: number;
 }
 
-export interface Packet extends Timestamps {
+interface Packet extends Timestamps {
   sequenceNumber: number;
   fragment: Fragment;
 }

@@ -25,7 +25,7 @@ export interface SshChannel {
   close: () => void;
 }
 
-export interface SshSessionOptions {
+interface SshSessionOptions {
   /** Interpreted by the login shell. Without it, the channel runs that shell itself. */
   commandLine?: string;
   ptySize?: TerminalSize;

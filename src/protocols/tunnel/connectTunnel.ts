@@ -13,7 +13,7 @@ const HEADER_VALUE_PATTERN = /^[!-~]+$/;
 const TOKEN_REFUSED_STATUSES = [200, 302, 401, 403];
 const MIN_SERVER_ERROR_STATUS = 500;
 
-export interface TunnelOptions {
+interface TunnelOptions {
   connectWebSocket: ConnectWebSocket;
   hostname: string;
   clientId: string;

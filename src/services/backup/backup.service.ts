@@ -16,7 +16,7 @@ export const MAX_BACKUP_BYTES = 16_000_000;
 const BYTES_PER_MEGABYTE = 1_000_000;
 const EXPORT_DIRECTORY = 'backups';
 
-export interface ExportOptions {
+interface ExportOptions {
   passphrase: string;
   shouldIncludeCredentials: boolean;
 }
@@ -26,7 +26,7 @@ export interface BackupFile {
   sealedBackup: SealedBackup;
 }
 
-export interface BackupService {
+interface BackupService {
   /** Opens the share sheet with the file, and resolves with its name. */
   exportBackup: (options: ExportOptions) => Promise<string>;
   /** The receiving app may read a file after the share sheet closes, so it stays until a relaunch. */

@@ -11,7 +11,7 @@ const SECRET_ID_PREFIX = 'chat-draft-';
 const SAVE_DELAY_MS = 300;
 
 /** One unsent message per session. It can quote code or secrets, so it is in the secure store. */
-export interface DraftService {
+interface DraftService {
   loadDraft: (target: SessionTarget) => Promise<void>;
   getDraft: (target: SessionTarget) => string;
   /** Takes effect at once, and is saved after SAVE_DELAY_MS without another change. */

@@ -18,7 +18,7 @@ export interface Dictation {
   cancelDictation: () => void;
 }
 
-export interface DictationService {
+interface DictationService {
   startDictation: (listeners: DictationListeners) => Dictation;
 }
 

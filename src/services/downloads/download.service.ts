@@ -14,7 +14,7 @@ import type { DownloadJob } from './runDownload';
 import { runDownload } from './runDownload';
 
 /** `remotePath` is absolute. */
-export type DownloadRequest = Pick<Download, 'hostId' | 'hostName' | 'remotePath'>;
+type DownloadRequest = Pick<Download, 'hostId' | 'hostName' | 'remotePath'>;
 
 export interface DownloadService {
   /** Newest first. */

@@ -18,7 +18,7 @@ const MIN_MONOSPACED_GLYPH_SHARE = 0.4;
 
 type Tables = ReadonlyMap<string, DataView>;
 
-export interface FontMetadata extends Pick<ImportedFont, 'format' | 'isMonospaced'> {
+interface FontMetadata extends Pick<ImportedFont, 'format' | 'isMonospaced'> {
   /** Empty if the font has no Unicode full name. */
   name: string;
 }

@@ -4,7 +4,7 @@ const URL_SCHEME = /^(?:ssh|mosh):\/\//i;
 const WORD = /(?:"[^"]*"|'[^']*'|[^\s"'])+/g;
 const MAX_TEXT_LENGTH = 2_000;
 
-export interface SshDestination {
+interface SshDestination {
   hostname: string;
   username?: string;
   /** Not range-checked: the form reports an invalid port beside its field. */

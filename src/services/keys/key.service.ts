@@ -14,7 +14,7 @@ export interface SshKey {
   fingerprint: string;
 }
 
-export interface KeyImport {
+interface KeyImport {
   keyText: string;
   passphrase?: string;
   /** Used if the key has no comment. */

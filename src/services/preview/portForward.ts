@@ -7,8 +7,8 @@ import { hasErrorCode, toAppError } from '../../utils/appError';
 import { isRetryableConnectError } from '../connections/connectErrors';
 import type { RemoteHost } from '../connections/connection.types';
 import type { ErrorReporter } from '../errorReporter';
-import type { AttemptResult } from '../relay/retryLoop';
-import { createRetryLoop } from '../relay/retryLoop';
+import type { AttemptResult } from '../retryLoop';
+import { createRetryLoop } from '../retryLoop';
 import { pipeStream } from './pipeStream';
 
 export const EPHEMERAL_PORT = 0;
@@ -20,7 +20,7 @@ interface PortForwardDependencies {
   errorReporter: ErrorReporter;
 }
 
-export interface PortForwardOptions {
+interface PortForwardOptions {
   openForward: RemoteHost['openForward'];
   remotePort: number;
   /** An ephemeral port is used if this one is taken or privileged. */

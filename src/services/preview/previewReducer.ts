@@ -2,7 +2,7 @@ import type { BrowserPage } from '../../platform/browser.types';
 import type { AppError } from '../../utils/appError';
 import { getForwardedPath, toLocalUrl } from './previewAddress';
 
-export interface PreviewState {
+interface PreviewState {
   /** The last path visited on the forwarded server. */
   path: string;
   /** Absent until the forward is first ready. */
@@ -12,7 +12,7 @@ export interface PreviewState {
   forwardError?: AppError;
 }
 
-export type PreviewEvent =
+type PreviewEvent =
   | { type: 'forwardReady'; localPort: number }
   | { type: 'forwardFailed' | 'pageFailed'; error: AppError }
   | { type: 'pageChanged'; page: BrowserPage }

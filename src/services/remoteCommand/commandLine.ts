@@ -23,7 +23,7 @@ const EXTRA_PATH_DIRECTORIES = [
 /** Special to printf, or inside single quotes to some login shell: fish's `\`, tcsh's `!`. */
 const UNSAFE_CHARACTERS = /[^ -~]|['\\!%]/gu;
 
-export interface CommandInvocation {
+interface CommandInvocation {
   commandLine: string;
   /** Sent before the command's own stdin. */
   stdinPrefix?: Uint8Array;
@@ -35,7 +35,7 @@ export function quoteShellWord(text: string): string {
 }
 
 /** Returns `command` as self-contained input for `sh -c`, with its arguments and PATH set. */
-export function buildShellScript({ script, args = [] }: RemoteCommand): string {
+function buildShellScript({ script, args = [] }: RemoteCommand): string {
   const nulIndex = args.findIndex((argument) => argument.includes('\0'));
   if (nulIndex !== -1) {
     throw new AppError('commandFailed', `args[${nulIndex}] contains a NUL character`);

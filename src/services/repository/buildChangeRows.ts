@@ -4,7 +4,7 @@ import type { ChangeGroup, RepositoryChanges } from './readChanges';
 import { CHANGE_GROUPS } from './readChanges';
 
 /** Adjacent collapsed files share a card, whose ends `isFirst` and `isLast` mark. */
-export interface FileHeaderRow {
+interface FileHeaderRow {
   type: 'header';
   key: string;
   file: DiffFile;

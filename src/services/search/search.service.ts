@@ -12,7 +12,7 @@ export const MAX_CONCURRENT_REFRESH_COUNT = 6;
 const LISTING_MAX_AGE_MS = 10_000;
 
 /** `signedOut`: the host needs the user, for a prompt or a corrected setting. */
-export type RefreshFailure = 'offline' | 'signedOut';
+type RefreshFailure = 'offline' | 'signedOut';
 
 export interface SearchState {
   isOpen: boolean;

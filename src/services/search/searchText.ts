@@ -15,7 +15,7 @@ const LETTER_REPLACEMENTS: Partial<Record<string, string>> = {
 };
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

@@ -8,7 +8,7 @@ import { isRetryableSessionError } from './sessionErrors';
 import type { TransportEvent } from './sessionReducer';
 import type { TransportSlot } from './transportSlot';
 
-export interface AttemptOptions {
+interface AttemptOptions {
   backend: SessionBackend;
   slot: TransportSlot;
   /** Aborted when the attempt or its transport has been replaced. */

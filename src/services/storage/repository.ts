@@ -33,7 +33,7 @@ export interface Repository<Item extends StoredRecord> {
   onChange: (listener: () => void) => Unsubscribe;
 }
 
-export interface RepositorySource<Item extends StoredRecord> {
+interface RepositorySource<Item extends StoredRecord> {
   repository: Repository<Item>;
   /** Fills the repository from its share of `entries`, and returns those it cannot parse. */
   loadEntries: (entries: readonly StorageEntry[]) => StorageEntry[];

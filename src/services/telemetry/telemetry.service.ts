@@ -24,7 +24,7 @@ interface TelemetryDependencies {
 }
 
 /** No method fails: a user can do nothing about an event that was not stored or delivered. */
-export interface TelemetryService {
+interface TelemetryService {
   countUsage: (name: UsageEventName) => void;
   /** Resolves once the event is stored, so that the next launch can send it. */
   reportCrash: (error: unknown) => Promise<void>;

@@ -14,7 +14,7 @@ import { startStandInDaemon } from './startStandInDaemon';
 
 const STAND_IN_TERMINAL_PATH = path.join(__dirname, 'etterminalStandIn.mjs');
 
-export interface EtServerOptions {
+interface EtServerOptions {
   /** Defaults to the first etserver on PATH. `null`, or none on PATH, selects the stand-in. */
   etserverPath?: string | null;
   host?: string;

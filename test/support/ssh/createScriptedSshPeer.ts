@@ -20,7 +20,7 @@ const DEFAULT_KEX_NAMES = ['curve25519-sha256', 'kex-strict-s-v00@openssh.com'];
 export const HOST_SECRET_KEY = new Uint8Array(32).fill(1);
 export const OTHER_SECRET_KEY = new Uint8Array(32).fill(2);
 
-export type MessageHandler = (peer: ScriptedSshPeer, reader: WireReader) => void;
+type MessageHandler = (peer: ScriptedSshPeer, reader: WireReader) => void;
 
 /** Read at each use, so a test can change it while a connection is open. */
 export interface SshScript {

@@ -24,7 +24,7 @@ export interface AuthContext extends Pick<
   sendRequest: (messageType: number, ...fields: WireField[]) => Promise<SshMessage>;
 }
 
-export type AuthResult =
+type AuthResult =
   | { outcome: 'success' }
   /** The method has no credential to send, or the server has no challenge for it. */
   | { outcome: 'unavailable' }

@@ -13,7 +13,7 @@ const KEY_LABELS: Record<Direction, Record<KeyPurpose, string>> = {
   serverToClient: { iv: 'B', encryption: 'D', integrity: 'F' },
 };
 
-export interface KeyMaterial {
+interface KeyMaterial {
   sharedSecret: WireField;
   exchangeHash: Uint8Array;
   sessionId: Uint8Array;

@@ -20,7 +20,7 @@ import { createTransportOpener } from './transportOpener';
 
 const LOGIN_SHELL_COMMAND = { script: 'exec "${SHELL:-sh}" -l' };
 
-export interface SessionBackendDependencies {
+interface SessionBackendDependencies {
   connectTcp: ConnectTcp;
   openDatagramSocket: OpenDatagramSocket;
   secretStorage: SecretStorage;
