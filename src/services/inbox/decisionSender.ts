@@ -1,8 +1,8 @@
 import type { InboxItem } from '../../types/inbox.types';
 import type { RelayService } from '../relay/relay.service';
 import { hasRelayCode, isRelayFailure } from '../relay/relayClient';
-import type { RetryLoop, RetryLoopDependencies } from '../relay/retryLoop';
-import { createRetryLoop } from '../relay/retryLoop';
+import type { RetryLoop, RetryLoopDependencies } from '../retryLoop';
+import { createRetryLoop } from '../retryLoop';
 import type { InboxCache } from './inboxCache';
 import { applyConflict, applyExpiry, isAwaitingOutcome, updateDecision } from './itemTransitions';
 

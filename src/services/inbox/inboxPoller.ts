@@ -6,7 +6,7 @@ import { toAppError } from '../../utils/appError';
 import type { BackgroundActivityService } from '../backgroundActivity.service';
 import type { ErrorReporter } from '../errorReporter';
 import type { PairingRegistry } from '../pairing/pairingRegistry';
-import { createRetryLoop } from '../relay/retryLoop';
+import { createRetryLoop } from '../retryLoop';
 import type { SettingsService } from '../settings.service';
 import type { InboxFeed } from './inboxFeed';
 

@@ -5,8 +5,8 @@ import type { Unsubscribe } from '../../types/subscription.types';
 import type { AppError } from '../../utils/appError';
 import { hasErrorCode, toAppError } from '../../utils/appError';
 import { isRetryableConnectError } from '../connections/connectErrors';
-import type { RetryLoopDependencies } from '../relay/retryLoop';
-import { createRetryLoop } from '../relay/retryLoop';
+import type { RetryLoopDependencies } from '../retryLoop';
+import { createRetryLoop } from '../retryLoop';
 import type { Frame } from './captureFrame';
 import { captureFrame } from './captureFrame';
 

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import type { PushToken } from '../../platform/push.types';
-import type { AttemptResult } from '../relay/retryLoop';
-import { createRetryLoop } from '../relay/retryLoop';
+import type { AttemptResult } from '../retryLoop';
+import { createRetryLoop } from '../retryLoop';
 import type { NotificationDependencies, NotificationState } from './notificationService.types';
 
 interface StateAccess {

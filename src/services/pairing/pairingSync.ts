@@ -2,8 +2,8 @@ import type { i18n as I18n } from 'i18next';
 import type { Pairing } from '../../types/pairing.types';
 import type { RelayService } from '../relay/relay.service';
 import type { StoredDevice } from '../relay/relaySchemas';
-import type { RetryLoopDependencies } from '../relay/retryLoop';
-import { createRetryLoop } from '../relay/retryLoop';
+import type { RetryLoopDependencies } from '../retryLoop';
+import { createRetryLoop } from '../retryLoop';
 import type { PairedComputer, PairingRegistry } from './pairingRegistry';
 
 /** A pairing that is still `pending` after this time was interrupted, and is removed. */

@@ -1,7 +1,7 @@
-import type { PlatformAdapters } from '../../platform/platformAdapters.types';
-import { getJitteredBackoffDelayMs } from '../../utils/backoff';
-import type { ErrorReporter } from '../errorReporter';
-import { isRelayFailure } from './relayClient';
+import type { PlatformAdapters } from '../platform/platformAdapters.types';
+import { getJitteredBackoffDelayMs } from '../utils/backoff';
+import type { ErrorReporter } from './errorReporter';
+import { isRelayFailure } from './relay/relayClient';
 
 /** `retry` runs the next attempt after a backoff delay, as a rejection does; `continue`, at once. */
 export type AttemptResult = 'done' | 'retry' | 'continue';

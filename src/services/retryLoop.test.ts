@@ -1,5 +1,5 @@
-import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
-import { AppError } from '../../utils/appError';
+import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
+import { AppError } from '../utils/appError';
 import { createRetryLoop } from './retryLoop';
 
 function startFailingLoop(error = new AppError('relayUnreachable', 'refused')) {
