@@ -6,7 +6,7 @@ interface ChangeSource {
   onChange: (listener: () => void) => Unsubscribe;
 }
 
-/** Creates a store that calls `readState` after each change in `sources`, and lives as they do. */
+/** Creates a store that calls `readState` after each change in `sources`, and never unsubscribes. */
 export function createDerivedStore<State extends object>(
   sources: readonly ChangeSource[],
   readState: () => State,

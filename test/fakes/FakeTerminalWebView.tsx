@@ -3,7 +3,7 @@ import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import type { TerminalWebViewProps } from '../../src/platform/terminalWebView.types';
 
-/** Runs no page. A test speaks for it with `fireEvent(view, 'message', text)`. */
+/** Runs no page. A test sends its messages with `fireEvent(view, 'message', text)`. */
 export function FakeTerminalWebView({ label, ref }: TerminalWebViewProps) {
   useImperativeHandle(ref, () => ({ postMessage: noop, requestFocus: noop }), []);
   return <View aria-label={label} />;

@@ -6,7 +6,7 @@ import { createFakeSecureStore } from '../fakes/fakeStorage';
 import { setUpInbox } from './inbox/setUpInbox';
 import { waitUntil } from './waitUntil';
 
-/** A test plays the Swift code by writing to `decisions`. */
+/** A test simulates the Swift code by writing to `decisions`. */
 function createFakeResponder() {
   const decisions = new Map<string, string>();
   return {

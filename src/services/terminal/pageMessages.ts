@@ -14,7 +14,7 @@ const colorsSchema = z.object({
   cursor: colorSchema,
   palette: z.array(colorSchema).length(16),
 });
-/** TTF or OTF files. Without a bold file, the browser thickens the regular one. */
+/** TTF or OTF files. Without a bold file, the browser synthesizes bold. */
 const fontSchema = z.object({ regularBase64: z.string(), boldBase64: z.string().optional() });
 const viewStateSchema = z.object({ hasSelection: z.boolean(), isScrolledBack: z.boolean() });
 const viewCommandSchema = z.enum([

@@ -40,7 +40,7 @@ export function createUnreliableTcp(roundTripMs = 0) {
 
   return {
     connectTcp,
-    /** Open connections stay silent for good, as after an address change, and new ones time out. */
+    /** Open connections never deliver data again, as after an address change, and new ones time out. */
     startOutage(): void {
       isLinkUp = false;
       connections.forEach((connection) => (connection.isReachable = false));

@@ -73,7 +73,7 @@ export function requireChallenges(rounds: ChallengeRound[]): SshScript {
   };
 }
 
-/** Shows `url` and gives no verdict, as Tailscale SSH does until the user has visited it. */
+/** Shows `url` and sends no reply, as Tailscale SSH does until the user has visited it. */
 export function requireLinkVisit(url: string): SshScript {
   return {
     handlers: {
