@@ -56,7 +56,7 @@ module.exports = defineConfig([
     extends: [typescriptEslint.configs.strictTypeChecked],
     languageOptions: {
       parserOptions: {
-        project: ['tsconfig.json', '{terminal-page,host-helper,dev}/tsconfig.json'],
+        project: ['tsconfig.json', '{terminal-page,host-helper}/tsconfig.json'],
       },
     },
     rules: {
