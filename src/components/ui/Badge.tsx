@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import type { Tone } from '../../theme/tokens';
-import { getTintedFill, radius } from '../../theme/tokens';
+import { getTintedFill, MAX_COMPACT_FONT_SCALE, radius } from '../../theme/tokens';
 import { AppText } from './AppText';
-
-const MAX_FONT_SCALE = 1.3;
 
 interface BadgeProps {
   label: string;
@@ -19,7 +17,7 @@ export function Badge({ label, tone }: BadgeProps) {
         isMono
         variant="caption"
         color={tone}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.label}
       >
         {label}

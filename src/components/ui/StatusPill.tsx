@@ -1,12 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import type { Tone } from '../../theme/tokens';
-import { getTintedFill, radius, spacing } from '../../theme/tokens';
+import { getTintedFill, MAX_COMPACT_FONT_SCALE, radius, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
-
-const MAX_FONT_SCALE = 1.3;
 
 interface StatusDotProps {
   tone: Tone;
@@ -31,7 +29,7 @@ export function StatusPill({ label, tone, icon }: StatusPillProps) {
         weight="semibold"
         color={tone}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.label}
       >
         {label}
