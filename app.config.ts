@@ -39,7 +39,7 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(languages.map((language) => [language, readNativeTexts(language)])),
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    appleTeamId: z.string().optional().parse(process.env.APPLE_TEAM_ID),
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     entitlements: {
       // Also the keychain access group that the notification service extension can read.
