@@ -20,7 +20,15 @@ router.post('/login', limitRate({ max: 5, windowMs: 60_000 }), logIn);
 
 test.beforeEach(({ app }) => app.openDemo());
 
-test('requests from the inbox', async ({ app, page, t, terminal, backend, captureScreen }) => {
+test('requests from the inbox', async ({
+  app,
+  page,
+  t,
+  terminal,
+  backend,
+  captureScreen,
+  captureVariants,
+}) => {
   const { studio } = backend.hosts;
   await pairDemoHost(app, studio);
   await startDemoAgent(studio);
@@ -32,10 +40,7 @@ test('requests from the inbox', async ({ app, page, t, terminal, backend, captur
 
   await getButton(page, t('inbox:actions.approve')).tap();
   await page.getByRole('radio', { name: /Shared by every instance/ }).tap();
-  await captureScreen('chat-question');
-  await captureScreen('chat-question', { appearance: 'light' });
-  await captureScreen('chat-question', { viewportName: 'small' });
-  await captureScreen('chat-question', { viewportName: 'tablet' });
+  await captureVariants('chat-question');
 
   await page.getByRole('tab', { name: /Codex/ }).tap();
   await page.getByText('I will run the tests.').waitFor();

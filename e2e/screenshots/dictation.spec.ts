@@ -28,10 +28,10 @@ test('dictation in the terminal', async ({ app, page, t, terminal, backend, capt
   await captureScreen('dictation-terminal-error');
 });
 
-test('dictation settings', async ({ page, t, captureScreen }) => {
+test('dictation settings', async ({ page, t, captureScreen, captureVariants }) => {
   await getButton(page, t('settings:title')).tap();
   await page.getByRole('button', { name: t('dictation:title') }).tap();
-  await captureScreen('dictation-settings');
+  await captureVariants('dictation-settings');
 
   await page.getByRole('radio', { name: t('dictation:mode.cloud') }).tap();
   await getField(page, t('provider:address')).fill('http://speech.example.com/v1');

@@ -20,13 +20,12 @@ test.beforeEach(async ({ app, backend, terminal }) => {
   await terminal.openSession(STUDIO.id, 'api');
 });
 
-test('download outcomes', async ({ captureScreen, page, terminal, t }) => {
+test('download outcomes', async ({ captureScreen, captureVariants, page, terminal, t }) => {
   await startDownload({ page, terminal, t });
   await expect(getSheetText(page, t('files:download.state.verified'))).toBeVisible({
     timeout: DOWNLOAD_TIMEOUT_MS,
   });
-  await captureScreen('download-verified');
-  await captureScreen('download-verified', { appearance: 'light' });
+  await captureVariants('download-verified');
 
   await getButton(page, t('files:download.another')).tap();
   await expect(getButton(page, 'src')).toBeVisible();
@@ -40,7 +39,7 @@ test('download outcomes', async ({ captureScreen, page, terminal, t }) => {
   await getButton(page, t('files:download.another')).tap();
   await expect(getButton(page, 'src')).toBeVisible();
   await page.getByRole('dialog').getByRole('button').last().tap();
-  await captureScreen('downloads');
+  await captureVariants('downloads');
   await getButton(page, t('files:downloads.removeAll')).tap();
   await captureScreen('downloads-remove');
   await getButton(page, t('files:downloads.remove')).tap();
@@ -59,7 +58,6 @@ test('interrupted download', async ({ app, backend, captureScreen, page, termina
     timeout: DOWNLOAD_TIMEOUT_MS,
   });
   await captureScreen('download-mismatch');
-  await captureScreen('download-mismatch', { viewportName: 'small' });
 });
 
 test('attachments', async ({ app, captureScreen, page, terminal, t }) => {
@@ -77,7 +75,7 @@ test('attachments', async ({ app, captureScreen, page, terminal, t }) => {
   await captureScreen('attachment-sending');
 });
 
-test('changes', async ({ app, backend, captureScreen, page, terminal, t }) => {
+test('changes', async ({ app, backend, captureScreen, captureVariants, page, terminal, t }) => {
   async function changeRepository(script: string, expectedText: string) {
     await backend.hosts.studio.runCommand(`cd ~/code/api; ${script}`);
     await getButton(page, t('files:changes.refresh')).tap();
@@ -86,8 +84,7 @@ test('changes', async ({ app, backend, captureScreen, page, terminal, t }) => {
 
   await terminal.chooseMenuItem(t('files:changes.title'));
   await expect(page.getByRole('button', { name: 'src/sessions.ts' })).toBeVisible();
-  await captureScreen('changes');
-  await captureScreen('changes', { appearance: 'light' });
+  await captureVariants('changes');
   await changeRepository(
     `git add .; git commit -qm Limit; git mv src/limit.ts src/rateLimit.ts; rm src/sessions.ts; cp '${ICON_PATH}' logo.png`,
     'logo.png',
@@ -105,7 +102,14 @@ test('changes', async ({ app, backend, captureScreen, page, terminal, t }) => {
   await captureScreen('changes-offline');
 });
 
-test('file tree and viewer', async ({ backend, captureScreen, page, terminal, t }) => {
+test('file tree and viewer', async ({
+  backend,
+  captureScreen,
+  captureVariants,
+  page,
+  terminal,
+  t,
+}) => {
   await backend.hosts.studio.runCommand(
     `cd ~/code/api; cp '${ICON_PATH}' logo.png; mv ~/build-report.pdf .; mkdir dist; ln -s missing broken-link`,
   );
@@ -114,7 +118,7 @@ test('file tree and viewer', async ({ backend, captureScreen, page, terminal, t 
   await getButton(page, 'src').tap();
   await getButton(page, 'dist').tap();
   await expect(page.getByText(t('files:emptyDirectory'))).toBeVisible();
-  await captureScreen('file-tree');
+  await captureVariants('file-tree');
 
   for (const [state, name] of Object.entries({
     text: 'limit.ts',
@@ -125,7 +129,7 @@ test('file tree and viewer', async ({ backend, captureScreen, page, terminal, t 
     await page.getByRole('button', { name }).tap();
     await expect(page.getByRole('heading', { name })).toBeVisible();
     await expect(page.getByRole('progressbar')).toBeHidden();
-    await captureScreen(`file-viewer-${state}`);
+    await (state === 'text' ? captureVariants : captureScreen)(`file-viewer-${state}`);
     await getButton(page, t('back')).tap();
   }
 });

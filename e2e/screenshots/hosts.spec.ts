@@ -1,5 +1,6 @@
 import { generateDemoSecrets } from '../../dev/demo/demoSecrets';
 import { buildHost } from '../../test/builders/buildHost';
+import { buildSessionListing } from '../../test/builders/buildSessionListing';
 import { expect, test } from '../support/fixtures';
 import {
   chooseHostMenuItem,
@@ -10,10 +11,10 @@ import {
   openKeyPicker,
 } from '../support/hostSteps';
 
-test('first run', async ({ app, page, t, captureScreen }) => {
+test('first run', async ({ app, page, t, captureVariants }) => {
   await app.openFresh();
   await expect(getButton(page, t('hosts:welcome.addFirstHost'))).toBeVisible();
-  await captureScreen('hosts-first-run');
+  await captureVariants('hosts-first-run');
 });
 
 test.describe('with open sessions', () => {
@@ -46,14 +47,14 @@ test('hosts with long names', async ({ app, page, t, captureScreen }) => {
   await captureScreen('hosts-delete');
 });
 
-test('host editor', async ({ app, page, t, captureScreen }) => {
+test('host editor', async ({ app, page, t, captureScreen, captureVariants }) => {
   await app.openFresh();
   await getButton(page, t('hosts:welcome.addFirstHost')).tap();
   await getField(page, t('hosts:editor.name')).fill('Studio');
   await getField(page, t('hosts:editor.hostname')).fill('dev@studio.local:70000');
   await getButton(page, t('save')).tap();
   await expect(page.getByText(t('hosts:validation.port'))).toBeVisible();
-  await captureScreen('host-editor');
+  await captureVariants('host-editor');
   await page.getByRole('button', { name: t('hosts:tunnel.title') }).tap();
   await page.getByRole('switch').tap();
   await captureScreen('host-editor-tunnel');
@@ -91,7 +92,7 @@ test('connection test', async ({ app, page, t, captureScreen }) => {
   await captureScreen('connection-test-failed');
 });
 
-test('session picker', async ({ app, page, t, captureScreen }) => {
+test('session picker', async ({ app, page, t, captureScreen, captureVariants }) => {
   await app.openDemo();
   await app.setOnline(false);
   await getHostCard(page, 'Studio').tap();
@@ -99,19 +100,52 @@ test('session picker', async ({ app, page, t, captureScreen }) => {
   await captureScreen('picker-no-network');
   await app.setOnline(true);
   await expect(page.getByRole('button', { name: /^work/ })).toBeVisible();
-  await captureScreen('picker');
+  await captureVariants('picker');
   await app.setOnline(false);
   await expect(page.getByText(t('errors:noNetwork.title'), { exact: true })).toBeVisible();
   await captureScreen('picker-offline');
 });
 
-test('changed host key and refused password', async ({ app, page, t, backend, captureScreen }) => {
+test('changed host key and refused password', async ({
+  app,
+  page,
+  t,
+  backend,
+  captureScreen,
+  captureVariants,
+}) => {
   await app.openDemo();
   await backend.hosts.studio.changeSecrets(generateDemoSecrets());
   await getHostCard(page, 'Studio').tap();
   await expect(getButton(page, t('hosts:prompt.trustNewKey'))).toBeVisible();
-  await captureScreen('host-key-changed');
+  await captureVariants('host-key-changed');
   await getButton(page, t('hosts:prompt.trustNewKey')).tap();
   await expect(page.getByText(t('hosts:prompt.passwordRefused'))).toBeVisible();
   await captureScreen('password-prompt');
+});
+
+test('first connection', async ({ app, page, t, backend, captureScreen }) => {
+  const { config, runCommand } = backend.hosts.studio;
+  const { hostname, port, username, password } = config;
+  await runCommand('tmux kill-server');
+  // With 'auto', the picker would start a session at once.
+  const host = buildHost({ name: 'Studio', hostname, port, username, multiplexer: 'tmux' });
+  await app.openFresh({ records: { hosts: [host] } });
+  await getHostCard(page, 'Studio').tap();
+  await expect(getButton(page, t('hosts:prompt.trust'))).toBeVisible();
+  await captureScreen('host-key-unknown');
+  await getButton(page, t('hosts:prompt.trust')).tap();
+  await page.getByRole('dialog').getByRole('textbox').fill(password);
+  await getButton(page, t('hosts:prompt.signIn')).tap();
+  await expect(page.getByText(t('sessions:emptyTitle'))).toBeVisible();
+  await captureScreen('picker-empty');
+});
+
+test('a host without a multiplexer', async ({ app, page, t, captureScreen }) => {
+  const host = buildHost({ name: 'Garage' });
+  const listing = { ...buildSessionListing(host.id, []), multiplexers: [] };
+  await app.openFresh({ records: { hosts: [host], sessionListings: [listing] } });
+  await getHostCard(page, host.name).tap();
+  await expect(page.getByText(t('sessions:noMultiplexerTitle'))).toBeVisible();
+  await captureScreen('picker-no-multiplexer');
 });

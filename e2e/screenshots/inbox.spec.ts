@@ -11,9 +11,9 @@ import {
 
 const EDIT_INPUT = {
   file_path: 'src/limit.ts',
-  old_string: '    if (recent.length >= limit.max) {\n      response.sendStatus(429);',
+  old_string: '    if (hits.length >= limit.max) {\n      res.sendStatus(429);',
   new_string:
-    "    if (recent.length > limit.max) {\n      response.set('Retry-After', '60');\n      response.sendStatus(429);",
+    "    if (hits.length > limit.max) {\n      res.set('Retry-After', '60');\n      res.sendStatus(429);",
 };
 const LONG_COMMAND = [
   'git fetch origin &&',
@@ -26,7 +26,7 @@ const LONG_COMMAND = [
 test.describe('with open sessions', () => {
   test.use({ shouldOpenSessions: true });
 
-  test('waiting requests', async ({ app, page, t, backend, captureScreen }) => {
+  test('waiting requests', async ({ app, page, t, backend, captureScreen, captureVariants }) => {
     const { studio, buildBox } = backend.hosts;
     await app.openDemo();
     await pairDemoHost(app, studio);
@@ -44,13 +44,10 @@ test.describe('with open sessions', () => {
     await startDemoAgent(studio);
     await waitForItems(app, 4);
     await expect(page.getByRole('button', { name: /^api,/ })).toContainText('1. Yes');
-    await captureScreen('hosts-waiting');
+    await captureVariants('hosts-waiting');
 
     await openInbox(page, t);
-    await captureScreen('inbox');
-    await captureScreen('inbox', { appearance: 'light' });
-    await captureScreen('inbox', { viewportName: 'small' });
-    await captureScreen('inbox', { viewportName: 'tablet' });
+    await captureVariants('inbox');
     await getButton(page, t('inbox:actions.choose')).tap();
     await page.getByRole('radio', { name: 'Apply them' }).tap();
     await captureScreen('request-question');
@@ -59,7 +56,7 @@ test.describe('with open sessions', () => {
     await page.getByRole('radio', { name: t('inbox:tabs.history') }).tap();
     await captureScreen('inbox-history');
     await getButton(page, t('pairing:computers.title')).tap();
-    await captureScreen('paired-computers');
+    await captureVariants('paired-computers');
   });
 });
 
@@ -76,7 +73,7 @@ test('a session that needs an answer', async ({ app, page, t, backend, captureSc
   await captureScreen('terminal-agent');
 });
 
-test('an edit', async ({ app, page, t, backend, captureScreen }) => {
+test('an edit', async ({ app, page, t, backend, captureScreen, captureVariants }) => {
   await app.openDemo();
   await openInbox(page, t);
   await captureScreen('inbox-unpaired');
@@ -85,7 +82,7 @@ test('an edit', async ({ app, page, t, backend, captureScreen }) => {
   await captureScreen('inbox-empty');
   raiseRequest(backend.hosts.studio, { tool_name: 'Edit', tool_input: EDIT_INPUT });
   await getButton(page, t('inbox:actions.review')).tap();
-  await captureScreen('request-edit', { appearance: 'light' });
+  await captureVariants('request-edit');
   await app.setOnline(false);
   await getButton(page, t('inbox:actions.approve')).tap();
   await captureScreen('request-offline');

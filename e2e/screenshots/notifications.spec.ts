@@ -27,13 +27,12 @@ test('banner and lock screen', async ({ app, page, t, backend, captureScreen }) 
   await captureScreen('notification-lock-screen');
 });
 
-test('notification settings', async ({ app, page, t, captureScreen }) => {
+test('notification settings', async ({ app, page, t, captureScreen, captureVariants }) => {
   await openNotificationSettings(page, t);
   await page.getByText(t('notifications:noGateway.title')).waitFor();
-  await captureScreen('notifications');
-  await captureScreen('notifications', { appearance: 'light' });
+  await captureVariants('notifications');
   await setNotificationPermission(app, 'undetermined');
-  await captureScreen('notifications-permission', { viewportName: 'small' });
+  await captureScreen('notifications-permission');
   await getButton(page, t('notifications:permission.keepOff')).tap();
   await captureScreen('notifications-off');
 });

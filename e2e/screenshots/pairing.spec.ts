@@ -10,7 +10,15 @@ test.beforeEach(async ({ app, page, t }) => {
   await getButton(page, t('pairing:title')).tap();
 });
 
-test('pairing over SSH', async ({ app, page, t, backend, relay, captureScreen }) => {
+test('pairing over SSH', async ({
+  app,
+  page,
+  t,
+  backend,
+  relay,
+  captureScreen,
+  captureVariants,
+}) => {
   await backend.hosts.studio.runCommand('mkdir -p ~/.claude ~/.codex');
   await captureScreen('pair-choose-host');
   await page.getByRole('button', { name: /^Studio/ }).tap();
@@ -24,18 +32,18 @@ test('pairing over SSH', async ({ app, page, t, backend, relay, captureScreen })
   await app.updateSettings({ relayUrl: relay.url });
   await getButton(page, t('retry')).tap();
   await expect(page.getByText(t('pairing:agents.found'))).toBeVisible();
-  await captureScreen('pair-agents');
+  await captureVariants('pair-agents');
   await getButton(page, t('pairing:agents.submit')).tap();
   await expect(page.getByText(t('pairing:done.testArrived'))).toBeVisible();
   await captureScreen('pair-done');
 });
 
-test('pairing by QR code', async ({ page, t, relay, captureScreen }) => {
+test('pairing by QR code', async ({ page, t, relay, captureScreen, captureVariants }) => {
   const helper = await createHostHelper();
   try {
     const computer = await startQrPairing(helper, relay.url);
     await getButton(page, t('pairing:scanInstead')).tap();
-    await captureScreen('pair-qr');
+    await captureVariants('pair-qr');
     await getButton(page, t('pairing:qr.useCamera')).tap();
     await getButton(page, 'Refuse permission').tap();
     await captureScreen('pair-qr-camera-refused');
@@ -45,7 +53,7 @@ test('pairing by QR code', async ({ page, t, relay, captureScreen }) => {
     await captureScreen('pair-qr-confirm');
     computer.answerConfirmation('y');
     await expect(page.getByText(t('pairing:qr.hostTitle'))).toBeVisible();
-    await captureScreen('pair-qr-host');
+    await captureVariants('pair-qr-host');
   } finally {
     await helper.dispose();
   }

@@ -13,12 +13,12 @@ import { getRow, openSettings } from '../support/settingsSteps';
 
 test.beforeEach(({ app }) => app.openDemo());
 
-test('paywall purchases', async ({ app, page, t, captureScreen }) => {
+test('paywall purchases', async ({ app, page, t, captureScreen, captureVariants }) => {
   await openSettings(page, t);
   await captureScreen('pro-settings');
   await getRow(page, t('pro:title')).tap();
   await getButton(page, t('pro:startTrial')).waitFor();
-  await captureScreen('paywall');
+  await captureVariants('paywall');
   for (const purchaseResult of ['cancelled', 'failed', 'pending'] as const) {
     await setStoreState(app, { purchaseResult });
     await getButton(page, t('pro:startTrial')).tap();
@@ -28,7 +28,6 @@ test('paywall purchases', async ({ app, page, t, captureScreen }) => {
   await captureScreen('paywall-active');
   await setStoreState(app, { entitlement: buildExpiredEntitlement() });
   await captureScreen('paywall-expired');
-  await captureScreen('paywall-expired', { appearance: 'light', viewportName: 'small' });
 });
 
 test('paywall without a store', async ({ app, page, t, captureScreen }) => {
@@ -41,15 +40,23 @@ test('paywall without a store', async ({ app, page, t, captureScreen }) => {
   }
 });
 
-test('preview of a dev server', async ({ app, page, t, backend, openPreview, captureScreen }) => {
+test('preview of a dev server', async ({
+  app,
+  page,
+  t,
+  backend,
+  openPreview,
+  captureScreen,
+  captureVariants,
+}) => {
   const { studio } = backend.hosts;
   await grantPro(app);
   await openPreview(studio.config.id);
   await getRow(page, 'node · ~/code/web').waitFor();
-  await captureScreen('preview');
+  await captureVariants('preview');
   await getRow(page, 'node · ~/code/web').tap();
   await getPreviewedPage(page, t).getByRole('heading').waitFor();
-  await captureScreen('preview-browser');
+  await captureVariants('preview-browser');
   await app.setOnline(false);
   await captureScreen('preview-browser-offline');
   await app.setOnline(true);
@@ -59,13 +66,21 @@ test('preview of a dev server', async ({ app, page, t, backend, openPreview, cap
   await captureScreen('preview-browser-error');
 });
 
-test('mirroring', async ({ app, page, t, backend, openPreview, captureScreen }) => {
+test('mirroring', async ({
+  app,
+  page,
+  t,
+  backend,
+  openPreview,
+  captureScreen,
+  captureVariants,
+}) => {
   const { studio } = backend.hosts;
   await grantPro(app);
   await openPreview(studio.config.id);
   await getRow(page, 'Demo phone').tap();
   await page.getByText(t('preview:mirror.viewOnly', { system: 'Android' })).waitFor();
-  await captureScreen('mirror');
+  await captureVariants('mirror');
   await studio.runCommand('echo "exit 1" > Android/Sdk/platform-tools/adb');
   await page.getByText(t('errors:captureFailed.title')).waitFor();
   await captureScreen('mirror-interrupted');
@@ -76,14 +91,14 @@ test('mirroring', async ({ app, page, t, backend, openPreview, captureScreen }) 
   await captureScreen('preview-no-devices');
 });
 
-test('smart notices', async ({ app, page, t, backend, captureScreen }) => {
+test('smart notices', async ({ app, page, t, backend, captureScreen, captureVariants }) => {
   await grantPro(app);
   await openSettings(page, t, t('smartNotices:title'));
   await captureScreen('smart-notices-off');
   await pairDemoHost(app, backend.hosts.studio);
   await enableSmartNotices(page, t, `http://127.0.0.1:${backend.closedPort}/v1`);
   await page.getByText(`Studio${t('smartNotices:computers.on')}`).waitFor();
-  await captureScreen('smart-notices-on');
+  await captureVariants('smart-notices-on');
   await app.setOnline(false);
   await app.relaunch();
   await openSettings(page, t, t('smartNotices:title'));

@@ -14,28 +14,30 @@ import {
   unlockBackup,
 } from '../support/settingsSteps';
 
-test('settings', async ({ app, page, t, captureScreen }) => {
+test('settings', async ({ app, page, t, captureScreen, captureVariants }) => {
   await app.openDemo({ storageEntries: { 'record/hosts/damaged': '{' } });
   await captureScreen('hosts-quarantine');
   await openSettings(page, t);
-  await captureScreen('settings');
+  await captureVariants('settings');
   await getRow(page, t('settings:general.title')).tap();
-  await captureScreen('settings-general');
+  await captureVariants('settings-general');
+  await getRow(page, t('settings:general.language')).tap();
+  await captureVariants('language');
 });
 
-test('keys', async ({ app, page, t, captureScreen }) => {
+test('keys', async ({ app, page, t, captureScreen, captureVariants }) => {
   await app.openFresh();
   await openSettings(page, t, t('keys:title'));
   await captureScreen('keys-empty');
   await saveHostWithKey(app, 'Deploy key for the production database replica in Frankfurt');
   await removeAllSecrets(app);
   await saveHostWithKey(app, t('keys:defaultName'));
-  await captureScreen('keys');
+  await captureVariants('keys');
   await page.getByText('Deploy key').tap();
   await captureScreen('key-missing-secret');
   await getButton(page, t('back')).tap();
   await getRow(page, t('keys:defaultName')).tap();
-  await captureScreen('key-detail');
+  await captureVariants('key-detail');
   await getRow(page, t('keys:rename')).tap();
   await captureScreen('key-rename');
   await confirmSheet(page, t('save'));
@@ -51,7 +53,7 @@ test('app lock and recovery', async ({ app, captureScreen }) => {
   await captureScreen('recovery');
 });
 
-test('privacy before pairing', async ({ app, page, t, captureScreen }) => {
+test('privacy before pairing', async ({ app, page, t, captureScreen, captureVariants }) => {
   await app.openFresh();
   await app.evaluate(({ adapters }) => (adapters.trackingPermission.state.isGranted = false));
   await openSettings(page, t, t('privacy:title'));
@@ -60,7 +62,7 @@ test('privacy before pairing', async ({ app, page, t, captureScreen }) => {
   await getRow(page, t('privacy:relay.title')).tap();
   await getField(page, t('privacy:relay.address')).fill('http://relay.invalid');
   await getButton(page, t('privacy:relay.use')).tap();
-  await captureScreen('relay-invalid');
+  await captureVariants('relay-invalid');
 });
 
 test.describe('paired', () => {
@@ -73,12 +75,11 @@ test.describe('paired', () => {
     await expect(getRow(page, t('privacy:stored.device'))).toBeVisible();
   });
 
-  test('stored data', async ({ page, t, captureScreen }) => {
-    await captureScreen('privacy');
-    await captureScreen('privacy', { appearance: 'light', viewportName: 'small' });
+  test('stored data', async ({ page, t, captureScreen, captureVariants }) => {
+    await captureVariants('privacy');
     for (const group of ['device', 'pairings', 'items'] as const) {
       await getRow(page, t(`privacy:stored.${group}`)).tap();
-      await captureScreen(`privacy-${group}`);
+      await (group === 'device' ? captureVariants : captureScreen)(`privacy-${group}`);
       await getButton(page, t('back')).tap();
     }
     await getRow(page, t('privacy:relay.title')).tap();
@@ -101,10 +102,10 @@ test.describe('paired', () => {
   });
 });
 
-test('backup', async ({ app, page, t, captureScreen }) => {
+test('backup', async ({ app, page, t, captureScreen, captureVariants }) => {
   await app.openDemo();
   await openSettings(page, t, t('privacy:title'), t('backup:title'));
-  await captureScreen('backup');
+  await captureVariants('backup');
   await getField(page, t('backup:passphrase')).fill('short');
   await getButton(page, t('backup:export.action')).tap();
   await captureScreen('backup-invalid');
@@ -112,7 +113,7 @@ test('backup', async ({ app, page, t, captureScreen }) => {
   await captureScreen('backup-exported');
 });
 
-test('restore', async ({ app, page, t, captureScreen }) => {
+test('restore', async ({ app, page, t, captureScreen, captureVariants }) => {
   const movedHost = buildHost({ id: BACKUP_FIXTURE.studioHostId, hostname: 'moved.invalid' });
   await app.openFresh({ records: { hosts: [movedHost] } });
   await openSettings(page, t, t('privacy:title'), t('backup:title'), t('backup:restore.open'));
@@ -125,7 +126,7 @@ test('restore', async ({ app, page, t, captureScreen }) => {
   await captureScreen('restore-wrong-passphrase');
   await unlockBackup(page, t);
   await expect(getButton(page, t('backup:restore.action'))).toBeVisible();
-  await captureScreen('restore-preview');
+  await captureVariants('restore-preview');
   await getButton(page, t('backup:restore.action')).tap();
   await captureScreen('restore-done');
 });

@@ -3,10 +3,10 @@ import { getButton, getField } from '../support/hostSteps';
 import { openSettings } from '../support/settingsSteps';
 import { getRadio } from '../support/themeSteps';
 
-test('shortcuts', async ({ app, captureScreen, page, t }) => {
+test('shortcuts', async ({ app, captureScreen, captureVariants, page, t }) => {
   await app.openFresh();
   await openSettings(page, t, t('shortcuts:title'));
-  await captureScreen('shortcuts');
+  await captureVariants('shortcuts');
   await app.evaluate(({ runtime: { shortcutService } }) =>
     Promise.all(shortcutService.getShortcuts().map(({ id }) => shortcutService.deleteShortcut(id))),
   );
@@ -24,5 +24,5 @@ test('shortcuts', async ({ app, captureScreen, page, t }) => {
   await getField(page, t('shortcuts:editor.text', { position: 2 })).fill('npm test');
   await getButton(page, t('shortcuts:editor.addKey')).tap();
   await getButton(page, 'Enter').tap();
-  await captureScreen('shortcut-editor');
+  await captureVariants('shortcut-editor');
 });

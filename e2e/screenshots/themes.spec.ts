@@ -11,10 +11,8 @@ test.describe('from Settings', () => {
     await openSettings(page, t, t('themes:title'));
   });
 
-  test('theme gallery', async ({ captureScreen, page, t }) => {
-    await captureScreen('themes');
-    await captureScreen('themes', { appearance: 'light' });
-    await captureScreen('themes', { viewportName: 'tablet' });
+  test('theme gallery', async ({ captureScreen, captureVariants, page, t }) => {
+    await captureVariants('themes');
     await importTheme(page, t, 'Dusk over the northern harbour, with the lighthouse lamp lit');
     await importTheme(page, t, 'Dusk');
     await getButton(page, t('moreActionsFor', { name: 'Dusk' })).waitFor();
@@ -29,21 +27,19 @@ test.describe('from Settings', () => {
     await captureScreen('themes-import-error');
   });
 
-  test('theme editor', async ({ captureScreen, page, t }) => {
+  test('theme editor', async ({ captureScreen, captureVariants, page, t }) => {
     await chooseThemeAction(page, t, 'Kelp', t('themes:editCopy'));
     await getRadio(page, t('themes:colors.green')).tap();
-    await captureScreen('theme-editor');
-    await captureScreen('theme-editor', { appearance: 'light' });
-    await captureScreen('theme-editor', { viewportName: 'small' });
+    await captureVariants('theme-editor');
     await getRadio(page, t('themes:colors.foreground')).tap();
     await getField(page, t('themes:editor.hex')).fill('#244');
     await getField(page, t('themes:editor.hex')).fill('#244x');
     await captureScreen('theme-editor-invalid');
   });
 
-  test('fonts', async ({ captureScreen, page, t }) => {
+  test('fonts', async ({ captureScreen, captureVariants, page, t }) => {
     await getRadio(page, t('themes:fonts')).tap();
-    await captureScreen('fonts');
+    await captureVariants('fonts');
     await importFont(page, t, 'IBM Plex Mono Italic');
     await importFont(page, t, 'Inter');
     await captureScreen('fonts-imported');

@@ -1,36 +1,51 @@
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { difference, isEqual } from 'es-toolkit';
 import { MOTION_DURATION_MS } from '../../src/theme/tokens';
+import { auditAccessibility } from './auditAccessibility';
 import type { AppDriver } from './createAppDriver';
 import type { Presentation } from './presentation';
 import { DEFAULT_PRESENTATION } from './presentation';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
-/** A screen with a spinner never stops changing. */
-const MAX_CAPTURE_COUNT = 5;
+const REPORT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'accessibility');
+/** A screen with a progress bar never stops changing. */
+const IDLE_TIMEOUT_MS = 2_000;
+const VARIANTS: Partial<Presentation>[] = [
+  { appearance: 'light' },
+  { language: 'de' },
+  { language: 'ja' },
+  { viewportName: 'small' },
+  { viewportName: 'tablet' },
+];
 
-export type CaptureScreen = (name: string, overrides?: Partial<Presentation>) => Promise<void>;
+export type CaptureScreen = (name: string, ...variants: Partial<Presentation>[]) => Promise<void>;
+export type CaptureVariants = (name: string) => Promise<void>;
 
-/** For example `hosts.png`, or `hosts.light.de.png`: only non-default values are named. */
-function getOutputPath(name: string, presentation: Presentation): string {
+/** For example `hosts`, or `hosts.light.de`: only non-default values are named. */
+function getBaseName(name: string, presentation: Presentation): string {
   const suffixes = difference(Object.values(presentation), Object.values(DEFAULT_PRESENTATION));
-  return path.join(OUTPUT_DIRECTORY, [name, ...suffixes, 'png'].join('.'));
+  return [name, ...suffixes].join('.');
 }
 
-/** Captures until two images match, because Playwright cannot finish JavaScript animations. */
-async function saveStableScreenshot(page: Page, outputPath: string): Promise<void> {
-  let previousImage: Buffer | undefined;
-  for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
-    await page.waitForTimeout(MOTION_DURATION_MS);
-    const image = await page.screenshot({ path: outputPath });
-    if (previousImage?.equals(image)) {
-      return;
-    }
-    previousImage = image;
-  }
+/** Waits until the DOM stops changing, because Playwright cannot finish JavaScript animations. */
+function waitForIdleDocument(page: Page): Promise<void> {
+  return page.evaluate(
+    async ({ intervalMs, timeoutMs }) => {
+      const deadline = Date.now() + timeoutMs;
+      let previousHtml;
+      do {
+        previousHtml = document.body.innerHTML;
+        await new Promise((resolve) => setTimeout(resolve, intervalMs));
+        await new Promise(requestAnimationFrame);
+      } while (previousHtml !== document.body.innerHTML && Date.now() < deadline);
+    },
+    { intervalMs: MOTION_DURATION_MS, timeoutMs: IDLE_TIMEOUT_MS },
+  );
 }
 
+/** The returned function captures the test's presentation, and then each of `variants`. */
 export function createCaptureScreen(
   page: Page,
   app: AppDriver,
@@ -39,17 +54,37 @@ export function createCaptureScreen(
   async function applyPresentation({ viewportName, ...settings }: Presentation): Promise<void> {
     await app.setViewport(viewportName);
     await app.updateSettings(settings);
+    await waitForIdleDocument(page);
   }
 
-  return async (name, overrides) => {
-    const presentation = { ...testPresentation, ...overrides };
-    const outputPath = getOutputPath(name, presentation);
-    if (isEqual(presentation, testPresentation)) {
-      await saveStableScreenshot(page, outputPath);
-      return;
+  async function saveCapture(name: string, presentation: Presentation): Promise<void> {
+    const baseName = getBaseName(name, presentation);
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${baseName}.png`),
+      scale: isEqual(presentation, DEFAULT_PRESENTATION) ? 'device' : 'css',
+    });
+    const { appearance } = testPresentation;
+    if (isEqual({ ...presentation, appearance }, testPresentation)) {
+      const reportLines = (await auditAccessibility(page)).map((finding) => `${finding}\n`);
+      await mkdir(REPORT_DIRECTORY, { recursive: true });
+      await writeFile(path.join(REPORT_DIRECTORY, `${baseName}.txt`), reportLines);
     }
-    await applyPresentation(presentation);
-    await saveStableScreenshot(page, outputPath);
-    await applyPresentation(testPresentation);
+  }
+
+  return async (name, ...variants) => {
+    await waitForIdleDocument(page);
+    await saveCapture(name, testPresentation);
+    for (const variant of variants) {
+      const presentation = { ...testPresentation, ...variant };
+      await applyPresentation(presentation);
+      await saveCapture(name, presentation);
+    }
+    if (variants.length > 0) {
+      await applyPresentation(testPresentation);
+    }
   };
+}
+
+export function createCaptureVariants(captureScreen: CaptureScreen): CaptureVariants {
+  return (name) => captureScreen(name, ...VARIANTS);
 }

@@ -11,8 +11,8 @@ import type { Relay } from '../../test/support/startRelay';
 import { startRelay } from '../../test/support/startRelay';
 import type { AppDriver } from './createAppDriver';
 import { createAppDriver } from './createAppDriver';
-import type { CaptureScreen } from './createCaptureScreen';
-import { createCaptureScreen } from './createCaptureScreen';
+import type { CaptureScreen, CaptureVariants } from './createCaptureScreen';
+import { createCaptureScreen, createCaptureVariants } from './createCaptureScreen';
 import { loopbackSockets } from './loopbackSockets';
 import type { Presentation } from './presentation';
 import { DEFAULT_PRESENTATION } from './presentation';
@@ -30,6 +30,8 @@ interface TestFixtures extends Presentation {
   backend: Backend;
   relay: Relay;
   captureScreen: CaptureScreen;
+  /** Also captures the screen in light, German, Japanese, and the small and tablet viewports. */
+  captureVariants: CaptureVariants;
   /** The app's own translations in the test's `language`, for selectors. */
   t: Translate;
   /** Uncaught errors of the page. A test fails unless this is empty when it ends. */
@@ -108,6 +110,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   async captureScreen({ page, app, appearance, language, viewportName }, provide) {
     await provide(createCaptureScreen(page, app, { appearance, language, viewportName }));
+  },
+
+  async captureVariants({ captureScreen }, provide) {
+    await provide(createCaptureVariants(captureScreen));
   },
 
   async t({ language }, provide) {
