@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { formatPublicKeyLine } from '../../protocols/ssh/keys/publicKey';
 import type { Database } from '../storage/database';
 import type { Repository } from '../storage/repository';

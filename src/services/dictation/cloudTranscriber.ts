@@ -1,5 +1,5 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Transcriber } from '../../platform/dictation.types';
 import type { Fetch } from '../../platform/http.types';
 import type { PlatformAdapters } from '../../platform/platformAdapters.types';

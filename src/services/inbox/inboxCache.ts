@@ -1,6 +1,6 @@
 import { isEqual, Mutex, orderBy } from 'es-toolkit';
 import { createNanoEvents } from 'nanoevents';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { InboxItem } from '../../types/inbox.types';
 import { inboxItemSchema } from '../../types/inbox.types';
 import type { Unsubscribe } from '../../types/subscription.types';

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { jsonTextSchema } from '../../utils/jsonSchema';
 import type { PaneAdapter } from './pane.types';
 import { FIND_SOCKETS_SCRIPT, PRINT_NAMES_SCRIPT } from './zellijAdapter';

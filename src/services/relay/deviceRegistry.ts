@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { SettingsService } from '../settings.service';
 import type { Database } from '../storage/database';
 import type { SecretStorage } from '../storage/secretStorage';

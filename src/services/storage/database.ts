@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { KeyValueStorage } from '../../platform/storage.types';
 import { toAppError } from '../../utils/appError';
 import { createId } from '../../utils/createId';

@@ -1,6 +1,6 @@
 import { Mutex } from 'es-toolkit';
 import { createNanoEvents } from 'nanoevents';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { KeyValueStorage } from '../../platform/storage.types';
 import type { Unsubscribe } from '../../types/subscription.types';
 import { AppError, toAppError } from '../../utils/appError';

@@ -1,5 +1,5 @@
 import { structuredPatch } from 'diff';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ToolCall } from '../../../types/chat.types';
 import { getBaseName } from '../../files/remotePath';
 import { countLineChanges, describeToolCall } from '../toolCalls';

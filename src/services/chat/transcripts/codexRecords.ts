@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { getBaseName } from '../../files/remotePath';
 import { countLineChanges, describeToolCall } from '../toolCalls';
 import type { TranscriptEvent } from './transcript.types';
