@@ -33,11 +33,11 @@ export const lightColors: Colors = {
   primaryFill: '#2563EB',
   onPrimaryFill: '#FFFFFF',
   primary: '#1D4ED8',
-  success: '#15733A',
+  success: '#136B36',
   warning: '#92500A',
   danger: '#B91C1C',
   violet: '#6D28D9',
-  cyan: '#0E6C85',
+  cyan: '#0D677F',
   scrim: '#0F172A',
 };
 

@@ -1,10 +1,12 @@
 import { Text } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import { splitAtMatches } from '../../services/search/searchText';
-import { getTintedFill } from '../../theme/tokens';
+import { applyOpacity } from '../../theme/tokens';
 
 /** More text than this before the first match would push the match out of its line. */
 const MAX_LEADING_CHARACTER_COUNT = 22;
+/** A higher opacity takes a match on the selected row below a contrast of 4.5:1. */
+const MATCH_FILL_OPACITY = 0.09;
 
 interface HighlightedTextProps {
   text: string;
@@ -21,6 +23,7 @@ function truncateStart(text: string): string {
 /** The content of a single-line Text element, with the matches of `terms` marked. */
 export function HighlightedText({ text, terms }: HighlightedTextProps) {
   const { primary } = useColors();
+  const backgroundColor = applyOpacity(primary, MATCH_FILL_OPACITY);
   const segments = splitAtMatches(text, terms);
 
   return segments.map((segment, index) => {
@@ -28,7 +31,7 @@ export function HighlightedText({ text, terms }: HighlightedTextProps) {
       return index === 0 && segments.length > 1 ? truncateStart(segment.text) : segment.text;
     }
     return (
-      <Text key={index} style={{ color: primary, backgroundColor: getTintedFill(primary) }}>
+      <Text key={index} style={{ color: primary, backgroundColor }}>
         {segment.text}
       </Text>
     );
