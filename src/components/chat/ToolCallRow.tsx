@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
+import type { CodeLine } from '../../services/diff/diff.types';
+import { getLanguage } from '../../services/diff/highlightSyntax';
 import type { ColorName } from '../../theme/tokens';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import type { ToolCall } from '../../types/chat.types';
+import { CodeLineRow } from '../diff/CodeLineRow';
 import { DiffStats } from '../diff/DiffStats';
 import { AppText } from '../ui/AppText';
 import type { IconName } from '../ui/Icon';
@@ -20,7 +23,11 @@ const TOOL_ICONS: Record<ToolCall['kind'], IconName> = {
   other: 'tool',
 };
 
-const DIFF_LINE_COLORS: Record<string, ColorName> = { '+': 'success', '-': 'danger' };
+const DIFF_LINE_KINDS: Record<string, CodeLine['kind']> = {
+  '+': 'added',
+  '-': 'removed',
+  ' ': 'context',
+};
 
 interface ToolCallProps {
   toolCall: ToolCall;
@@ -80,26 +87,28 @@ function ToolSummary({ toolCall: { status, lineChanges, lineCount, testResult } 
   );
 }
 
-function ToolOutput({ toolCall: { kind, output } }: ToolCallProps) {
+function toCodeLine(diffLine: string): CodeLine {
+  const kind = DIFF_LINE_KINDS[diffLine.charAt(0)];
+  return kind ? { kind, text: diffLine.slice(1) } : { kind: 'note', text: diffLine };
+}
+
+function ToolOutput({ toolCall: { kind, title, output } }: ToolCallProps) {
   const { inputBackground: backgroundColor } = useColors();
-  const parts = kind === 'edit' ? output.split(/^/m) : [output];
 
   return (
     <View style={[styles.output, { backgroundColor }]}>
-      <AppText selectable variant="caption">
-        {parts.map((part, index) => (
-          <AppText
-            key={index}
-            isMono
-            variant="caption"
-            color={
-              (kind === 'edit' ? DIFF_LINE_COLORS[part.charAt(0)] : undefined) ?? 'textSecondary'
-            }
-          >
-            {part}
-          </AppText>
-        ))}
-      </AppText>
+      {kind === 'edit' ? (
+        output
+          .trimEnd()
+          .split('\n')
+          .map((diffLine, index) => (
+            <CodeLineRow key={index} line={toCodeLine(diffLine)} language={getLanguage(title)} />
+          ))
+      ) : (
+        <AppText selectable isMono variant="caption" color="textSecondary" style={styles.text}>
+          {output}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -114,5 +123,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   title: { flex: 1 },
-  output: { paddingHorizontal: spacing.card, paddingVertical: spacing.md },
+  output: { paddingVertical: spacing.md },
+  text: { paddingHorizontal: spacing.card },
 });

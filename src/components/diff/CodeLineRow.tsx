@@ -19,12 +19,12 @@ const CHANGE_MARKS: Partial<Record<CodeLine['kind'], { sign: string; tone: Tone 
 
 interface CodeLineRowProps {
   line: CodeLine;
-  /** Sets the width of the line number column. */
-  maxLineNumber: number;
+  /** Sets the width of the line number column, which is omitted without it. */
+  maxLineNumber?: number;
   language?: string;
 }
 
-/** One numbered line of a diff or a file. A long line wraps, so nothing is hidden off screen. */
+/** One line of a diff or a file. A long line wraps, so nothing is hidden off screen. */
 export function CodeLineRow({ line, maxLineNumber, language }: CodeLineRowProps) {
   const colors = useColors();
   const segments = useMemo(() => highlightLine(line, language), [line, language]);
@@ -33,9 +33,11 @@ export function CodeLineRow({ line, maxLineNumber, language }: CodeLineRowProps)
 
   return (
     <View accessible style={[styles.row, { backgroundColor: getTint(LINE_OPACITY) }]}>
-      <AppText isMono variant="caption" color="textSecondary">
-        {String(line.lineNumber ?? '').padStart(String(maxLineNumber).length, NO_BREAK_SPACE)}
-      </AppText>
+      {maxLineNumber !== undefined && (
+        <AppText isMono variant="caption" color="textSecondary">
+          {String(line.lineNumber ?? '').padStart(String(maxLineNumber).length, NO_BREAK_SPACE)}
+        </AppText>
+      )}
       <AppText isMono variant="caption" color={mark?.tone}>
         {mark?.sign ?? NO_BREAK_SPACE}
       </AppText>
