@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorText } from '../../i18n/getErrorText';
 import type { OpenSession } from '../../types/session.types';
+import { ErrorDetails } from '../ui/ErrorDetails';
 import { IconButton } from '../ui/IconButton';
 import { Banner } from './Banner';
 
@@ -65,6 +66,8 @@ export function RouteBanner({ session, hostName }: RouteBannerProps) {
       title={t('banner.fallback')}
       message={t('banner.fallbackMessage', { reason, advice })}
       trailing={closeButton}
-    />
+    >
+      <ErrorDetails error={fallbackReason} isCentered />
+    </Banner>
   );
 }
