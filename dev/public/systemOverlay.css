@@ -1,3 +1,8 @@
+/* A phone's navigation bar has side margins, and React Navigation's browser header has none. */
+div:has(> div:first-child > button):has(> div:nth-child(2) > h1, > div:nth-child(2) > div > h1) {
+  padding-inline: 8px;
+}
+
 /* Styles for standIns/notifications. They imitate the OS, so they use none of the app's tokens. */
 .os-overlay {
   position: fixed;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { spacing } from '../../theme/tokens';
 import { BackButton } from '../ui/BackButton';
 import { HeaderButton } from '../ui/HeaderButton';
 import { showToast } from '../ui/showToast';
@@ -36,5 +37,5 @@ export function PaywallHeader({ canRestore }: PaywallHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', justifyContent: 'space-between' },
+  header: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: spacing.sm },
 });

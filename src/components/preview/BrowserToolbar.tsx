@@ -69,7 +69,12 @@ export function BrowserToolbar({
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', gap: spacing.xs, paddingBottom: spacing.sm },
+  toolbar: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
   field: { flex: 1 },
   spinner: { paddingRight: spacing.sm },
 });
