@@ -19,10 +19,6 @@ test('terminal with three tabs', async ({
   }
   await captureVariants('terminal');
 
-  await terminal.selectWord(await terminal.findRowStart(/git status/));
-  await captureScreen('terminal-selection');
-  await getButton(page, t('copy')).click();
-
   await getButton(page, t('terminal:menu.label')).click();
   await captureVariants('terminal-menu');
   await page
@@ -36,6 +32,12 @@ test('terminal with three tabs', async ({
   await app.setOnline(false);
   await expect(page.getByText(t('terminal:banner.retryNow'))).toBeVisible();
   await captureVariants('terminal-reconnecting');
+});
+
+test('terminal selection', async ({ captureScreen, terminal }) => {
+  await terminal.openSession(STUDIO.id, 'api');
+  await terminal.selectWord(await terminal.findRowStart(/git status/));
+  await captureScreen('terminal-selection');
 });
 
 test('terminal paste confirmation', async ({ app, captureScreen, terminal, t }) => {

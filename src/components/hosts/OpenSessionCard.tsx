@@ -10,6 +10,7 @@ import type { OpenSession } from '../../types/session.types';
 import { getSessionTone } from '../sessions/sessionTone';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { StatusDot } from '../ui/StatusPill';
 import { Touchable } from '../ui/Touchable';
 
@@ -39,11 +40,14 @@ export function OpenSessionCard({ session }: OpenSessionCardProps) {
     >
       <Card isPadded={false} style={styles.card}>
         <View style={styles.preview}>
-          {previewLines?.map((line, index) => (
-            <AppText key={index} isMono allowFontScaling={false} style={styles.previewLine}>
-              {line}
-            </AppText>
-          ))}
+          {!previewLines?.length && <Icon name="terminal" size={14} color="textTertiary" />}
+          <View style={styles.previewLines}>
+            {previewLines?.map((line, index) => (
+              <AppText key={index} isMono allowFontScaling={false} style={styles.previewLine}>
+                {line}
+              </AppText>
+            ))}
+          </View>
         </View>
         <View style={styles.caption}>
           <View style={styles.titleLine}>
@@ -65,11 +69,11 @@ const styles = StyleSheet.create({
   card: { width: 164 },
   preview: {
     height: 70,
-    paddingLeft: 10,
+    paddingHorizontal: 10,
     paddingTop: 9,
-    overflow: 'hidden',
     backgroundColor: darkColors.inputBackground,
   },
+  previewLines: { overflow: 'hidden' },
   // Wider than the card, so that a line is clipped as in a terminal instead of wrapping.
   previewLine: {
     width: 600,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme/tokens';
 import { RestoreButton } from '../backup/RestoreButton';
@@ -11,10 +11,14 @@ import { FeatureRow } from '../ui/FeatureRow';
 import { Hero } from '../ui/Hero';
 import { Screen } from '../ui/Screen';
 
+/** A shorter window needs the compact spacing to show every feature without scrolling. */
+const MIN_REGULAR_HEIGHT = 720;
+
 /** The Hosts screen's empty state, which is also the first run. */
 export function Welcome() {
   const { t } = useTranslation('hosts');
   const navigation = useAppNavigation();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 
   return (
     <Screen
@@ -31,10 +35,10 @@ export function Welcome() {
       }
     >
       <QuarantineNotice />
-      <View style={styles.content}>
-        <AppLogo size={88} />
+      <View style={[styles.content, isCompact && styles.compact]}>
+        <AppLogo size={isCompact ? 64 : 88} />
         <Hero title={t('welcome.title')} message={t('welcome.message')} />
-        <View style={styles.features}>
+        <View style={[styles.features, isCompact && styles.compact]}>
           <FeatureRow
             icon="refresh-cw"
             tone="success"
@@ -75,4 +79,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.xs,
   },
+  compact: { gap: spacing.md, paddingTop: 0, paddingBottom: 0 },
 });

@@ -31,7 +31,6 @@ export function NotificationPermissionNotice() {
       >
         <PermissionButtons
           label={t('common:openSettings')}
-          variant="secondary"
           onPress={() => openSettings.runAction()}
         />
       </Notice>

@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useHostStore } from '../../hooks/useHostStore';
 import { useIsHostPaired } from '../../hooks/usePairingStore';
+import { spacing } from '../../theme/tokens';
 import type { Host } from '../../types/host.types';
 import { formatHostAddress, PROTOCOL_TONES } from '../hosts/hostAppearance';
 import { ListGroupItem } from '../ui/ListGroup';
@@ -40,10 +42,10 @@ export function HostChooser({ title, message, initialValues, footer, onChoose }:
         keyExtractor={(host) => host.id}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
-          <>
+          <View style={styles.heading}>
             <PairingHero title={title} message={message} />
             <SectionTitle title={t('chooseHost')} />
-          </>
+          </View>
         }
         ListFooterComponent={
           <ListGroupItem isFirst={hosts.length === 0} isLast>
@@ -85,3 +87,7 @@ function HostChoiceRow({ host, onChoose }: HostChoiceRowProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.md },
+});

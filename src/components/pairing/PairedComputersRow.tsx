@@ -13,7 +13,7 @@ export function PairedComputersRow() {
   return (
     <ListRow
       icon="monitor"
-      tone="warning"
+      tone="cyan"
       title={t('computers.title')}
       value={pairedCount > 0 ? pairedCount.toLocaleString(i18n.language) : undefined}
       hasChevron

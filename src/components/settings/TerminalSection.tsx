@@ -35,7 +35,7 @@ export function TerminalSection() {
           icon="key"
           tone="success"
           title={t('keys:title')}
-          value={String(keyCount)}
+          value={keyCount > 0 ? String(keyCount) : undefined}
           hasChevron
           onPress={() => navigation.navigate('Keys')}
         />

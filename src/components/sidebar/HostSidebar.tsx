@@ -53,7 +53,7 @@ export const HostSidebar = memo(function HostSidebar() {
           <SidebarHost host={host} onLongPress={() => menu.onOpen(host)} />
         )}
       />
-      <View style={styles.footer}>
+      <View style={[styles.footer, { borderColor }]}>
         <Button
           variant="plain"
           isCompact
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingRight: spacing.sm,
+    borderTopWidth: 1,
   },
   allHosts: { flexShrink: 1 },
 });

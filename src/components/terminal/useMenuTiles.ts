@@ -59,9 +59,9 @@ export function useMenuTiles({
     { label: t('files:download.action'), icon: 'download', onPress: onDownload },
     { label: t('files:attachment.pasteImage'), icon: 'image', onPress: onPasteImage },
     { label: t('files:attachment.pasteFile'), icon: 'paperclip', onPress: onPasteFile },
-    { label: t('menu.paste'), icon: 'clipboard', onPress: onPaste },
-    { label: t('composer.title'), icon: 'edit-3', onPress: onCompose },
     { label: t('menu.selectText'), icon: 'copy', onPress: onSelectText },
     { label: t('themes:theme'), icon: 'droplet', onPress: onChooseTheme },
+    { label: t('menu.paste'), icon: 'clipboard', onPress: onPaste },
+    { label: t('composer.title'), icon: 'edit-3', onPress: onCompose },
   ];
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
 import type { Tone } from '../../theme/tokens';
-import { applyOpacity, radius, spacing } from '../../theme/tokens';
+import { applyOpacity, darkColors, radius, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import type { ButtonProps } from './Button';
 import { Button } from './Button';
@@ -22,7 +22,9 @@ interface NoticeProps {
 /** An inline message beside content that stays usable. */
 export function Notice({ icon, tone = 'warning', title, message, action, children }: NoticeProps) {
   const toneColor = useColors()[tone];
-  const backgroundColor = applyOpacity(toneColor, 0.08);
+  // The light palette's tones are so dark that their tints look grey.
+  const fillColor = darkColors[tone];
+  const backgroundColor = applyOpacity(fillColor, 0.1);
   useAnnouncement(title ?? message);
 
   return (
@@ -40,7 +42,14 @@ export function Notice({ icon, tone = 'warning', title, message, action, childre
         <AppText variant="footnote" color={title === undefined ? 'text' : 'textSecondary'}>
           {message}
         </AppText>
-        {action && <Button variant="secondary" isCompact {...action} style={styles.action} />}
+        {action && (
+          <Button
+            variant="secondary"
+            isCompact
+            {...action}
+            style={[styles.action, { backgroundColor: applyOpacity(fillColor, 0.2) }]}
+          />
+        )}
         {children}
       </View>
     </View>

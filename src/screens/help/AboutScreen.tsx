@@ -49,7 +49,7 @@ export function AboutScreen() {
           <ListGroupItem isFirst={index === 0} isLast={index === packageLicenses.length - 1}>
             <ListRow
               title={item.name}
-              titleProps={{ isMono: true, variant: 'footnote', numberOfLines: 1 }}
+              titleProps={{ isMono: true, variant: 'footnote' }}
               value={item.license}
               hasChevron
               onPress={() => sheet.onOpen(item)}
