@@ -15,8 +15,9 @@ test('the images of the README', async ({ app, page, t, terminal, captureScreen 
   await getButton(page, t('back')).tap();
   await terminal.startSession(STUDIO.id, 'api');
   await expect(terminal.screen).toContainText('1. Yes');
-  await captureScreen('demo-terminal');
   await getButton(page, t('chat:title')).tap();
   await page.getByText('Read login.ts').waitFor();
   await captureScreen('demo-chat');
+  await getButton(page, t('back')).tap();
+  await captureScreen('demo-terminal');
 });
