@@ -23,6 +23,8 @@ const FOLLOW_THRESHOLD = 0.15;
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
+  // An animated scroll would move the options of a question under the finger.
+  animateAutoScrollToBottom: false,
 };
 
 interface ChatListProps {
