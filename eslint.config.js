@@ -34,7 +34,17 @@ function restrictImports(directories, higherLayers, extraPatterns = []) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['server', 'ios', 'android', '**/dist', '**/.expo', 'src/generated', 'dev/.state']),
+  globalIgnores([
+    'server',
+    'ios',
+    'android',
+    '**/dist',
+    '**/.expo',
+    'src/generated',
+    'dev/.state',
+    'test-results',
+    'screenshots',
+  ]),
   expoConfig,
   {
     rules: {
