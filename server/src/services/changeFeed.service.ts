@@ -21,6 +21,8 @@ export async function createChangeFeedService(database: Database, longPolls: Lon
   const deviceMutex = createKeyedMutex();
   /** An upper bound on each device's cursors. A poll that starts from it needs no query. */
   const maxCursorByDeviceId = new LRUCache<string, number>({ max: MAX_CACHED_CURSORS });
+  /** Each device's new item while its polls wake up, with the bound on the cursors before it. */
+  const insertionByDeviceId = new Map<string, { item: InboxItem; previousCursor: number }>();
   let lastCursor = (await database.InboxItem.max<number | null, InboxItem>('cursor')) ?? 0;
 
   /** Cursors follow the clock, so they keep increasing after rows are deleted or restored. */
@@ -33,13 +35,27 @@ export async function createChangeFeedService(database: Database, longPolls: Lon
   /** Serializes a device's writes, so they commit in cursor order and no reader skips one. */
   async function commitChange<Result>(
     deviceId: string,
-    writeItem: (cursor: number) => Promise<Result>,
+    writeItem: (cursor: number, previousCursor: number) => Promise<Result>,
   ): Promise<Result> {
-    const result = await deviceMutex.runExclusive(deviceId, () =>
-      writeItem(allocateCursor(deviceId)),
-    );
+    const result = await deviceMutex.runExclusive(deviceId, () => {
+      const previousCursor = maxCursorByDeviceId.get(deviceId) ?? Infinity;
+      return writeItem(allocateCursor(deviceId), previousCursor);
+    });
     longPolls.publishChange(`device:${deviceId}`);
     return result;
+  }
+
+  /** Like `commitChange`, but a poll that is up to date receives the item without a query. */
+  function commitInsertion(
+    deviceId: string,
+    insertItem: (cursor: number) => Promise<InboxItem>,
+  ): Promise<InboxItem> {
+    return commitChange(deviceId, async (cursor, previousCursor) => {
+      const item = await insertItem(cursor);
+      insertionByDeviceId.set(deviceId, { item, previousCursor });
+      setImmediate(() => insertionByDeviceId.delete(deviceId));
+      return item;
+    });
   }
 
   async function readPage(deviceId: string, since: number): Promise<ChangePage | null> {
@@ -59,6 +75,10 @@ export async function createChangeFeedService(database: Database, longPolls: Lon
     if (since >= (maxCursorByDeviceId.get(deviceId) ?? Infinity)) {
       return null;
     }
+    const insertion = insertionByDeviceId.get(deviceId);
+    if (insertion && since >= insertion.previousCursor && since < insertion.item.cursor) {
+      return { items: [insertion.item], cursor: insertion.item.cursor, hasMore: false };
+    }
     const page = await readPage(deviceId, since);
     if (!page && !maxCursorByDeviceId.has(deviceId)) {
       maxCursorByDeviceId.set(deviceId, since);
@@ -77,5 +97,5 @@ export async function createChangeFeedService(database: Database, longPolls: Lon
     return page ?? { items: [], cursor: since, hasMore: false };
   }
 
-  return { commitChange, pollPage };
+  return { commitChange, commitInsertion, pollPage };
 }

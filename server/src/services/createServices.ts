@@ -7,6 +7,7 @@ import { createDeviceService } from './device.service';
 import { createInboxService } from './inbox.service';
 import { createLongPollService } from './longPoll.service';
 import { createPairingService } from './pairing.service';
+import { createPairingCache } from './pairingCache';
 import { createPushService } from './push.service';
 import { createPushGateway } from './pushGateway';
 import { createRetentionService } from './retention.service';
@@ -26,7 +27,8 @@ export async function createServices(config: Config, database: Database, logger:
   const longPolls = createLongPollService();
   const changeFeed = await createChangeFeedService(database, longPolls);
   const inbox = createInboxService({ database, changeFeed, longPolls, push });
-  const devices = createDeviceService(database, longPolls);
+  const pairingCache = createPairingCache(database);
+  const devices = createDeviceService(database, longPolls, pairingCache);
 
   return {
     push,
@@ -35,7 +37,7 @@ export async function createServices(config: Config, database: Database, logger:
     inbox,
     devices,
     claims: createClaimService(database, longPolls),
-    pairings: createPairingService({ database, inbox, longPolls }),
+    pairings: createPairingService({ database, inbox, longPolls, pairingCache }),
     retention: createRetentionService(database, devices, logger),
     telemetry: createTelemetryService(database),
     checkDatabase: () => database.sequelize.authenticate(),

@@ -9,6 +9,7 @@ import { ERASED_ENVELOPES } from '../database/models/inboxItem';
 import { hashText } from '../utils/hashText';
 import { formatUtcDay } from '../utils/time';
 import type { LongPollService } from './longPoll.service';
+import type { PairingCache } from './pairingCache';
 
 const DEVICE_TOKEN_BYTES = 32;
 const MAX_CACHED_DEVICES = 20_000;
@@ -19,7 +20,11 @@ const CIPHERTEXT_LENGTH_SQL = ['event_envelope', 'decision_envelope', 'outcome_e
 export type DeviceService = ReturnType<typeof createDeviceService>;
 export type DeviceRecords = Awaited<ReturnType<DeviceService['listRecords']>>;
 
-export function createDeviceService(database: Database, longPolls: LongPollService) {
+export function createDeviceService(
+  database: Database,
+  longPolls: LongPollService,
+  pairingCache: PairingCache,
+) {
   // Saves a query on every long poll. Each deletion of a device must remove its entry.
   const deviceByTokenHash = new LRUCache<string, Device>({
     max: MAX_CACHED_DEVICES,
@@ -67,22 +72,25 @@ export function createDeviceService(database: Database, longPolls: LongPollServi
   /** Foreign keys cascade the deletion to every other row of the matching devices. */
   async function deleteDeviceRows(where: WhereOptions<Attributes<Device>>): Promise<void> {
     const devices = await database.Device.findAll({ where });
+    const pairings = await database.Pairing.findAll({
+      where: { deviceId: devices.map(({ id }) => id) },
+    });
     await database.Device.destroy({ where });
-    for (const { tokenHash } of devices) {
+
+    const message = 'device was deleted';
+    for (const { id, tokenHash } of devices) {
       deviceByTokenHash.delete(tokenHash);
+      longPolls.rejectPolls(`device:${id}`, new ApiError('device_not_found', message));
+    }
+    for (const { id } of pairings) {
+      pairingCache.delete(id);
+      longPolls.rejectPolls(`pairing:${id}`, new ApiError('pairing_not_found', message));
     }
   }
 
   async function deleteDevice(device: Device): Promise<void> {
-    const pairings = await database.Pairing.findAll({ where: { deviceId: device.id } });
     await deleteDeviceRows({ id: device.id });
     await database.truncateWriteAheadLog();
-
-    const message = 'device was deleted';
-    longPolls.rejectPolls(`device:${device.id}`, new ApiError('device_not_found', message));
-    for (const pairing of pairings) {
-      longPolls.rejectPolls(`pairing:${pairing.id}`, new ApiError('pairing_not_found', message));
-    }
   }
 
   return { registerDevice, authenticateDevice, listRecords, deleteDeviceRows, deleteDevice };

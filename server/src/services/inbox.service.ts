@@ -56,7 +56,7 @@ export function createInboxService({ database, changeFeed, longPolls, push }: In
     };
 
     const item = await ignoreDuplicateKey(
-      changeFeed.commitChange(pairing.deviceId, (cursor) =>
+      changeFeed.commitInsertion(pairing.deviceId, (cursor) =>
         database.InboxItem.create({ ...filter, ...values, cursor }),
       ),
     );

@@ -6,18 +6,25 @@ import type { Pairing } from '../database/models/pairing';
 import { hashText } from '../utils/hashText';
 import type { InboxService } from './inbox.service';
 import type { LongPollService } from './longPoll.service';
+import type { PairingCache } from './pairingCache';
 
 interface PairingDependencies {
   database: Database;
   inbox: InboxService;
   longPolls: LongPollService;
+  pairingCache: PairingCache;
 }
 
 export type PairingService = ReturnType<typeof createPairingService>;
 
-export function createPairingService({ database, inbox, longPolls }: PairingDependencies) {
+export function createPairingService({
+  database,
+  inbox,
+  longPolls,
+  pairingCache,
+}: PairingDependencies) {
   async function authenticateHelper(helperToken: string): Promise<Pairing> {
-    const pairing = await database.Pairing.findByPk(hashText(helperToken));
+    const pairing = await pairingCache.fetch(hashText(helperToken));
     if (!pairing) {
       throw new ApiError('pairing_not_found', 'helperToken matches no pairing');
     }
@@ -33,12 +40,14 @@ export function createPairingService({ database, inbox, longPolls }: PairingDepe
       throw new ApiError('pairing_proof_invalid', `helperToken does not hash to pairingId ${id}`);
     }
     if (await ignoreDuplicateKey(database.Pairing.create({ id, deviceId, computerName }))) {
+      await pairingCache.fetch(id);
       return;
     }
-    const [rowCount] = await database.Pairing.update({ computerName }, { where: { id, deviceId } });
-    if (rowCount === 0) {
+    const pairing = await pairingCache.fetch(id);
+    if (pairing?.deviceId !== deviceId) {
       throw new ApiError('pairing_conflict', `pairing ${id} belongs to another device`);
     }
+    await pairing.update({ computerName });
   }
 
   async function confirmPairing(pairing: Pairing): Promise<void> {
@@ -55,6 +64,7 @@ export function createPairingService({ database, inbox, longPolls }: PairingDepe
     // The pairing goes last, so that a retry completes an interrupted removal.
     await inbox.expirePairingItems(pairing);
     await pairing.destroy();
+    pairingCache.delete(id);
     longPolls.rejectPolls(
       `pairing:${id}`,
       new ApiError('pairing_not_found', 'pairing was deleted'),
