@@ -1,5 +1,12 @@
 import { createHeadlessScreen } from '../test/support/createHeadlessScreen';
-import { cleanSelectedText, findLink, findWordRange, readPreviewLines } from './bufferText';
+import {
+  cleanSelectedText,
+  findLink,
+  findWordRange,
+  readPreviewLines,
+  readRange,
+  readRows,
+} from './bufferText';
 
 async function createGrid(output: string) {
   const screen = createHeadlessScreen({ columns: 20, rows: 8 });
@@ -25,6 +32,24 @@ describe('findLink', () => {
       expect(findLink(await createGrid(output), 1)).toBeUndefined();
     },
   );
+});
+
+describe('after the alternate screen became narrower', () => {
+  async function createNarrowedGrid() {
+    const grid = await createGrid('\x1b[?1049hfirst cut off\r\nother cut off');
+    grid.resize(5, 8);
+    return grid;
+  }
+
+  it('reads no cell beyond the width', async () => {
+    expect(readRows(await createNarrowedGrid(), 0)[0]).toBe('first');
+  });
+
+  it('copies no cell beyond the width', async () => {
+    const selection = { start: { x: 1, y: 0 }, end: { x: 3, y: 1 } };
+
+    expect(readRange(await createNarrowedGrid(), selection)).toBe('irst\noth');
+  });
 });
 
 it('selects a path as one word, without its quotes', async () => {

@@ -1,4 +1,4 @@
-import type { IBuffer, Terminal } from '@xterm/xterm';
+import type { IBuffer, IBufferRange, Terminal } from '@xterm/xterm';
 import { range } from 'es-toolkit';
 import type { MultiplexerKind } from '../src/types/host.types';
 
@@ -19,11 +19,30 @@ export interface CellRange {
   endIndex: number;
 }
 
-/** Returns one screen of text, starting at `firstRow` of the buffer. */
-export function readRows({ buffer, rows }: TextGrid, firstRow: number): string[] {
+/**
+ * Returns one screen of text, starting at `firstRow` of the buffer. Every reader stops at `cols`,
+ * because the alternate buffer's lines keep the cells that a resize cut off.
+ */
+export function readRows({ buffer, cols, rows }: TextGrid, firstRow: number): string[] {
   return range(firstRow, firstRow + rows).map(
-    (row) => buffer.active.getLine(row)?.translateToString().trimEnd() ?? '',
+    (row) => buffer.active.getLine(row)?.translateToString(false, 0, cols).trimEnd() ?? '',
   );
+}
+
+/** Returns the text of a selection, with wrapped rows joined. `end.x` is exclusive. */
+export function readRange({ buffer, cols }: TextGrid, { start, end }: IBufferRange): string {
+  return range(start.y, end.y + 1)
+    .map((row) => {
+      const line = buffer.active.getLine(row);
+      const text = line?.translateToString(
+        true,
+        row === start.y ? start.x : 0,
+        row === end.y ? end.x : cols,
+      );
+      return (row === start.y || line?.isWrapped ? '' : '\n') + (text ?? '');
+    })
+    .join('')
+    .replaceAll('\u00a0', ' ');
 }
 
 /** Returns the last lines that have a letter or a digit, without a multiplexer's status bars. */

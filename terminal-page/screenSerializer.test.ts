@@ -21,3 +21,14 @@ it.each([
 
   expect(restored.readLines()).toEqual(original.readLines());
 });
+
+it('omits the cells that a resize cut off the alternate screen', async () => {
+  const original = createHeadlessScreen({ columns: 20, rows: 4 });
+  const serializeScreen = createScreenSerializer(original.terminal as never);
+  original.write('\x1b[?1049hfirst hidden\r\nother');
+  await original.flush();
+
+  original.terminal.resize(5, 4);
+
+  expect(serializeScreen().data).toContain('first\r\nother');
+});

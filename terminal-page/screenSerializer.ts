@@ -2,6 +2,26 @@ import { SerializeAddon } from '@xterm/addon-serialize';
 import type { Terminal } from '@xterm/xterm';
 import type { ScreenSnapshot } from '../src/services/terminal/pageMessages';
 
+function overrideProperty<Target extends object, Key extends keyof Target>(
+  target: Target,
+  key: Key,
+  value: Target[Key],
+): Target {
+  return new Proxy(target, {
+    get: (_target, name) => (name === key ? value : Reflect.get(target, name)),
+  });
+}
+
+/** Hides the cells that a resize cut off the alternate buffer, which the addon would include. */
+function clipAlternateBuffer(terminal: Terminal): Terminal {
+  const { buffer } = terminal;
+  const clippedBuffer = overrideProperty(buffer.alternate, 'getLine', (row) => {
+    const line = buffer.alternate.getLine(row);
+    return line && overrideProperty(line, 'length', Math.min(line.length, terminal.cols));
+  });
+  return overrideProperty(terminal, 'buffer', overrideProperty(buffer, 'alternate', clippedBuffer));
+}
+
 /** Returns a function that serializes `terminal`, with the scroll region that the addon omits. */
 export function createScreenSerializer(terminal: Terminal): () => ScreenSnapshot {
   const addon = new SerializeAddon();
@@ -12,7 +32,7 @@ export function createScreenSerializer(terminal: Terminal): () => ScreenSnapshot
     return false;
   }
 
-  terminal.loadAddon(addon);
+  addon.activate(clipAlternateBuffer(terminal));
   terminal.onResize(resetScrollRegion);
   terminal.buffer.onBufferChange(resetScrollRegion);
   // A handler that returns false leaves the sequence to xterm.js as well.

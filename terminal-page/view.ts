@@ -4,7 +4,7 @@ import type { ViewState } from '../src/services/terminal/pageMessages';
 import { DEFAULT_FONT_SIZE, MAX_FONT_SIZE, MIN_FONT_SIZE } from '../src/types/host.types';
 import { appendElement } from './appendElement';
 import { postToApp } from './bridge';
-import { cleanSelectedText, findLink } from './bufferText';
+import { cleanSelectedText, findLink, readRange } from './bufferText';
 import type { Emulator } from './emulator';
 import { addGestureListeners } from './gestures';
 import type { Point } from './gridGeometry';
@@ -111,7 +111,11 @@ export function createView(
       saveFontSize();
     },
     copySelection(): void {
-      const text = cleanSelectedText(terminal.getSelection(), emulator.multiplexerKind);
+      const position = terminal.getSelectionPosition();
+      const text = cleanSelectedText(
+        position ? readRange(terminal, position) : '',
+        emulator.multiplexerKind,
+      );
       if (text !== '') {
         postToApp({ type: 'copy', text });
       }
