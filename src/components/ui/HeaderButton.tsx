@@ -1,10 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-
-/** The navigation bar has a fixed height. */
-const MAX_FONT_SCALE = 1.3;
 
 interface HeaderButtonProps {
   label: string;
@@ -19,7 +16,7 @@ export function HeaderButton({ label, onPress, isPrimary = false, isDisabled }: 
       <AppText
         color={isPrimary ? 'primary' : 'textSecondary'}
         weight={isPrimary ? 'semibold' : 'regular'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         numberOfLines={1}
       >
         {label}
