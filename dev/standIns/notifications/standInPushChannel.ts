@@ -55,8 +55,16 @@ export function createStandInPushChannel({
   shouldShowBanners,
 }: StandInPushOptions) {
   const channel = createFakePushChannel(device.operatingSystem);
-  const screenStore = createStore<ScreenState>(() => ({ isLocked: false, shouldShowBanners }));
+  const screenStore = createStore<ScreenState>(() => ({
+    isLocked: false,
+    shouldShowBanners: false,
+  }));
+  const enableBanners = () => screenStore.setState({ shouldShowBanners: true });
   persistState(channel);
+  if (shouldShowBanners) {
+    // The demo raises its first requests at launch, and a banner would cover the first screen.
+    addEventListener('pointerdown', enableBanners, { once: true });
+  }
 
   function setLocked(isLocked: boolean): void {
     screenStore.setState({ isLocked, banner: undefined });
@@ -71,7 +79,7 @@ export function createStandInPushChannel({
     ...channel,
     screenStore,
     setLocked,
-    enableBanners: () => screenStore.setState({ shouldShowBanners: true }),
+    enableBanners,
     hideBanner: () => screenStore.setState({ banner: undefined }),
 
     /** As if the user changed it in the Settings app and then returned. */
