@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useInboxStore } from '../../hooks/useInboxStore';
 import { useNow } from '../../hooks/useNow';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { spacing } from '../../theme/tokens';
-import { RefreshableList } from '../ui/RefreshableList';
 import { buildHistoryRows, buildWaitingRows } from './buildInboxRows';
 import type { InboxTab } from './EmptyInbox';
 import { EmptyInbox } from './EmptyInbox';
@@ -25,6 +25,7 @@ export function InboxList({ tab, onReply }: InboxListProps) {
   const contentStyle = useContentStyle();
   const now = useNow();
   const refresh = useAction(useAppRuntime().inboxService.refreshInbox);
+  const refreshControl = useRefreshControl(refresh);
   const items = useInboxStore((state) => state.items);
   const waitingItems = useInboxStore((state) => state.waitingItems);
   const rows = useMemo(
@@ -36,13 +37,13 @@ export function InboxList({ tab, onReply }: InboxListProps) {
   const tapGuardStyle = useTapGuard(layoutKey);
   const isEmpty = (tab === 'waiting' ? waitingItems : rows).length === 0;
 
+  // FlashList recycles views, so its focus order would differ from the order of the cards.
   return (
-    <RefreshableList
+    <FlatList
       data={rows}
       keyExtractor={({ type, item }) => `${type}/${item.id}`}
-      getItemType={({ type }) => type}
       contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
-      refresh={refresh}
+      refreshControl={refreshControl}
       ListHeaderComponent={
         <View
           onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}

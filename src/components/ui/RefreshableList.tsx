@@ -1,9 +1,8 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import { FlashList } from '@shopify/flash-list';
-import { RefreshControl } from 'react-native';
 import type { Action } from '../../hooks/useAction';
-import { useColors } from '../../hooks/useColors';
 import { useContentStyle } from '../../hooks/useContentStyle';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 
 interface RefreshableListProps<Row> extends FlashListProps<Row> {
   refresh: Action<[]>;
@@ -11,19 +10,11 @@ interface RefreshableListProps<Row> extends FlashListProps<Row> {
 
 /** A screen's virtualized list, with pull-to-refresh. */
 export function RefreshableList<Row>({ refresh, ...listProps }: RefreshableListProps<Row>) {
-  const colors = useColors();
-
   return (
     <FlashList
       contentContainerStyle={useContentStyle()}
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          onRefresh={refresh.runAction}
-          tintColor={colors.textTertiary}
-        />
-      }
+      refreshControl={useRefreshControl(refresh)}
       {...listProps}
     />
   );
