@@ -1,8 +1,8 @@
+import type { RetryLoop, RetryLoopDependencies } from '../retryLoop';
+import { createRetryLoop } from '../retryLoop';
 import type { DeviceRegistry, RelayDevice } from './deviceRegistry';
 import type { RelayAdapters } from './relayClient';
 import { hasRelayCode, sendRelayRequest } from './relayClient';
-import type { RetryLoop, RetryLoopDependencies } from '../retryLoop';
-import { createRetryLoop } from '../retryLoop';
 
 /** Asks each tombstone's relay to erase it, and removes the tombstone once the relay confirms. */
 export function createDeletionLoop(

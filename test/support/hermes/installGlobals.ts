@@ -35,7 +35,7 @@ Object.assign(globalThis, {
   clearInterval: removeCallback,
 });
 
-// Hermes has had this method since React Native 0.71.
+// eslint-disable-next-line no-extend-native -- Hermes has had this method since React Native 0.71.
 Object.defineProperties(Array.prototype, {
   at: {
     value(this: unknown[], index: number) {
