@@ -19,6 +19,8 @@ export default defineConfig<Presentation>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
+  // A test that passes only on its retry is reported as flaky.
+  retries: CI ? 1 : 0,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 45_000 },
