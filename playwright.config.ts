@@ -20,7 +20,7 @@ export default defineConfig<Presentation>({
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
   // A test that passes only on its retry is reported as flaky.
-  retries: CI ? 1 : 0,
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 45_000 },
