@@ -9,6 +9,13 @@ import { createReceiveWindow } from './receiveWindow';
 import type { SendWindow } from './sendWindow';
 import { createSendWindow } from './sendWindow';
 
+/** The server closed the channel without answering its requests, so none of them ran. */
+export class EarlyCloseError extends AppError {
+  constructor() {
+    super('channelRequestRefused', 'the server closed the channel with unanswered requests');
+  }
+}
+
 /** The signals of RFC 4254, section 6.10, whose numbers are the same on every Unix. */
 const SIGNAL_NUMBERS = new Map(
   Object.entries({
@@ -185,7 +192,7 @@ export function createChannel(options: ChannelOptions, owner: ChannelOwner) {
       handleOpenResult(message);
     } else if (message.type === MessageType.channelClose) {
       owner.onRelease();
-      endChannel();
+      endChannel(state === 'starting' ? new EarlyCloseError() : undefined);
     } else if (state !== 'closed') {
       handleTraffic(message);
     }
