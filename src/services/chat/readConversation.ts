@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import type { RunCommand } from '../../protocols/remoteCommand.types';
 import type { AgentScreen } from '../../types/chat.types';
 import { capturePanes } from '../multiplexers/paneCommands';
@@ -7,6 +8,7 @@ import { readTranscript, RECORD_PARSERS } from './transcripts/readTranscript';
 import type { Transcript } from './transcripts/transcript.types';
 
 const HISTORY_LINE_COUNT = 300;
+const DIALOG_REDRAW_DELAY_MS = 400;
 
 export type Conversation =
   (AgentScreen & { type: 'agent'; transcript?: Transcript }) | { type: 'plainText'; text: string };
@@ -17,10 +19,10 @@ interface ReadConversationOptions {
 }
 
 /** The state and the dialog come from the pane. So do the entries, unless a transcript has some. */
-export async function readConversation(
+async function readSnapshot(
   runCommand: RunCommand,
   pane: ChatPane,
-  { previous, signal }: ReadConversationOptions = {},
+  { previous, signal }: ReadConversationOptions,
 ): Promise<Conversation> {
   const { agent, transcriptPath: path } = pane;
   const parseRecord = agent && RECORD_PARSERS[agent];
@@ -38,4 +40,23 @@ export async function readConversation(
   const screen = parseScreen(agent, capture);
   const entries = transcript?.entries.length ? transcript.entries : screen.entries;
   return { ...screen, type: 'agent', entries, transcript };
+}
+
+function getDialogScreen(conversation: Conversation | undefined): string | undefined {
+  return conversation?.type === 'agent' ? conversation.dialog?.screenSuffix : undefined;
+}
+
+/** Reads a new dialog twice, because an answer to one that was only partly drawn is refused. */
+export async function readConversation(
+  runCommand: RunCommand,
+  pane: ChatPane,
+  options: ReadConversationOptions = {},
+): Promise<Conversation> {
+  const conversation = await readSnapshot(runCommand, pane, options);
+  const dialogScreen = getDialogScreen(conversation);
+  if (dialogScreen === undefined || dialogScreen === getDialogScreen(options.previous)) {
+    return conversation;
+  }
+  await delay(DIALOG_REDRAW_DELAY_MS);
+  return readSnapshot(runCommand, pane, options);
 }
