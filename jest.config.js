@@ -56,6 +56,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'interop',
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpInteropRetries.ts'],
       testMatch: ['<rootDir>/test/interop/**/*.test.ts'],
     },
   ],
