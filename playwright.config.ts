@@ -54,6 +54,7 @@ export default defineConfig<Presentation>({
         ...presentationSchema.parse({
           appearance: process.env.SCREENSHOT_APPEARANCE,
           language: process.env.SCREENSHOT_LANGUAGE,
+          textSize: process.env.SCREENSHOT_TEXT_SIZE,
           viewportName: process.env.SCREENSHOT_VIEWPORT,
         }),
       },

@@ -6,7 +6,8 @@ import { MOTION_DURATION_MS } from '../../src/theme/tokens';
 import { auditAccessibility } from './auditAccessibility';
 import type { AppDriver } from './createAppDriver';
 import type { Presentation } from './presentation';
-import { DEFAULT_PRESENTATION } from './presentation';
+import { DEFAULT_PRESENTATION, FONT_SCALES } from './presentation';
+import { setFontScale } from './setFontScale';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const REPORT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'accessibility');
@@ -18,6 +19,7 @@ const VARIANTS: Partial<Presentation>[] = [
   { language: 'ja' },
   { viewportName: 'small' },
   { viewportName: 'tablet' },
+  { textSize: 'large-text' },
 ];
 
 export type CaptureScreen = (name: string, ...variants: Partial<Presentation>[]) => Promise<void>;
@@ -51,10 +53,22 @@ export function createCaptureScreen(
   app: AppDriver,
   testPresentation: Presentation,
 ): CaptureScreen {
-  async function applyPresentation({ viewportName, ...settings }: Presentation): Promise<void> {
+  let currentTextSize = DEFAULT_PRESENTATION.textSize;
+
+  async function applyTextSize(textSize: Presentation['textSize']): Promise<void> {
+    await waitForIdleDocument(page);
+    if ([textSize, currentTextSize].includes('large-text')) {
+      currentTextSize = textSize;
+      await setFontScale(page, FONT_SCALES[textSize]);
+      await waitForIdleDocument(page);
+    }
+  }
+
+  async function applyPresentation(presentation: Presentation): Promise<void> {
+    const { viewportName, textSize, ...settings } = presentation;
     await app.setViewport(viewportName);
     await app.updateSettings(settings);
-    await waitForIdleDocument(page);
+    await applyTextSize(textSize);
   }
 
   async function saveCapture(name: string, presentation: Presentation): Promise<void> {
@@ -72,7 +86,7 @@ export function createCaptureScreen(
   }
 
   return async (name, ...variants) => {
-    await waitForIdleDocument(page);
+    await applyTextSize(testPresentation.textSize);
     await saveCapture(name, testPresentation);
     for (const variant of variants) {
       const presentation = { ...testPresentation, ...variant };

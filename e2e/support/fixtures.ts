@@ -30,7 +30,7 @@ interface TestFixtures extends Presentation {
   backend: Backend;
   relay: Relay;
   captureScreen: CaptureScreen;
-  /** Also captures the screen in light, German, Japanese, and the small and tablet viewports. */
+  /** Also captures the screen in light, German, Japanese, two more viewports and 200% text. */
   captureVariants: CaptureVariants;
   /** The app's own translations in the test's `language`, for selectors. */
   t: Translate;
@@ -46,6 +46,7 @@ interface WorkerFixtures {
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   appearance: [DEFAULT_PRESENTATION.appearance, { option: true }],
   language: [DEFAULT_PRESENTATION.language, { option: true }],
+  textSize: [DEFAULT_PRESENTATION.textSize, { option: true }],
   viewportName: [DEFAULT_PRESENTATION.viewportName, { option: true }],
   shouldOpenSessions: [false, { option: true }],
   shouldStartAgents: [false, { option: true }],
@@ -108,8 +109,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     await provide(app);
   },
 
-  async captureScreen({ page, app, appearance, language, viewportName }, provide) {
-    await provide(createCaptureScreen(page, app, { appearance, language, viewportName }));
+  async captureScreen({ page, app, appearance, language, textSize, viewportName }, provide) {
+    await provide(createCaptureScreen(page, app, { appearance, language, textSize, viewportName }));
   },
 
   async captureVariants({ captureScreen }, provide) {

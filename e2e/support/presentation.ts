@@ -8,9 +8,12 @@ export const VIEWPORTS = {
   tablet: { width: 1180, height: 820, insets: { top: 24, bottom: 20, left: 0, right: 0 } },
 };
 
+export const FONT_SCALES = { 'default-text': 1, 'large-text': 2 };
+
 export const presentationSchema = z.object({
   appearance: z.enum(['dark', 'light']).default('dark'),
   language: z.string().default('en'),
+  textSize: z.enum(['default-text', 'large-text']).default('default-text'),
   viewportName: z.enum(['phone', 'small', 'landscape', 'tablet']).default('phone'),
 });
 

@@ -1,0 +1,23 @@
+import type { Page } from '@playwright/test';
+
+/** The elements that react-native-web renders for `Text` and `TextInput`. */
+const TEXT_SELECTOR = '[dir=auto], input, textarea';
+
+/**
+ * Applies the OS's text size to the text that is mounted now. react-native-web drops
+ * `allowFontScaling` and `maxFontSizeMultiplier`, so they are read from the React tree.
+ */
+export function setFontScale(page: Page, fontScale: number): Promise<void> {
+  return page.locator(TEXT_SELECTOR).evaluateAll((elements, requestedScale) => {
+    for (const element of elements) {
+      let [, fiber] = Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
+      let scale = requestedScale;
+      for (fiber = fiber?.return; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
+        const { allowFontScaling = true, maxFontSizeMultiplier = scale } =
+          fiber.memoizedProps ?? {};
+        scale = Math.min(scale, allowFontScaling ? maxFontSizeMultiplier : 1);
+      }
+      element.style.setProperty('text-size-adjust', `${scale * 100}%`);
+    }
+  }, fontScale);
+}
