@@ -14,7 +14,7 @@ test.describe('a newly seeded demo', () => {
     await app.openDemo();
 
     const describeSessions = () =>
-      app.evaluate(({ runtime }) =>
+      app.runInPage(({ runtime }) =>
         runtime.sessionService
           .getState()
           .sessions.map(({ title, activeProtocol, state }) => [title, activeProtocol, state]),
@@ -29,7 +29,7 @@ test.describe('a newly seeded demo', () => {
 
 test('a stored file survives a relaunch', async ({ app }) => {
   await app.openFresh();
-  await app.evaluate(async ({ adapters }) => {
+  await app.runInPage(async ({ adapters }) => {
     const writer = await adapters.fileStore.createWriter(['downloads', 'a #1?.txt']);
     writer.writeBytes(Uint8Array.of(1, 2, 3));
     await writer.close();
@@ -37,7 +37,7 @@ test('a stored file survives a relaunch', async ({ app }) => {
 
   await app.relaunch();
 
-  const bytes = await app.evaluate(async ({ adapters }) => {
+  const bytes = await app.runInPage(async ({ adapters }) => {
     const file = await adapters.fileStore.findFile(['downloads', 'a #1?.txt']);
     return file?.readBytes(1, 9);
   });

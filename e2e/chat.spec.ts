@@ -38,7 +38,7 @@ test.describe('with the host helper', () => {
     backend,
   }) => {
     const agent = await startAskingAgent(backend.hosts.studio);
-    await app.evaluate(
+    await app.runInPage(
       async ({ runtime }, { hostId, port }) => {
         await runtime.hostRepository.updateRecord(hostId, { port });
         await runtime.connectionService.forgetHost(hostId);

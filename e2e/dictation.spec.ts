@@ -19,7 +19,7 @@ test.describe('in Chat View', () => {
   });
 
   test('a refused microphone offers Settings and keeps the typed text', async ({ app, page }) => {
-    await app.evaluate(({ adapters }) => adapters.microphone.denyPermission());
+    await app.runInPage(({ adapters }) => adapters.microphone.denyPermission());
 
     await getButton(page, 'Dictate').tap();
 

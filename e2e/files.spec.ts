@@ -25,7 +25,7 @@ test('inserts the quoted path of a file when photos are refused', async ({
   page,
   terminal,
 }) => {
-  await app.evaluate(({ adapters }) => adapters.imagePicker.refusePermission());
+  await app.runInPage(({ adapters }) => adapters.imagePicker.refusePermission());
   await terminal.typeText('cat ');
   await terminal.chooseMenuItem('Paste image');
   await page.getByRole('button', { name: 'Photos' }).tap();

@@ -44,7 +44,7 @@ for (const userAgent of ['iPhone', 'Android']) {
 
       expect(await decision).toMatchObject({ behavior: 'deny' });
       await expect
-        .poll(() => app.evaluate(({ runtime }) => runtime.inboxService.listItems()))
+        .poll(() => app.runInPage(({ runtime }) => runtime.inboxService.listItems()))
         .toMatchObject([{ status: 'denied', decision: { delivery: 'confirmed' } }]);
       await expect(page.getByRole('region', { name: 'Lock screen' })).toBeVisible();
     });
@@ -77,7 +77,7 @@ test('a tap that launches the app opens the request', async ({ app, page, paired
   await lockPhone(app);
   raiseRequest(pairedHost);
   await getNotification(page).waitFor();
-  await app.evaluate(({ runtime }) => runtime.lifecycle.disposeRuntime());
+  await app.runInPage(({ runtime }) => runtime.lifecycle.disposeRuntime());
 
   await getNotification(page).getByText('npm run db:migrate').tap();
   await app.relaunch();

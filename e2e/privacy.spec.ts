@@ -8,13 +8,13 @@ import { pairDemoHost, raiseRequest } from './support/inboxSteps';
 import { confirmSheet, getRow, openSettings } from './support/settingsSteps';
 
 async function triggerTestCrash(app: AppDriver, page: Page) {
-  await app.evaluate((controls) => controls.triggerTestCrash());
+  await app.runInPage((controls) => controls.triggerTestCrash());
   await expect(page.getByText('This screen stopped working')).toBeVisible();
 }
 
 /** Captures the current tokens, and returns a function that asks the relay with each of them. */
 async function createRelayProbe(app: AppDriver, relayUrl: string) {
-  const { deviceId, deviceToken, helperToken } = await app.evaluate(async ({ runtime }) => {
+  const { deviceId, deviceToken, helperToken } = await app.runInPage(async ({ runtime }) => {
     const { relayService, secretStorage, pairingRegistry } = runtime;
     const { relayDeviceId } = relayService.getState();
     return {
@@ -121,7 +121,7 @@ test.describe('on a paired phone', () => {
   });
 
   test('acceptance 11: notifications stop after Delete my data', async ({ app, page, backend }) => {
-    const readPushState = () => app.evaluate(({ adapters }) => adapters.pushChannel.getState());
+    const readPushState = () => app.runInPage(({ adapters }) => adapters.pushChannel.getState());
     const reportFinishedAgent = () =>
       raiseRequest(backend.hosts.studio, { hook_event_name: 'Stop' }).decision;
     await reportFinishedAgent();

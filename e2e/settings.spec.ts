@@ -43,11 +43,11 @@ test('App lock hides the app from touch and screen readers, and keeps its sessio
   backend,
 }) => {
   const readSessionStates = () =>
-    app.evaluate(({ runtime }) =>
+    app.runInPage(({ runtime }) =>
       runtime.sessionService.getState().sessions.map(({ state }) => state),
     );
   await app.openDemo();
-  await app.evaluate(
+  await app.runInPage(
     ({ runtime }, hostId) => runtime.sessionService.openSession({ hostId, multiplexerName: '' }),
     backend.hosts.studio.config.id,
   );

@@ -59,7 +59,7 @@ test('a confirmed 200 KB paste arrives complete', async ({ app, backend, page, t
   await terminal.openSession(STUDIO.id);
   await terminal.runCommand('echo ready; head -n 2000 > pasted; clear; echo saved');
   await terminal.waitForLine('ready');
-  await app.evaluate(({ adapters }, value) => adapters.clipboard.writeText(value), text);
+  await app.runInPage(({ adapters }, value) => adapters.clipboard.writeText(value), text);
 
   await terminal.chooseMenuItem('Paste');
   await page

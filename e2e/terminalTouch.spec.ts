@@ -11,7 +11,7 @@ printf 'show_startup_tips false\\nshow_release_notes false\\n' > .config/zellij/
 .local/bin/zellij attach -b history`;
 
 function readClipboard(app: AppDriver): Promise<string> {
-  return app.evaluate(({ adapters }) => adapters.clipboard.readText());
+  return app.runInPage(({ adapters }) => adapters.clipboard.readText());
 }
 
 async function expectSwipesToReachFirstLine(terminal: TerminalDriver): Promise<void> {
@@ -88,7 +88,7 @@ test('a wrapped link opens from its second row', async ({ app, page, terminal })
   await page.getByRole('button', { name: 'Open in browser' }).click();
 
   await expect
-    .poll(() => app.evaluate(({ adapters }) => adapters.externalApps.openedUrls))
+    .poll(() => app.runInPage(({ adapters }) => adapters.externalApps.openedUrls))
     .toEqual([url]);
 });
 
@@ -116,7 +116,7 @@ test('a pinch saves the font size of the host, up to 32', async ({ app, terminal
 
   await expect
     .poll(() =>
-      app.evaluate(({ runtime }, id) => runtime.hostRepository.findById(id)?.fontSize, STUDIO.id),
+      app.runInPage(({ runtime }, id) => runtime.hostRepository.findById(id)?.fontSize, STUDIO.id),
     )
     .toBe(32);
 });

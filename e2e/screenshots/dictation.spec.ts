@@ -12,7 +12,7 @@ test('dictation in Chat View', async ({ app, page, t, terminal, backend, capture
   await captureScreen('dictation-listening');
 
   await getButton(page, t('dictation:stop')).tap();
-  await app.evaluate(({ adapters }) => adapters.microphone.denyPermission());
+  await app.runInPage(({ adapters }) => adapters.microphone.denyPermission());
   await getButton(page, t('dictation:start')).tap();
   await captureScreen('dictation-refused');
 });

@@ -62,7 +62,7 @@ test('interrupted download', async ({ app, backend, captureScreen, page, termina
 
 test('attachments', async ({ app, captureScreen, page, terminal, t }) => {
   await copyScreenshot(page);
-  await app.evaluate(({ adapters }) => adapters.imagePicker.refusePermission());
+  await app.runInPage(({ adapters }) => adapters.imagePicker.refusePermission());
   await terminal.chooseMenuItem(t('files:attachment.pasteImage'));
   await captureScreen('attachment-sources');
   await getSheetText(page, t('files:attachment.photos')).tap();

@@ -35,7 +35,7 @@ test.describe('with open sessions', () => {
     await waitForItems(app, 1);
     localRequest.withdraw();
     raiseRequest(studio, { tool_input: { command: 'git push --force' } });
-    await app.evaluate(
+    await app.runInPage(
       ({ runtime }, id) => runtime.inboxService.answerItem(id, { action: 'deny' }),
       await waitForItems(app, 2),
     );

@@ -51,7 +51,7 @@ test('search without hosts, then with one that is slow', async ({
   const silentServer = createServer((socket) => socket.on('error', () => socket.destroy()));
   const host = buildHost({ hostname: '127.0.0.1', port: await listenOnLoopback(silentServer) });
   try {
-    await app.evaluate(({ runtime }, record) => runtime.hostRepository.saveRecord(record), host);
+    await app.runInPage(({ runtime }, record) => runtime.hostRepository.saveRecord(record), host);
     await searchFromHosts(page, t, 'api');
     await captureScreen('search-loading');
   } finally {

@@ -49,13 +49,13 @@ test('app lock and recovery', async ({ app, captureScreen }) => {
   await app.openFresh({ settings: { appLockEnabled: true } });
   await captureScreen('app-lock');
   await app.updateSettings({ appLockEnabled: false });
-  await app.evaluate((controls) => controls.triggerTestCrash());
+  await app.runInPage((controls) => controls.triggerTestCrash());
   await captureScreen('recovery');
 });
 
 test('privacy before pairing', async ({ app, page, t, captureScreen, captureVariants }) => {
   await app.openFresh();
-  await app.evaluate(({ adapters }) => (adapters.trackingPermission.state.isGranted = false));
+  await app.runInPage(({ adapters }) => (adapters.trackingPermission.state.isGranted = false));
   await openSettings(page, t, t('privacy:title'));
   await page.getByRole('switch', { name: t('privacy:attribution.title') }).tap();
   await captureScreen('privacy-unpaired');

@@ -7,7 +7,7 @@ test('shortcuts', async ({ app, captureScreen, captureVariants, page, t }) => {
   await app.openFresh();
   await openSettings(page, t, t('shortcuts:title'));
   await captureVariants('shortcuts');
-  await app.evaluate(({ runtime: { shortcutService } }) =>
+  await app.runInPage(({ runtime: { shortcutService } }) =>
     Promise.all(shortcutService.getShortcuts().map(({ id }) => shortcutService.deleteShortcut(id))),
   );
   await captureScreen('shortcuts-empty');

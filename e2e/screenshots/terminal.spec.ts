@@ -44,7 +44,7 @@ test('terminal paste confirmation', async ({ app, captureScreen, terminal, t }) 
   await terminal.openSession(STUDIO.id);
   await terminal.runCommand('echo ready; sh');
   await terminal.waitForLine('ready');
-  await app.evaluate(({ adapters }) =>
+  await app.runInPage(({ adapters }) =>
     adapters.clipboard.writeText('git pull\nnpm ci\nnpm test\n'),
   );
   await terminal.chooseMenuItem(t('terminal:menu.paste'));
@@ -91,7 +91,7 @@ test('terminal via tunnel', async ({ captureScreen, terminal }) => {
 });
 
 test('terminal after a fallback to SSH', async ({ app, captureScreen, terminal }) => {
-  await app.evaluate(
+  await app.runInPage(
     ({ runtime }, id) => runtime.hostRepository.updateRecord(id, { moshServerPath: '/missing' }),
     BUILD_BOX.id,
   );
@@ -110,7 +110,7 @@ test('terminal connecting', async ({ app, captureScreen, page, terminal }) => {
     socket.on('error', () => socket.destroy()).resume(),
   );
   const target = { id: STUDIO.id, port: await listenOnLoopback(silentServer) };
-  await app.evaluate(
+  await app.runInPage(
     ({ runtime }, { id, port }) => runtime.hostRepository.updateRecord(id, { port }),
     target,
   );

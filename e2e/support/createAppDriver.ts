@@ -70,7 +70,7 @@ export async function createAppDriver(page: Page, defaultSettings: Partial<Setti
   }
 
   /** Runs `pageFunction` in the page, where it cannot use the test's variables: pass `argument`. */
-  async function evaluate<Result, Argument = undefined>(
+  async function runInPage<Result, Argument = undefined>(
     pageFunction: (controls: DevControls, argument: Argument) => Result | Promise<Result>,
     argument?: Argument,
   ): Promise<Result> {
@@ -81,7 +81,7 @@ export async function createAppDriver(page: Page, defaultSettings: Partial<Setti
   return {
     /** Shared, because a second session would reset the safe-area insets at each launch. */
     devTools,
-    evaluate,
+    runInPage,
     /** Opens a new install that has the demo hosts. */
     openDemo: (options: InstallOptions = {}) => installApp(options, []),
     /** Opens a new install that has nothing but `options`. */
@@ -90,11 +90,11 @@ export async function createAppDriver(page: Page, defaultSettings: Partial<Setti
     /** Force-quits the app and opens it again. */
     relaunch: () => launchApp(page),
     setOnline: (isOnline: boolean) =>
-      evaluate(({ adapters }, value) => adapters.network.setOnline(value), isOnline),
+      runInPage(({ adapters }, value) => adapters.network.setOnline(value), isOnline),
     setAppState: (state: AppState) =>
-      evaluate(({ adapters }, value) => adapters.appState.setState(value), state),
+      runInPage(({ adapters }, value) => adapters.appState.setState(value), state),
     updateSettings: (changes: Partial<Settings>) =>
-      evaluate(({ runtime }, value) => runtime.settingsService.updateSettings(value), changes),
+      runInPage(({ runtime }, value) => runtime.settingsService.updateSettings(value), changes),
     async setViewport(viewportName: Presentation['viewportName']) {
       const { insets, ...size } = VIEWPORTS[viewportName];
       await page.setViewportSize(size);

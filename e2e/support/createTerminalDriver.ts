@@ -82,7 +82,7 @@ export async function createTerminalDriver(page: Page, app: AppDriver, t: Transl
     /** Opens a session without the picker. An empty `name` opens a plain shell. */
     async startSession(hostId: string, name = '', kind: MultiplexerKind = 'tmux') {
       const target = { hostId, multiplexerName: name, multiplexerKind: name ? kind : undefined };
-      const title = await app.evaluate(({ runtime: { sessionService } }, value) => {
+      const title = await app.runInPage(({ runtime: { sessionService } }, value) => {
         const sessionId = sessionService.openSession(value);
         return sessionService.getState().sessions.find(({ id }) => id === sessionId)?.title;
       }, target);

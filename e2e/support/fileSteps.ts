@@ -32,7 +32,7 @@ export async function startDownload(
 
 /** Starts the download, and resolves once airplane mode has stopped it after 4 MB. */
 export async function startInterruptedDownload(app: AppDriver, fixtures: DownloadFixtures) {
-  await app.evaluate(({ adapters: { fileStore, network } }) => {
+  await app.runInPage(({ adapters: { fileStore, network } }) => {
     const { createWriter } = fileStore;
     fileStore.createWriter = async (path) => {
       fileStore.createWriter = createWriter;
@@ -51,7 +51,7 @@ export async function startInterruptedDownload(app: AppDriver, fixtures: Downloa
     };
   });
   await startDownload(fixtures);
-  await expect.poll(() => app.evaluate(({ adapters }) => adapters.network.isOnline())).toBe(false);
+  await expect.poll(() => app.runInPage(({ adapters }) => adapters.network.isOnline())).toBe(false);
 }
 
 /** Answers the file picker that `openPicker` opens. */

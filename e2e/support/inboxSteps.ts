@@ -13,7 +13,7 @@ import type { Translate } from './fixtures';
 
 /** Pairs `host` through the real services, without the screens. Resolves with the `pairingId`. */
 export function pairDemoHost(app: AppDriver, host: DemoHost): Promise<string> {
-  return app.evaluate(
+  return app.runInPage(
     async ({ runtime }, hostId) => (await runtime.pairingService.pairOverSsh(hostId)).pairingId,
     host.config.id,
   );
@@ -51,7 +51,7 @@ export function raiseRequest(host: DemoHost, hookFields: Record<string, unknown>
 /** Resolves with the id of the newest item once the inbox has `itemCount`, whatever their status. */
 export function waitForItems(app: AppDriver, itemCount: number): Promise<string> {
   return waitUntil(() =>
-    app.evaluate(({ runtime }, expectedCount) => {
+    app.runInPage(({ runtime }, expectedCount) => {
       const items = runtime.inboxService.listItems();
       return items.length >= expectedCount ? items[0].id : undefined;
     }, itemCount),

@@ -14,22 +14,22 @@ export const QUESTION_HOOK_FIELDS = {
 /** An item that arrives any earlier is part of the backlog, which raises no notification. */
 function waitForLongPoll(app: AppDriver) {
   return waitUntil(() =>
-    app.evaluate(({ runtime }) => runtime.inboxService.getSyncState().status === 'synced'),
+    app.runInPage(({ runtime }) => runtime.inboxService.getSyncState().status === 'synced'),
   );
 }
 
 export async function lockPhone(app: AppDriver) {
-  await app.evaluate(({ adapters }) => adapters.pushChannel.setLocked(true));
+  await app.runInPage(({ adapters }) => adapters.pushChannel.setLocked(true));
   await waitForLongPoll(app);
 }
 
 export async function enableBanners(app: AppDriver) {
-  await app.evaluate(({ adapters }) => adapters.pushChannel.enableBanners());
+  await app.runInPage(({ adapters }) => adapters.pushChannel.enableBanners());
   await waitForLongPoll(app);
 }
 
 export function setNotificationPermission(app: AppDriver, permission: NotificationPermission) {
-  return app.evaluate(
+  return app.runInPage(
     ({ adapters }, value) => adapters.pushChannel.setPermission(value),
     permission,
   );

@@ -12,7 +12,7 @@ import { test as terminalTest } from './terminalFixtures';
 export { expect } from './terminalFixtures';
 
 export function setStoreState(app: AppDriver, changes: Partial<FakeStoreState>) {
-  return app.evaluate(({ adapters }, state) => adapters.entitlements.setState(state), changes);
+  return app.runInPage(({ adapters }, state) => adapters.entitlements.setState(state), changes);
 }
 
 export function grantPro(app: AppDriver) {

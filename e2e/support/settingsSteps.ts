@@ -23,7 +23,7 @@ export async function confirmSheet(page: Page, label: string) {
 }
 
 export function saveHostWithKey(app: AppDriver, keyName: string) {
-  return app.evaluate(
+  return app.runInPage(
     async ({ runtime }, { host, name }) => {
       const keyId = await runtime.keyService.generateKey(name);
       await runtime.hostService.saveHost({ host: { ...host, keyId } });
@@ -34,7 +34,7 @@ export function saveHostWithKey(app: AppDriver, keyName: string) {
 
 /** What an OS restore does: the records arrive without the secure store. */
 export function removeAllSecrets(app: AppDriver) {
-  return app.evaluate(async ({ runtime: { secretStorage } }) => {
+  return app.runInPage(async ({ runtime: { secretStorage } }) => {
     await Promise.all((await secretStorage.listSecretIds()).map(secretStorage.removeSecret));
   });
 }
