@@ -20,3 +20,4 @@ export const presentationSchema = z.object({
 export type Presentation = z.infer<typeof presentationSchema>;
 
 export const DEFAULT_PRESENTATION = presentationSchema.parse({});
+export const LARGE_TEXT: Partial<Presentation> = { textSize: 'large-text' };
