@@ -19,7 +19,9 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   tone?: Tone;
   isLoading?: boolean;
   value?: string;
-  /** Non-interactive content at the end of the row, such as a pill. */
+  /** A pill. Like `value`, it moves under the title when both do not fit on one line. */
+  status?: ReactNode;
+  /** Non-interactive content that always stays at the end of the row. */
   trailing?: ReactNode;
   /** A control of its own, placed outside the row's touch area. */
   accessory?: ReactNode;
@@ -35,6 +37,7 @@ export function ListRow({
   tone,
   isLoading,
   value,
+  status,
   trailing,
   accessory,
   hasChevron = false,
@@ -44,19 +47,22 @@ export function ListRow({
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} isLoading={isLoading} />}
-      <View style={styles.texts}>
-        <AppText {...titleProps}>{title}</AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="footnote" color="textSecondary" {...subtitleProps}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText {...titleProps}>{title}</AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="footnote" color="textSecondary" {...subtitleProps}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && (
+          <AppText variant="footnote" color="textSecondary" numberOfLines={1} style={styles.value}>
+            {value}
           </AppText>
         )}
+        {status}
       </View>
-      {value !== undefined && (
-        <AppText variant="footnote" color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="textTertiary" />}
     </>
@@ -90,6 +96,14 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   contentBeforeAccessory: { paddingRight: 0 },
-  texts: { flex: 1 },
-  value: { maxWidth: '40%' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: 2,
+  },
+  texts: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
 });
