@@ -10,6 +10,9 @@ info:
     429 `rate_limited` (with `Retry-After`) or 500 `internal_error`. A missing bearer token is
     401 `unauthorized`. An unknown `deviceToken` is 404 `device_not_found`, and an unknown
     `helperToken` is 404 `pairing_not_found`.
+
+    When the database is nearly full, a new device, pairing, claim or event is 507 `database_full`.
+    Other writes fail that way only if they would exceed its size limit.
 servers:
   - url: /
 security:
@@ -335,6 +338,7 @@ components:
         - unsupported_media_type
         - rate_limited
         - internal_error
+        - database_full
 
     Digest:
       type: string

@@ -20,6 +20,7 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   unsupported_media_type: 415,
   rate_limited: 429,
   internal_error: 500,
+  database_full: 507,
 };
 
 /** An error whose `code` and `message` are sent to the client. */

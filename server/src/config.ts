@@ -14,6 +14,7 @@ const configSchema = z.object({
   MAX_REGISTRATIONS_PER_HOUR: limitSchema.default(30),
   MAX_TELEMETRY_BATCHES_PER_HOUR: limitSchema.default(240),
   MAX_EVENTS_PER_DAY: limitSchema.default(5_000),
+  MAX_DATABASE_MIB: limitSchema.default(1_024),
   PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
   PUSH_GATEWAY_TOKEN: z.string().optional(),
   APNS_TOPIC: z.string().optional(),

@@ -5,6 +5,7 @@ import { hashText } from '../src/utils/hashText';
 import {
   buildErrorResponse,
   createEnvelope,
+  createHelper,
   createHexToken,
   createPairedClients,
   registerPhone,
@@ -134,6 +135,19 @@ describe('DELETE /devices/{id}', () => {
       .send({ kind: 'approval', envelope: createEnvelope() });
 
     expect(response).toMatchObject(buildErrorResponse(404, 'pairing_not_found'));
+  });
+
+  it('refuses a host helper that was paired during the deletion', async () => {
+    const relay = await startTestRelay();
+    const phone = await registerPhone(relay);
+    const helper = createHelper(relay);
+    relay.database.Device.beforeBulkDestroy(() => phone.putPairing(helper).expect(204));
+
+    await phone.http.delete(phone.devicePath).expect(204);
+
+    expect(await helper.http.get('/helper/pairing')).toMatchObject(
+      buildErrorResponse(404, 'pairing_not_found'),
+    );
   });
 
   it("ends the device's inbox poll", async () => {

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../src/utils/time';
 import {
   buildErrorResponse,
@@ -142,6 +142,41 @@ describe('GET /inbox', () => {
     const { id } = await helper.postEvent();
 
     expect((await poll.response).body.items).toMatchObject([{ id }]);
+  });
+
+  it('passes a new item to an up-to-date poll without a query', async () => {
+    const { relay, phone, helper } = await createPairedClients(await startTestRelay());
+    await helper.postEvent();
+    const { cursor } = await phone.readInbox();
+    const findAll = vi.spyOn(relay.database.InboxItem, 'findAll');
+    const poll = await startPoll(relay, phone.http.get('/inbox').query({ since: cursor }));
+
+    const { id } = await helper.postEvent();
+
+    expect((await poll.response).body.items).toMatchObject([{ id }]);
+    expect(findAll).not.toHaveBeenCalled();
+  });
+
+  it('gives a waiting poll the same page as a later request', async () => {
+    const { relay, phone, helper } = await createPairedClients(await startTestRelay());
+    await phone.readInbox();
+    const poll = await startPoll(relay, phone.http.get('/inbox'));
+
+    await helper.postEvent();
+
+    expect((await poll.response).body).toEqual(await phone.readInbox());
+  });
+
+  it('includes earlier items in a poll that starts as a new item is committed', async () => {
+    const { relay, phone, helper } = await createPairedClients(await startTestRelay());
+    const { changeFeed, inbox, pairings } = relay.services;
+    const { id, ...event } = await helper.postEvent();
+    await inbox.storeEvent(await pairings.authenticateHelper(helper.helperToken), 'new', event);
+
+    const options = { timeoutMs: 0, signal: new AbortController().signal };
+    const page = await changeFeed.pollPage(phone.relayDeviceId, 0, options);
+
+    expect(page.items).toMatchObject([{ id }, { id: 'new' }]);
   });
 
   it('returns an empty page with the same cursor after the timeout', async () => {

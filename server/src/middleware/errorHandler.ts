@@ -1,5 +1,5 @@
 import type { NextFunction, Request, Response } from 'express';
-import { ForeignKeyConstraintError } from 'sequelize';
+import { DatabaseError, ForeignKeyConstraintError } from 'sequelize';
 import { ApiError, type ErrorCode } from '../apiError';
 
 /** The statuses that Express, its body parser and the OpenAPI validator attach to their errors. */
@@ -19,6 +19,9 @@ function convertToApiError(error: unknown): ApiError {
   // Every foreign key refers to a device.
   if (error instanceof ForeignKeyConstraintError) {
     return new ApiError('device_not_found', 'device was deleted during the request');
+  }
+  if (error instanceof DatabaseError && error.message.startsWith('SQLITE_FULL')) {
+    return new ApiError('database_full', 'write exceeds MAX_DATABASE_MIB or the free disk space');
   }
   if (error instanceof Error && 'status' in error) {
     const code = CODE_BY_LIBRARY_STATUS.get(error.status);

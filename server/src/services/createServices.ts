@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Config } from '../config';
 import type { Database } from '../database/database';
+import { createCapacityService } from './capacity.service';
 import { createChangeFeedService } from './changeFeed.service';
 import { createClaimService } from './claim.service';
 import { createDeviceService } from './device.service';
@@ -26,9 +27,10 @@ export async function createServices(config: Config, database: Database, logger:
   const push = createPushService({ database, gateway, logger });
   const longPolls = createLongPollService();
   const changeFeed = await createChangeFeedService(database, longPolls);
-  const inbox = createInboxService({ database, changeFeed, longPolls, push });
+  const capacity = await createCapacityService(database, config.MAX_DATABASE_MIB);
+  const inbox = createInboxService({ database, capacity, changeFeed, longPolls, push });
   const pairingCache = createPairingCache(database);
-  const devices = createDeviceService(database, longPolls, pairingCache);
+  const devices = createDeviceService({ database, capacity, longPolls, pairingCache });
 
   return {
     push,
@@ -36,8 +38,8 @@ export async function createServices(config: Config, database: Database, logger:
     changeFeed,
     inbox,
     devices,
-    claims: createClaimService(database, longPolls),
-    pairings: createPairingService({ database, inbox, longPolls, pairingCache }),
+    claims: createClaimService(database, capacity, longPolls),
+    pairings: createPairingService({ database, capacity, inbox, longPolls, pairingCache }),
     retention: createRetentionService(database, devices, logger),
     telemetry: createTelemetryService(database),
     checkDatabase: () => database.sequelize.authenticate(),

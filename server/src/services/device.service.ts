@@ -8,6 +8,7 @@ import type { Device } from '../database/models/device';
 import { ERASED_ENVELOPES } from '../database/models/inboxItem';
 import { hashText } from '../utils/hashText';
 import { formatUtcDay } from '../utils/time';
+import type { CapacityService } from './capacity.service';
 import type { LongPollService } from './longPoll.service';
 import type { PairingCache } from './pairingCache';
 
@@ -17,14 +18,22 @@ const CIPHERTEXT_LENGTH_SQL = ['event_envelope', 'decision_envelope', 'outcome_e
   .map((column) => `COALESCE(OCTET_LENGTH(${column}), 0)`)
   .join(' + ');
 
+interface DeviceDependencies {
+  database: Database;
+  capacity: CapacityService;
+  longPolls: LongPollService;
+  pairingCache: PairingCache;
+}
+
 export type DeviceService = ReturnType<typeof createDeviceService>;
 export type DeviceRecords = Awaited<ReturnType<DeviceService['listRecords']>>;
 
-export function createDeviceService(
-  database: Database,
-  longPolls: LongPollService,
-  pairingCache: PairingCache,
-) {
+export function createDeviceService({
+  database,
+  capacity,
+  longPolls,
+  pairingCache,
+}: DeviceDependencies) {
   // Saves a query on every long poll. Each deletion of a device must remove its entry.
   const deviceByTokenHash = new LRUCache<string, Device>({
     max: MAX_CACHED_DEVICES,
@@ -33,6 +42,7 @@ export function createDeviceService(
   });
 
   async function registerDevice(): Promise<Schemas['DeviceRegistration']> {
+    await capacity.requireCapacity();
     const deviceToken = randomBytes(DEVICE_TOKEN_BYTES).toString('base64url');
     const device = await database.Device.create({ tokenHash: hashText(deviceToken) });
     return { relayDeviceId: device.id, deviceToken };
@@ -72,10 +82,10 @@ export function createDeviceService(
   /** Foreign keys cascade the deletion to every other row of the matching devices. */
   async function deleteDeviceRows(where: WhereOptions<Attributes<Device>>): Promise<void> {
     const devices = await database.Device.findAll({ where });
-    const pairings = await database.Pairing.findAll({
-      where: { deviceId: devices.map(({ id }) => id) },
-    });
-    await database.Device.destroy({ where });
+    const deviceIds = new Set(devices.map(({ id }) => id));
+    await database.Device.destroy({ where: { id: [...deviceIds] } });
+    // Listed after the deletion, because a device can add a pairing until then.
+    const pairings = [...pairingCache.values()].filter(({ deviceId }) => deviceIds.has(deviceId));
 
     const message = 'device was deleted';
     for (const { id, tokenHash } of devices) {

@@ -6,6 +6,7 @@ import { ignoreDuplicateKey } from '../database/ignoreDuplicateKey';
 import { ERASED_ENVELOPES, getItemStatus, type InboxItem } from '../database/models/inboxItem';
 import type { Pairing } from '../database/models/pairing';
 import { DAY_MS, getDateFromNow, SECOND_MS } from '../utils/time';
+import type { CapacityService } from './capacity.service';
 import type { ChangeFeedService } from './changeFeed.service';
 import type { LongPollService, PollOptions } from './longPoll.service';
 import type { PushService } from './push.service';
@@ -14,6 +15,7 @@ const DEFAULT_ITEM_TTL_MS = DAY_MS;
 
 interface InboxDependencies {
   database: Database;
+  capacity: CapacityService;
   changeFeed: ChangeFeedService;
   longPolls: LongPollService;
   push: PushService;
@@ -24,7 +26,13 @@ type ItemChange = Partial<Pick<InboxItem, 'cursor' | 'decisionEnvelope' | 'outco
 
 export type InboxService = ReturnType<typeof createInboxService>;
 
-export function createInboxService({ database, changeFeed, longPolls, push }: InboxDependencies) {
+export function createInboxService({
+  database,
+  capacity,
+  changeFeed,
+  longPolls,
+  push,
+}: InboxDependencies) {
   async function getUnexpiredItem(filter: ItemFilter): Promise<InboxItem> {
     const item = await database.InboxItem.findOne({ where: filter });
     if (!item) {
@@ -55,6 +63,7 @@ export function createInboxService({ database, changeFeed, longPolls, push }: In
       expiresAt: getDateFromNow(ttlMs),
     };
 
+    await capacity.requireCapacity(() => database.InboxItem.count({ where: filter }));
     const item = await ignoreDuplicateKey(
       changeFeed.commitInsertion(pairing.deviceId, (cursor) =>
         database.InboxItem.create({ ...filter, ...values, cursor }),

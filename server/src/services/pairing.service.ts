@@ -4,12 +4,14 @@ import type { Database } from '../database/database';
 import { ignoreDuplicateKey } from '../database/ignoreDuplicateKey';
 import type { Pairing } from '../database/models/pairing';
 import { hashText } from '../utils/hashText';
+import type { CapacityService } from './capacity.service';
 import type { InboxService } from './inbox.service';
 import type { LongPollService } from './longPoll.service';
 import type { PairingCache } from './pairingCache';
 
 interface PairingDependencies {
   database: Database;
+  capacity: CapacityService;
   inbox: InboxService;
   longPolls: LongPollService;
   pairingCache: PairingCache;
@@ -19,6 +21,7 @@ export type PairingService = ReturnType<typeof createPairingService>;
 
 export function createPairingService({
   database,
+  capacity,
   inbox,
   longPolls,
   pairingCache,
@@ -39,6 +42,7 @@ export function createPairingService({
     if (hashText(helperToken) !== id) {
       throw new ApiError('pairing_proof_invalid', `helperToken does not hash to pairingId ${id}`);
     }
+    await capacity.requireCapacity(() => database.Pairing.count({ where: { id } }));
     if (await ignoreDuplicateKey(database.Pairing.create({ id, deviceId, computerName }))) {
       await pairingCache.fetch(id);
       return;
