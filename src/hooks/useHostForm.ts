@@ -19,7 +19,7 @@ export function useHostForm(
   initialValues?: Partial<Host>,
 ): HostFormProps['form'] {
   const { t } = useTranslation('hosts');
-  const { hostRepository, connectionService, errorReporter } = useAppRuntime();
+  const { connectionService } = useAppRuntime();
   const keys = useCredentialStore((state) => state.keys);
   const [defaultValues] = useState(() =>
     toHostFormValues(
@@ -34,14 +34,9 @@ export function useHostForm(
     ),
   );
 
-  // "Test connection" pins a host key, which a host that was never saved must not leave behind.
   useEffect(
-    () => () => {
-      if (!hostRepository.findById(defaultValues.id)) {
-        connectionService.forgetHost(defaultValues.id).catch(errorReporter.reportError);
-      }
-    },
-    [defaultValues, hostRepository, connectionService, errorReporter],
+    () => () => connectionService.discardDraftPin(defaultValues.id),
+    [defaultValues, connectionService],
   );
 
   return useForm({ defaultValues, resolver: zodResolver(createHostFormSchema(t)) });

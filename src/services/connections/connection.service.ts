@@ -11,11 +11,13 @@ import type {
   GetConnectionOptions,
   HostConnection,
   HostConnectionStatus,
+  HostDraft,
 } from './connection.types';
 import type { ConnectionPool } from './connectionPool';
 import { createConnectionPool } from './connectionPool';
-import type { ConnectionDependencies, DialHost } from './dial.types';
+import type { ConnectionDependencies, DialHost, DialOptions } from './dial.types';
 import { dialHost } from './dialHost';
+import { createDraftPins } from './draftPins';
 import { isSameLogin } from './isSameLogin';
 import { createPromptQueue } from './promptQueue';
 import { readSavedPassword } from './savedPassword';
@@ -29,6 +31,7 @@ export function createConnectionService(
   const onChange = () => events.emit('change');
   const { showPrompt, getPrompts } = createPromptQueue(onChange);
   const dial: DialHost = (draft, options) => dialHost(dependencies, draft, options);
+  const draftPins = createDraftPins(hostKeyService);
   /** `host` is the version of the host that `pool` connects to. */
   const entriesByHostId = new Map<string, { host: Host; pool: ConnectionPool }>();
   let wasInBackground = adapters.appState.getState() === 'background';
@@ -40,6 +43,14 @@ export function createConnectionService(
       throw new AppError('hostNotFound', `no host has hostId ${hostId}`);
     }
     return host;
+  }
+
+  function dialDraft(draft: HostDraft, options?: Omit<DialOptions, 'showPrompt'>) {
+    return dialHost(
+      { ...dependencies, hostKeyService: draftPins.getHostKeyService(draft.host) },
+      draft,
+      { ...options, showPrompt },
+    );
   }
 
   function getPool(hostId: string): ConnectionPool {
@@ -131,19 +142,21 @@ export function createConnectionService(
     testConnection: (draft, onProgress, signal) =>
       testConnection({
         host: draft.host,
-        dial: (options) => dial(draft, { ...options, showPrompt }),
+        dial: (options) => dialDraft(draft, options),
         onProgress,
         signal,
       }),
     async installPublicKey(draft, publicKeyLine) {
       const host: Host = { ...draft.host, authMethod: 'password' };
-      const { connection } = await dial({ ...draft, host }, { showPrompt });
+      const { connection } = await dialDraft({ ...draft, host });
       try {
         await authorizeKey(createRunCommand(connection.openSession), publicKeyLine);
       } finally {
         connection.close();
       }
     },
+    saveDraftPin: draftPins.savePin,
+    discardDraftPin: draftPins.discardPin,
     readSavedPassword: (host) => readSavedPassword(dependencies, host),
 
     forgetHost(hostId) {

@@ -117,6 +117,9 @@ export interface ConnectionService {
   ) => Promise<void>;
   /** Logs in by password, and adds `publicKeyLine` to authorized_keys unless it is there. */
   installPublicKey: (draft: HostDraft, publicKeyLine: string) => Promise<void>;
+  /** Stores the host key that `testConnection` or `installPublicKey` accepted at `host`'s address. */
+  saveDraftPin: (host: Host) => Promise<void>;
+  discardDraftPin: (hostId: string) => void;
   /** Omits a password that was typed for another computer before the host was edited. */
   readSavedPassword: (host: Host) => Promise<string | undefined>;
   /** Closes the host's connections and removes its pinned key. */

@@ -19,19 +19,24 @@ export const knownHostSchema = z.object({
 export type KnownHost = z.infer<typeof knownHostSchema>;
 export type HostKeyService = ReturnType<typeof createHostKeyService>;
 
+export function buildKnownHost(
+  hostId: string,
+  hostKeyBlob: Uint8Array,
+  serverAddress?: string,
+): KnownHost {
+  const publicKeyLine = formatPublicKeyLine(hostKeyBlob);
+  return { id: hostId, publicKeyLine, pinnedAt: new Date().toISOString(), serverAddress };
+}
+
 export function createHostKeyService(database: Database, repository: Repository<KnownHost>) {
   return {
     findKnownHost: repository.findById,
+    saveKnownHost: repository.saveRecord,
     removeKnownHost: repository.removeRecord,
     wasPinQuarantined: (hostId: string) =>
       database.listQuarantined(KNOWN_HOST_COLLECTION, hostId).length > 0,
     pinHostKey: (hostId: string, hostKeyBlob: Uint8Array, serverAddress?: string) =>
-      repository.saveRecord({
-        id: hostId,
-        publicKeyLine: formatPublicKeyLine(hostKeyBlob),
-        pinnedAt: new Date().toISOString(),
-        serverAddress,
-      }),
+      repository.saveRecord(buildKnownHost(hostId, hostKeyBlob, serverAddress)),
     saveKeyExchange: async (hostId: string, keyExchangeName: string) => {
       if (repository.findById(hostId)?.keyExchangeName !== keyExchangeName) {
         await repository.updateRecord(hostId, { keyExchangeName });

@@ -10,7 +10,7 @@ type HostSecretKind = 'password' | 'tunnelSecret';
 interface HostServiceDependencies {
   hostRepository: Repository<Host>;
   credentialService: CredentialService;
-  connectionService: Pick<ConnectionService, 'forgetHost' | 'readSavedPassword'>;
+  connectionService: Pick<ConnectionService, 'forgetHost' | 'readSavedPassword' | 'saveDraftPin'>;
 }
 
 export interface HostService {
@@ -67,6 +67,7 @@ export function createHostService({
       tunnelSecretRef: usesTunnel ? tunnelCredential?.id : undefined,
       lastConnectedAt: hostRepository.findById(host.id)?.lastConnectedAt,
     });
+    await connectionService.saveDraftPin(host);
 
     // Removed last, so that a failed save leaves the previous record with its secrets.
     if (!usesPassword) {
