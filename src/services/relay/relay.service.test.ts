@@ -75,6 +75,15 @@ describe('identity', () => {
     expect(phone.http.listRequests(REGISTRATION_ROUTE)).toHaveLength(1);
   });
 
+  it('reports a relay whose database is full', async () => {
+    const phone = await startPhone();
+    phone.http.send = async () => Response.json({ code: 'database_full' }, { status: 507 });
+
+    await expect(phone.relayService.ensureRegistered()).rejects.toMatchObject({
+      code: 'relayFull',
+    });
+  });
+
   it('asks to pair again after an OS restore without secrets', async () => {
     const { phone } = await receiveRequest();
     phone.lifecycle.disposeRuntime();

@@ -35,7 +35,8 @@ class RelayRefusal extends AppError {
 
   constructor({ response, error }: RelayResponse) {
     const relayCode = errorBodySchema.safeParse(error).data?.code;
-    super('relayRefused', `status ${response.status}, code ${relayCode ?? 'absent'}`);
+    const code = relayCode === 'database_full' ? 'relayFull' : 'relayRefused';
+    super(code, `status ${response.status}, code ${relayCode ?? 'absent'}`);
     this.relayCode = relayCode;
   }
 }
@@ -51,6 +52,7 @@ export function isRelayFailure(error: unknown): boolean {
     'noNetwork',
     'relayUnreachable',
     'relayTimeout',
+    'relayFull',
     'relayRefused',
     'relayResponseInvalid',
     'relayNotRegistered',
