@@ -2,7 +2,11 @@ import { clamp } from 'es-toolkit';
 import { openDecision, sealEvent, sealOutcome } from '../../src/protocols/envelope/envelope';
 import { derivePairingKeys } from '../../src/protocols/envelope/pairingKeys';
 import type { AgentEvent, Answer, Outcome } from '../../src/protocols/envelope/payloads';
-import { getAllowedActions, getItemKind } from '../../src/protocols/envelope/payloads';
+import {
+  getAllowedActions,
+  getItemKind,
+  isAnswerComplete,
+} from '../../src/protocols/envelope/payloads';
 import type { Device } from '../devices/deviceStore';
 import { requireDevice } from '../devices/deviceStore';
 import type { RelayClient } from '../relay/relayClient';
@@ -17,11 +21,10 @@ export function getRemainingMs(event: AgentEvent): number {
 }
 
 function isAnswerValid(event: AgentEvent, answer: Answer): boolean {
-  const questionCount = event.content.type === 'question' ? event.content.questions.length : 0;
   return (
     getRemainingMs(event) > 0 &&
     getAllowedActions(event).includes(answer.action) &&
-    (!('selections' in answer) || answer.selections.length === questionCount)
+    isAnswerComplete(event, answer)
   );
 }
 

@@ -1,6 +1,6 @@
 import { sealDecision } from '../../src/protocols/envelope/envelope';
 import { paneTranscriptListSchema } from '../../src/protocols/envelope/helperApi';
-import { buildHookInput } from '../../test/builders/buildHookInput';
+import { buildHookInput, DATABASE_QUESTION } from '../../test/builders/buildHookInput';
 import { setUpPairedHelper } from '../../test/support/setUpPairedHelper';
 import { waitUntil } from '../../test/support/waitUntil';
 
@@ -170,6 +170,16 @@ describe('invalid decisions', () => {
     await fixture.phone.answerItem(request.item, APPROVE);
 
     await expectNoDecision(request);
+  });
+
+  it('ignores one text reply to several questions', async () => {
+    const questions = [DATABASE_QUESTION, { question: 'Which port?' }];
+    const hook = startHook({ tool_name: 'AskUserQuestion', tool_input: { questions } });
+    const item = await fixture.phone.receiveItem('question');
+
+    await fixture.phone.answerItem(item, { action: 'reply', text: 'SQLite' });
+
+    await expectNoDecision({ hook, item });
   });
 });
 

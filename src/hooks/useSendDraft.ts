@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { hasMultipleQuestions } from '../protocols/envelope/payloads';
 import { sendMessage } from '../services/chat/chatInput';
 import type { SessionTarget } from '../types/session.types';
 import { AppError } from '../utils/appError';
@@ -15,9 +16,10 @@ export function useSendDraft(chat: Chat, target: SessionTarget) {
   const question = chat.items.find(
     ({ kind, status, event }) => kind === 'question' && status === 'pending' && event.isAnswerable,
   );
+  const isAnswer = question !== undefined && !hasMultipleQuestions(question.event);
 
   async function deliverText(text: string): Promise<void> {
-    if (question) {
+    if (isAnswer) {
       await inboxService.answerItem(question.id, { action: 'reply', text: text.trim() });
     } else if (chat.pane) {
       await sendMessage(chat.runCommand, chat.pane, text);
@@ -51,5 +53,5 @@ export function useSendDraft(chat: Chat, target: SessionTarget) {
     }
   }, [isWaiting]);
 
-  return { sendDraft: mutate, isAnswer: question !== undefined, isPending, error, clearError };
+  return { sendDraft: mutate, isAnswer, isPending, error, clearError };
 }

@@ -2,6 +2,7 @@ import { useAction } from '../../hooks/useAction';
 import { useAnswerItem } from '../../hooks/useAnswerItem';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useNow } from '../../hooks/useNow';
+import { hasMultipleQuestions } from '../../protocols/envelope/payloads';
 import type { OpenedItem } from '../../types/inbox.types';
 import { AnswerTimeline } from '../inbox/AnswerTimeline';
 import { QuestionForm } from '../inbox/QuestionForm';
@@ -36,6 +37,8 @@ export function ItemCard({ item }: ItemCardProps) {
     return (
       <QuestionForm
         questions={content.questions}
+        // The composer is the text field of a single question.
+        allowsTypedAnswers={hasMultipleQuestions(item.event)}
         isSubmitting={answer.isPending}
         onSubmit={(selections) => answer.runAction({ action: 'reply', selections })}
       />

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useAnswerItem } from '../../hooks/useAnswerItem';
+import { useSheetSubject } from '../../hooks/useSheetSubject';
 import type { OpenedItem } from '../../types/inbox.types';
+import { Markdown } from '../chat/Markdown';
+import { OpenLinkContext } from '../chat/MarkdownSpans';
+import { LinkSheet } from '../terminal/LinkSheet';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { RevealedText } from '../ui/RevealedText';
@@ -17,7 +21,6 @@ interface MessageDetailsProps {
 
 /** A question with its options, or the message with which an agent ended its turn. */
 export function MessageDetails({ item }: MessageDetailsProps) {
-  const { t } = useTranslation('inbox');
   const answer = useAction(useAnswerItem(item.id));
   const { content, isAnswerable } = item.event;
   const canAnswer = item.status === 'pending' && isAnswerable;
@@ -29,21 +32,39 @@ export function MessageDetails({ item }: MessageDetailsProps) {
       {questions.length > 0 ? (
         <QuestionForm
           questions={questions}
+          allowsTypedAnswers
           isSubmitting={answer.isPending}
           onSubmit={(selections) => answer.runAction({ action: 'reply', selections })}
         />
       ) : (
         <Card>
-          <AppText selectable>
-            {content.text === '' ? (
-              summarizeEvent(t, item.event)
-            ) : (
-              <RevealedText text={content.text} />
-            )}
-          </AppText>
+          <MessageText item={item} />
         </Card>
       )}
       <AnswerTimeline item={item} />
     </Screen>
+  );
+}
+
+function MessageText({ item: { event } }: MessageDetailsProps) {
+  const { t } = useTranslation('inbox');
+  const link = useSheetSubject<string>();
+  const { type, text } = event.content;
+
+  if (text === '') {
+    return <AppText>{summarizeEvent(t, event)}</AppText>;
+  }
+  if (type !== 'finished') {
+    return (
+      <AppText selectable>
+        <RevealedText text={text} />
+      </AppText>
+    );
+  }
+  return (
+    <OpenLinkContext value={link.onOpen}>
+      <Markdown text={text} />
+      <LinkSheet {...link} url={link.subject ?? ''} />
+    </OpenLinkContext>
   );
 }

@@ -1,12 +1,19 @@
-import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Question } from '../../protocols/envelope/payloads';
+import type { QuestionInput } from '../../services/inbox/questionInput';
+import {
+  EMPTY_QUESTION_INPUT,
+  getSelection,
+  selectOption,
+  setTypedText,
+} from '../../services/inbox/questionInput';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { DiscardChangesGuard } from '../ui/DiscardChangesGuard';
 import { Icon } from '../ui/Icon';
 import { RevealedText } from '../ui/RevealedText';
 import { TextField } from '../ui/TextField';
@@ -14,6 +21,8 @@ import { QuestionOption } from './QuestionOption';
 
 interface QuestionFormProps {
   questions: Question[];
+  /** Adds a text field under each question's options. A question without options always has one. */
+  allowsTypedAnswers?: boolean;
   isSubmitting: boolean;
   /** Receives one array for each question, of option labels or typed text. */
   onSubmit: (selections: string[][]) => void;
@@ -21,14 +30,22 @@ interface QuestionFormProps {
 
 interface QuestionFieldProps {
   question: Question;
-  selection: string[];
-  onChange: (selection: string[]) => void;
+  input: QuestionInput;
+  allowsTypedAnswer: boolean;
+  onChange: (input: QuestionInput) => void;
 }
 
-export function QuestionForm({ questions, isSubmitting, onSubmit }: QuestionFormProps) {
+export function QuestionForm({
+  questions,
+  allowsTypedAnswers = false,
+  isSubmitting,
+  onSubmit,
+}: QuestionFormProps) {
   const { t } = useTranslation('inbox');
-  const [selectionsByIndex, setSelectionsByIndex] = useState<Record<number, string[]>>({});
-  const selections = questions.map((_question, index) => selectionsByIndex[index] ?? []);
+  const [inputsByIndex, setInputsByIndex] = useState<Record<number, QuestionInput>>({});
+  const getInput = (index: number) => inputsByIndex[index] ?? EMPTY_QUESTION_INPUT;
+  const selections = questions.map((_question, index) => getSelection(getInput(index)));
+  const hasTypedText = Object.values(inputsByIndex).some(({ typedText }) => typedText !== '');
 
   return (
     <Card borderTone="warning">
@@ -42,28 +59,29 @@ export function QuestionForm({ questions, isSubmitting, onSubmit }: QuestionForm
         <QuestionField
           key={index}
           question={question}
-          selection={selectionsByIndex[index] ?? []}
-          onChange={(selection) =>
-            setSelectionsByIndex({ ...selectionsByIndex, [index]: selection })
-          }
+          input={getInput(index)}
+          allowsTypedAnswer={allowsTypedAnswers}
+          onChange={(input) => setInputsByIndex({ ...inputsByIndex, [index]: input })}
         />
       ))}
       <Button
         label={t('actions.sendAnswer')}
-        isDisabled={selections.some((selection) => selection.join('').trim() === '')}
+        isDisabled={selections.some((selection) => selection.length === 0)}
         isLoading={isSubmitting}
         onPress={() => onSubmit(selections)}
       />
+      <DiscardChangesGuard hasUnsavedChanges={hasTypedText} />
     </Card>
   );
 }
 
-function QuestionField({ question, selection, onChange }: QuestionFieldProps) {
-  const { t } = useTranslation('inbox');
+function QuestionField({ question, input, allowsTypedAnswer, onChange }: QuestionFieldProps) {
+  const { t } = useTranslation(['inbox', 'chat']);
   const { text, options, allowsMultiple } = question;
+  const hasOptions = options.length > 0;
 
   return (
-    <View style={styles.field}>
+    <View role="group" aria-label={text} style={styles.field}>
       <AppText role="heading" variant="headline">
         <RevealedText text={text} />
       </AppText>
@@ -77,16 +95,19 @@ function QuestionField({ question, selection, onChange }: QuestionFieldProps) {
           key={index}
           option={option}
           role={allowsMultiple ? 'checkbox' : 'radio'}
-          isSelected={selection.includes(option.label)}
-          onPress={() => onChange(allowsMultiple ? xor(selection, [option.label]) : [option.label])}
+          isSelected={input.selectedLabels.includes(option.label)}
+          onPress={() => onChange(selectOption(question, input, option.label))}
         />
       ))}
-      {options.length === 0 && (
+      {(allowsTypedAnswer || !hasOptions) && (
         <TextField
           label={t('reply.fieldLabel')}
-          value={selection[0] ?? ''}
-          onChangeText={(typedText) => onChange([typedText])}
-          multiline
+          isLabelHidden
+          placeholder={hasOptions ? t('chat:composer.answerPlaceholder') : t('reply.fieldLabel')}
+          icon={hasOptions ? 'edit-3' : undefined}
+          value={input.typedText}
+          onChangeText={(typedText) => onChange(setTypedText(question, input, typedText))}
+          multiline={!hasOptions}
           autoCorrect
           autoCapitalize="sentences"
         />

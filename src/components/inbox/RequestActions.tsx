@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAnswerItem } from '../../hooks/useAnswerItem';
 import { useTapGuard } from '../../hooks/useTapGuard';
-import { getAllowedActions } from '../../protocols/envelope/payloads';
+import { getChatParams } from '../../navigation/itemNavigation';
+import { getAllowedActions, hasMultipleQuestions } from '../../protocols/envelope/payloads';
 import { spacing } from '../../theme/tokens';
 import type { OpenedItem } from '../../types/inbox.types';
 import type { ButtonProps } from '../ui/Button';
@@ -21,6 +22,8 @@ export function RequestActions({ item, onReply, primaryAction }: RequestActionsP
   const { runAction: sendAnswer, isPending } = useAction(useAnswerItem(item.id));
   const tapGuardStyle = useTapGuard(item.id);
   const allowedActions = getAllowedActions(item.event);
+  // Without Chat View, Reply opens a sheet, whose one field cannot answer several questions.
+  const canReply = getChatParams(item) !== undefined || !hasMultipleQuestions(item.event);
   const approveAction = allowedActions.includes('approve') && {
     label: t('actions.approve'),
     onPress: () => sendAnswer({ action: 'approve' }),
@@ -38,7 +41,7 @@ export function RequestActions({ item, onReply, primaryAction }: RequestActionsP
           onPress={() => sendAnswer({ action: 'deny' })}
         />
       )}
-      {allowedActions.includes('reply') && (
+      {allowedActions.includes('reply') && canReply && (
         <Button
           {...buttonProps}
           variant="secondary"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatRelativeTime } from '../../i18n/formatters';
 import type { AgentEvent } from '../../protocols/envelope/payloads';
+import { hasMultipleQuestions } from '../../protocols/envelope/payloads';
 import { requiresReview } from '../../services/inbox/requestPreview';
 import type { Tone } from '../../theme/tokens';
 import { spacing } from '../../theme/tokens';
@@ -26,13 +27,15 @@ interface RequestCardProps {
 }
 
 /** Returns the label of the button that opens the request, if the card alone is not enough. */
-function getOpenLabelKey({ content }: AgentEvent) {
-  if (content.type === 'question') {
-    return content.questions.some(({ options }) => options.length > 0)
-      ? 'actions.choose'
-      : undefined;
+function getOpenLabelKey(event: AgentEvent) {
+  const { content } = event;
+  if (content.type !== 'question') {
+    return requiresReview(content) ? 'actions.review' : undefined;
   }
-  return requiresReview(content) ? 'actions.review' : undefined;
+  if (content.questions.some(({ options }) => options.length > 0)) {
+    return 'actions.choose';
+  }
+  return hasMultipleQuestions(event) ? 'actions.review' : undefined;
 }
 
 function getWarningKey({ content, isAnswerable, isTruncated }: AgentEvent) {

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { getQuestionCount } from '../../protocols/envelope/payloads';
 import { spacing } from '../../theme/tokens';
 import type { OpenedItem } from '../../types/inbox.types';
 import { OpenChatButton } from '../chat/OpenChatButton';
@@ -12,16 +13,18 @@ interface RequestFooterProps {
 }
 
 export function RequestFooter({ item, onReply }: RequestFooterProps) {
-  const canAnswer = item.status === 'pending' && item.event.isAnswerable;
+  const { status, event } = item;
+  // Questions are answered in their form.
+  const hasActions = status === 'pending' && event.isAnswerable && getQuestionCount(event) === 0;
   const linkProps = {
     item,
-    variant: canAnswer ? 'plain' : 'secondary',
+    variant: hasActions ? 'plain' : 'secondary',
     style: styles.link,
   } as const;
 
   return (
     <ScreenFooter>
-      {canAnswer && <RequestActions item={item} onReply={onReply} />}
+      {hasActions && <RequestActions item={item} onReply={onReply} />}
       <View style={styles.links}>
         <OpenTerminalButton {...linkProps} />
         <OpenChatButton {...linkProps} />

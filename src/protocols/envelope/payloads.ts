@@ -51,7 +51,7 @@ export const eventSchema = z.object({
   expiresAt: z.iso.datetime(),
 });
 
-/** A `text` reply denies an approval with that message, or answers every question with it. */
+/** A `text` reply denies an approval with that message, or answers an event's only question. */
 const answerSchema = z.union([
   z.object({ action: z.enum(['approve', 'deny']) }),
   z.object({ action: z.literal('reply'), text: z.string() }),
@@ -102,4 +102,19 @@ export function getAllowedActions(event: AgentEvent): Answer['action'][] {
     return ['reply'];
   }
   return event.isTruncated ? ['deny', 'reply'] : ['approve', 'deny', 'reply'];
+}
+
+export function getQuestionCount({ content }: AgentEvent): number {
+  return content.type === 'question' ? content.questions.length : 0;
+}
+
+export function hasMultipleQuestions(event: AgentEvent): boolean {
+  return getQuestionCount(event) > 1;
+}
+
+/** Whether `answer` has a value of its own for each question of `event`. */
+export function isAnswerComplete(event: AgentEvent, answer: Answer): boolean {
+  return 'selections' in answer
+    ? answer.selections.length === getQuestionCount(event)
+    : !hasMultipleQuestions(event);
 }

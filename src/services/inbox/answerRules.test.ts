@@ -24,6 +24,7 @@ it.each([
     { action: 'reply', selections: [['A']] },
     'replyIncomplete',
   ],
+  ['one text for two questions', { content }, { action: 'reply', text: 'A' }, 'replyIncomplete'],
   [
     'a reply over the limit',
     {},

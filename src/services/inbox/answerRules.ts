@@ -1,5 +1,5 @@
 import type { AgentEvent, Answer } from '../../protocols/envelope/payloads';
-import { getAllowedActions } from '../../protocols/envelope/payloads';
+import { getAllowedActions, isAnswerComplete } from '../../protocols/envelope/payloads';
 import type { InboxItem } from '../../types/inbox.types';
 import { AppError } from '../../utils/appError';
 
@@ -19,13 +19,8 @@ export function requireValidAnswer(event: AgentEvent, answer: Answer): void {
     throw new AppError('answerNotAllowed', `action ${answer.action} is not allowed for the event`);
   }
   const replyTexts = listReplyTexts(answer);
-  const questionCount = event.content.type === 'question' ? event.content.questions.length : 0;
-  const hasWrongCount = 'selections' in answer && replyTexts.length !== questionCount;
-  if (hasWrongCount || replyTexts.some((text) => text.trim() === '')) {
-    throw new AppError(
-      'replyIncomplete',
-      `reply is blank or misses questionCount ${questionCount}`,
-    );
+  if (!isAnswerComplete(event, answer) || replyTexts.some((text) => text.trim() === '')) {
+    throw new AppError('replyIncomplete', 'answer needs one non-blank value per question');
   }
   const replyLength = replyTexts.join('').length;
   if (replyLength > MAX_REPLY_LENGTH) {

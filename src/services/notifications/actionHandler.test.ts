@@ -67,6 +67,24 @@ it('opens the item instead of approving when the shown text differs from the req
   expect(phone.notificationService.getState().itemIdToOpen).toBe(itemId);
 });
 
+it('opens the item instead of sending one reply to several questions', async () => {
+  const { phone, receiveItem } = await startNotifiedPhone();
+  const question = { text: 'Which?', options: [], allowsMultiple: false };
+  const { itemId, notification } = await receiveItem({
+    content: { type: 'question', text: 'Which?', questions: [question, question] },
+  });
+
+  await phone.handleBackgroundAction(itemId, {
+    id: 'action-1',
+    type: 'reply',
+    shownText: notification.body,
+    replyText: 'Yes',
+  });
+
+  expect(phone.readItem(itemId).status).toBe('pending');
+  expect(phone.notificationService.getState().itemIdToOpen).toBe(itemId);
+});
+
 it('approves on Android once the app is in the foreground', async () => {
   const { phone, runAction, getStatus } = await receiveApproval('android');
   const result = runAction({ type: 'approve' });

@@ -1,5 +1,6 @@
 import { getErrorText } from '../../i18n/getErrorText';
 import type { Answer } from '../../protocols/envelope/payloads';
+import { isAnswerComplete } from '../../protocols/envelope/payloads';
 import type { OpenedItem } from '../../types/inbox.types';
 import type { NotificationAction } from '../../types/notification.types';
 import { AppError, hasErrorCode } from '../../utils/appError';
@@ -45,10 +46,10 @@ export function createActionHandler(
     if (item.decision?.source === 'notification') {
       return;
     }
-    if (
+    const requiresReview =
       answer.action === 'approve' &&
-      !canApproveShownText(item.event, shownText, device.operatingSystem)
-    ) {
+      !canApproveShownText(item.event, shownText, device.operatingSystem);
+    if (requiresReview || !isAnswerComplete(item.event, answer)) {
       openItem(itemId);
       return;
     }

@@ -2,7 +2,11 @@
 import type { i18n as I18n } from 'i18next';
 import type { DeviceInfo } from '../../platform/device.types';
 import type { AgentEvent, EventContent } from '../../protocols/envelope/payloads';
-import { AGENT_NAMES, getAllowedActions } from '../../protocols/envelope/payloads';
+import {
+  AGENT_NAMES,
+  getAllowedActions,
+  hasMultipleQuestions,
+} from '../../protocols/envelope/payloads';
 import type { OpenedItem } from '../../types/inbox.types';
 import type { LocalNotification, NotificationCategoryId } from '../../types/notification.types';
 import { revealHiddenCharacters } from '../../utils/hiddenCharacters';
@@ -72,8 +76,8 @@ function getCategoryId(
     return undefined;
   }
   if (content.type === 'question') {
-    // One typed reply would answer every question with the same text.
-    return content.questions.length === 1 ? 'question' : undefined;
+    // A notification has only one text field.
+    return hasMultipleQuestions(event) ? undefined : 'question';
   }
   const isApprovable = allowedActions.includes('approve') && isShownWhole(content, operatingSystem);
   return isApprovable ? 'approval' : 'review';
