@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
-import type { CodeLine } from '../../services/diff/diff.types';
+import { toDiffLines } from '../../services/diff/codeLines';
 import { getLanguage } from '../../services/diff/highlightSyntax';
 import type { ColorName } from '../../theme/tokens';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
@@ -14,6 +14,8 @@ import { Icon } from '../ui/Icon';
 import { RevealedText } from '../ui/RevealedText';
 import { Touchable } from '../ui/Touchable';
 
+const MAX_UNCOLLAPSED_TITLE_LENGTH = 80;
+
 const TOOL_ICONS: Record<ToolCall['kind'], IconName> = {
   read: 'file-text',
   edit: 'edit-2',
@@ -21,12 +23,6 @@ const TOOL_ICONS: Record<ToolCall['kind'], IconName> = {
   search: 'search',
   question: 'help-circle',
   other: 'tool',
-};
-
-const DIFF_LINE_KINDS: Record<string, CodeLine['kind']> = {
-  '+': 'added',
-  '-': 'removed',
-  ' ': 'context',
 };
 
 interface ToolCallProps {
@@ -39,21 +35,32 @@ interface ToolCallRowProps extends ToolCallProps {
 }
 
 export function ToolCallRow({ toolCall, isExpanded, onToggle }: ToolCallRowProps) {
+  const hasOutput = toolCall.output !== '';
+  const isExpandable = hasOutput || toolCall.title.length > MAX_UNCOLLAPSED_TITLE_LENGTH;
+  const heading = (
+    <View style={styles.row}>
+      <Icon name={TOOL_ICONS[toolCall.kind]} size={15} color="textTertiary" />
+      <AppText
+        isMono
+        variant="footnote"
+        numberOfLines={isExpandable && !isExpanded ? 1 : undefined}
+        style={styles.title}
+      >
+        <RevealedText text={toolCall.title} />
+      </AppText>
+      <ToolSummary toolCall={toolCall} />
+    </View>
+  );
+
+  if (!isExpandable) {
+    return heading;
+  }
   return (
     <>
-      <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.row}>
-        <Icon name={TOOL_ICONS[toolCall.kind]} size={15} color="textTertiary" />
-        <AppText
-          isMono
-          variant="footnote"
-          numberOfLines={isExpanded ? undefined : 1}
-          style={styles.title}
-        >
-          <RevealedText text={toolCall.title} />
-        </AppText>
-        <ToolSummary toolCall={toolCall} />
+      <Touchable aria-expanded={isExpanded} onPress={onToggle}>
+        {heading}
       </Touchable>
-      {isExpanded && toolCall.output !== '' && <ToolOutput toolCall={toolCall} />}
+      {isExpanded && hasOutput && <ToolOutput toolCall={toolCall} />}
     </>
   );
 }
@@ -87,23 +94,15 @@ function ToolSummary({ toolCall: { status, lineChanges, lineCount, testResult } 
   );
 }
 
-function toCodeLine(diffLine: string): CodeLine {
-  const kind = DIFF_LINE_KINDS[diffLine.charAt(0)];
-  return kind ? { kind, text: diffLine.slice(1) } : { kind: 'note', text: diffLine };
-}
-
 function ToolOutput({ toolCall: { kind, title, output } }: ToolCallProps) {
   const { inputBackground: backgroundColor } = useColors();
 
   return (
     <View style={[styles.output, { backgroundColor }]}>
       {kind === 'edit' ? (
-        output
-          .trimEnd()
-          .split('\n')
-          .map((diffLine, index) => (
-            <CodeLineRow key={index} line={toCodeLine(diffLine)} language={getLanguage(title)} />
-          ))
+        toDiffLines(output).map((line, index) => (
+          <CodeLineRow key={index} line={line} language={getLanguage(title)} />
+        ))
       ) : (
         <AppText selectable isMono variant="caption" color="textSecondary" style={styles.text}>
           {output}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { formatClockTime } from '../../i18n/formatters';
 import type { Answer } from '../../protocols/envelope/payloads';
 import { canUndoAnswer } from '../../services/inbox/itemTransitions';
 import type { OpenedItem, StoredDecision } from '../../types/inbox.types';
@@ -10,6 +9,7 @@ import type { ListRowProps } from '../ui/ListRow';
 import { ListRow } from '../ui/ListRow';
 import { STATUS_APPEARANCES } from './itemAppearance';
 import { describeStatus, isAnsweredByThisDevice } from './itemLabels';
+import { Timestamp } from './Timestamp';
 import { UndoButton } from './UndoButton';
 
 const ACTION_APPEARANCES = {
@@ -38,11 +38,11 @@ function getReplyText(answer: Answer): string | undefined {
 
 /** This device's answer, its delivery state, and any other outcome of the request. */
 export function AnswerTimeline({ item }: AnswerTimelineProps) {
-  const { t, i18n } = useTranslation('inbox');
+  const { t } = useTranslation('inbox');
   const isOnline = useIsOnline();
   const { answer, decision, outcome, status, computerName } = item;
   const isQueued = decision?.delivery === 'queued';
-  const resolvedTime = outcome && formatClockTime(i18n, outcome.resolvedAt);
+  const resolvedTime = outcome && <Timestamp date={outcome.resolvedAt} />;
   const deliveryText =
     decision &&
     t(isQueued ? 'timeline.willReceive' : `delivery.${decision.delivery}`, { computerName });
@@ -61,7 +61,7 @@ export function AnswerTimeline({ item }: AnswerTimelineProps) {
             getReplyText(answer) ??
             (decision.source === 'notification' && t('timeline.fromNotification'))
           }
-          value={formatClockTime(i18n, decision.decidedAt)}
+          trailing={<Timestamp date={decision.decidedAt} />}
         />
       )}
       {isQueued && (
@@ -76,14 +76,14 @@ export function AnswerTimeline({ item }: AnswerTimelineProps) {
         <ListRow
           {...DELIVERY_APPEARANCES[decision.delivery]}
           title={deliveryText}
-          value={decision.delivery === 'confirmed' ? resolvedTime : undefined}
+          trailing={decision.delivery === 'confirmed' && resolvedTime}
         />
       )}
       {!(decision && isAnsweredByThisDevice(item)) && (
         <ListRow
           {...STATUS_APPEARANCES[status]}
           title={describeStatus(t, item)}
-          value={resolvedTime}
+          trailing={resolvedTime}
         />
       )}
     </ListGroup>

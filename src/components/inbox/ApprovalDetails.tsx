@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useDiffRows } from '../../hooks/useDiffRows';
 import type { AgentEvent } from '../../protocols/envelope/payloads';
-import { toCodeLines } from '../../services/diff/codeLines';
+import { toCodeLines, toDiffLines } from '../../services/diff/codeLines';
 import type { DiffFile } from '../../services/diff/diff.types';
 import { parseDiff } from '../../services/diff/parseDiff';
 import { spacing } from '../../theme/tokens';
@@ -92,8 +92,11 @@ function DiffDetails({ item, files }: DiffDetailsProps) {
 
 function TextDetails({ item }: ApprovalDetailsProps) {
   const { content, directory } = item.event;
-  const lines = useMemo(() => toCodeLines(content.text), [content.text]);
-  const maxLineNumber = maxBy(lines, ({ lineNumber = 0 }) => lineNumber)?.lineNumber ?? 1;
+  const lines = useMemo(
+    () => (content.type === 'edit' ? toDiffLines(content.text) : toCodeLines(content.text)),
+    [content],
+  );
+  const maxLineNumber = maxBy(lines, ({ lineNumber = 0 }) => lineNumber)?.lineNumber;
   const language = content.type === 'command' ? 'bash' : undefined;
 
   return (

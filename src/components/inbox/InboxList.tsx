@@ -42,7 +42,8 @@ export function InboxList({ tab, onReply }: InboxListProps) {
     <FlatList
       data={rows}
       keyExtractor={({ type, item }) => `${type}/${item.id}`}
-      contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
+      contentContainerStyle={{ ...contentStyle, flexGrow: 1, paddingTop: 0 }}
+      ListHeaderComponentStyle={rows.length === 0 && styles.fill}
       refreshControl={refreshControl}
       ListHeaderComponent={
         <View
@@ -50,7 +51,7 @@ export function InboxList({ tab, onReply }: InboxListProps) {
           style={styles.header}
         >
           <InboxNotices refresh={refresh} />
-          <View>{isEmpty && <EmptyInbox tab={tab} />}</View>
+          <View style={styles.fill}>{isEmpty && <EmptyInbox tab={tab} />}</View>
         </View>
       }
       renderItem={({ item: row }) => (
@@ -67,5 +68,6 @@ export function InboxList({ tab, onReply }: InboxListProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
+  header: { flexGrow: 1, gap: spacing.md },
+  fill: { flexGrow: 1 },
 });

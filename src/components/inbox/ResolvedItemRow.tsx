@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { formatClockTime } from '../../i18n/formatters';
 import type { EventContent } from '../../protocols/envelope/payloads';
 import { canUndoAnswer } from '../../services/inbox/itemTransitions';
 import { getPreview } from '../../services/inbox/requestPreview';
@@ -10,6 +9,7 @@ import type { AppTextProps } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
 import { CONTENT_APPEARANCES, STATUS_APPEARANCES } from './itemAppearance';
 import { describeResult, getHeading } from './itemLabels';
+import { Timestamp } from './Timestamp';
 import { UndoButton } from './UndoButton';
 
 const CODE_TITLE_PROPS: AppTextProps = { isMono: true, variant: 'footnote' };
@@ -30,7 +30,7 @@ function getTitle(t: TFunction<'inbox'>, content: EventContent): string {
 }
 
 export function ResolvedItemRow({ item }: ResolvedItemRowProps) {
-  const { t, i18n } = useTranslation('inbox');
+  const { t } = useTranslation('inbox');
   const navigation = useAppNavigation();
   const { id, kind, status, decision, event } = item;
   const statusAppearance = STATUS_APPEARANCES[decision?.delivery === 'queued' ? 'pending' : status];
@@ -43,7 +43,7 @@ export function ResolvedItemRow({ item }: ResolvedItemRowProps) {
       titleProps={{ numberOfLines: 1, ...(kind === 'approval' && CODE_TITLE_PROPS) }}
       subtitle={describeResult(t, item)}
       subtitleProps={{ numberOfLines: 2 }}
-      value={canUndo ? undefined : formatClockTime(i18n, item.createdAt)}
+      trailing={!canUndo && <Timestamp date={item.createdAt} />}
       accessory={canUndo && <UndoButton itemId={id} />}
       onPress={() => navigation.navigate('Request', { itemId: id })}
     />

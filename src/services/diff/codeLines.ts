@@ -4,6 +4,12 @@ import type { CodeLine } from './diff.types';
 const MAX_ROW_LENGTH = 2_000;
 const ROW_PATTERN = new RegExp(`[^]{1,${MAX_ROW_LENGTH}}`, 'gu');
 
+const DIFF_LINE_KINDS: Record<string, CodeLine['kind']> = {
+  '+': 'added',
+  '-': 'removed',
+  ' ': 'context',
+};
+
 /** Splits a line over MAX_ROW_LENGTH into rows, of which only the first has the line number. */
 export function splitLongLine(line: CodeLine): CodeLine[] {
   const parts = line.text.length > MAX_ROW_LENGTH && line.text.match(ROW_PATTERN);
@@ -22,4 +28,15 @@ export function toCodeLines(text: string): CodeLine[] {
     .flatMap((line, index) =>
       splitLongLine({ kind: 'context', text: line, lineNumber: index + 1 }),
     );
+}
+
+/** Returns unnumbered rows, for a diff that cannot be parsed because it is partial. */
+export function toDiffLines(diffText: string): CodeLine[] {
+  return diffText
+    .trimEnd()
+    .split('\n')
+    .flatMap((line) => {
+      const kind = DIFF_LINE_KINDS[line.charAt(0)];
+      return splitLongLine(kind ? { kind, text: line.slice(1) } : { kind: 'note', text: line });
+    });
 }
