@@ -58,5 +58,5 @@ export async function readConversation(
     return conversation;
   }
   await delay(DIALOG_REDRAW_DELAY_MS);
-  return readSnapshot(runCommand, pane, options);
+  return readSnapshot(runCommand, pane, { ...options, previous: conversation });
 }
