@@ -36,7 +36,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, options.length === 2 && styles.half]}
           >
             <View style={[styles.fill, isSelected && { backgroundColor: colors.surfaceRaised }]}>
               <AppText
@@ -57,6 +57,7 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1, borderRadius: radius.button },
   segment: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  half: { minWidth: '50%' },
   fill: {
     flexGrow: 1,
     alignItems: 'center',

@@ -29,6 +29,6 @@ export function SheetTitle({ title, isMono, subtitle, trailing }: SheetTitleProp
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  texts: { flexGrow: 1, maxWidth: '100%', gap: 2 },
 });
