@@ -32,7 +32,7 @@ export async function startFakeSessionRuntime(options: FakeSessionRuntimeOptions
   Object.assign(connections.behavior, options.behavior);
   const core = createCoreRuntime(adapters);
   const runtime = createSessionRuntime(core, service);
-  const { sessionService, sessionStore } = runtime;
+  const { sessionService } = runtime;
   disposeCallbacks.push(core.lifecycle.disposeRuntime);
   await core.lifecycle.loadRuntime();
   await core.hostRepository.saveRecord(host);
@@ -44,7 +44,7 @@ export async function startFakeSessionRuntime(options: FakeSessionRuntimeOptions
     ...connections,
     adapters,
     host,
-    getSession: (index = 0) => sessionStore.getState().sessions[index]!,
+    getSession: (index = 0) => sessionService.getState().sessions[index]!,
     getTerminal: (index = -1) => connections.terminals.at(index)!,
     async openTmuxSession(multiplexerName = 'work'): Promise<string> {
       const target = { hostId: host.id, multiplexerKind: 'tmux', multiplexerName } as const;
