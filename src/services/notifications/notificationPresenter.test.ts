@@ -122,6 +122,16 @@ it('keeps a waiting request while it limits finished work to 10 notifications', 
   expect(kinds).toEqual([...Array(10).fill('done'), 'approval']);
 });
 
+it('replaces the oldest of 20 request notifications with a new one', async () => {
+  const { channel, receiveItem, findNotification } = await startNotifiedPhone('android');
+  const oldestRequest = await receiveItem();
+
+  await Promise.all(Array.from({ length: 20 }, () => receiveItem()));
+
+  expect(channel.getState().notifications).toHaveLength(20);
+  expect(findNotification(oldestRequest.itemId)).toBeUndefined();
+});
+
 it('stops notifications after Delete my data', async () => {
   const { phone, channel, receiveItem } = await startNotifiedPhone();
   await receiveItem();

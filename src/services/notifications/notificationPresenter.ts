@@ -8,6 +8,7 @@ import { buildItemNotification } from './notificationContent';
 import type { NotificationDependencies } from './notificationService.types';
 
 /** Android drops an app's new notifications once it shows a few dozen, approvals included. */
+const MAX_PENDING_NOTIFICATION_COUNT = 20;
 const MAX_DONE_NOTIFICATION_COUNT = 10;
 
 /** Keeps the OS's notifications and the app's badge equal to what the inbox calls for. */
@@ -39,15 +40,15 @@ export function createNotificationPresenter(dependencies: NotificationDependenci
 
   /** Returns the ids of the items that may have a notification now. */
   function getNotifiableItemIds(items: readonly InboxItem[]): Set<string> {
-    const pendingItems = items.filter(({ status }) => status === 'pending');
-    const doneItems = items
+    const candidateItems = items.filter((item) => isEnabled(item) && !isOnScreen(item));
+    const pendingItems = candidateItems
+      .filter(({ status }) => status === 'pending')
+      .slice(0, MAX_PENDING_NOTIFICATION_COUNT);
+    const doneItems = candidateItems
       .filter(({ kind }) => kind === 'done')
       .slice(0, MAX_DONE_NOTIFICATION_COUNT)
       .filter(({ expiresAt }) => Date.parse(expiresAt) > Date.now());
-    const notifiableItems = [...pendingItems, ...doneItems].filter(
-      (item) => isEnabled(item) && !isOnScreen(item),
-    );
-    return new Set(notifiableItems.map(({ id }) => id));
+    return new Set([...pendingItems, ...doneItems].map(({ id }) => id));
   }
 
   function listObsoleteNotifications(notifications: ShownNotification[]): ShownNotification[] {
