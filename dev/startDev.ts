@@ -21,9 +21,11 @@ interface Resource {
 const resources: (Resource | Promise<Resource>)[] = [];
 
 /** Registers a resource while it is still starting, so that an early Ctrl-C stops it too. */
-function addResource<Started extends Resource>(starting: Promise<Started>): Promise<Started> {
-  resources.push(starting);
-  return starting;
+function addResource<Started extends Resource>(
+  resourcePromise: Promise<Started>,
+): Promise<Started> {
+  resources.push(resourcePromise);
+  return resourcePromise;
 }
 
 const shutDown = once((error?: unknown) => {

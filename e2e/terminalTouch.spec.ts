@@ -69,8 +69,8 @@ for (const [hostKey, { id, protocol }] of [
 
     await terminal.selectWord(await terminal.findRowStart(/^first/));
     const handle = (await terminal.frame.locator('.selection-handle').last().boundingBox())!;
-    const centre = { x: handle.x + handle.width / 2, y: handle.y + handle.height / 2 };
-    await terminal.dragFingers([centre, { x: 350, y: centre.y + 16 }]);
+    const handleCenter = { x: handle.x + handle.width / 2, y: handle.y + handle.height / 2 };
+    await terminal.dragFingers([handleCenter, { x: 350, y: handleCenter.y + 16 }]);
     await page.getByRole('button', { name: 'Copy' }).click();
 
     await expect.poll(() => readClipboard(app)).toBe(line);

@@ -14,7 +14,7 @@ export const LOG_PATH = path.join(STATE_DIRECTORY, 'daemon.log');
 export const JOURNAL_DIRECTORY = path.join(STATE_DIRECTORY, 'journal');
 export const TRANSCRIPTS_PATH = path.join(STATE_DIRECTORY, 'transcripts.json');
 
-export function shortenHomePath(absolutePath: string): string {
+export function abbreviateHomePath(absolutePath: string): string {
   const isInHome = `${absolutePath}/`.startsWith(`${HOME_DIRECTORY}/`);
   return isInHome ? `~${absolutePath.slice(HOME_DIRECTORY.length)}` : absolutePath;
 }

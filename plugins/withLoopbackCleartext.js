@@ -35,7 +35,7 @@ function writePolicies(config) {
   return config;
 }
 
-function referencePolicy(config) {
+function addPolicyToManifest(config) {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
   application.$['android:networkSecurityConfig'] = `@xml/${RESOURCE_NAME}`;
   return config;
@@ -43,5 +43,8 @@ function referencePolicy(config) {
 
 /** Allows plain HTTP on Android only to loopback, where Preview serves a forwarded port. */
 module.exports = function withLoopbackCleartext(config) {
-  return withAndroidManifest(withDangerousMod(config, ['android', writePolicies]), referencePolicy);
+  return withAndroidManifest(
+    withDangerousMod(config, ['android', writePolicies]),
+    addPolicyToManifest,
+  );
 };

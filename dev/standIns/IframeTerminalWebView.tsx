@@ -26,7 +26,7 @@ export function IframeTerminalWebView({ html, label, onMessage, ref }: TerminalW
 
   useEffect(() => {
     /** On a phone, pressing a button never takes focus from a WebView. */
-    function keepFocus(event: MouseEvent): void {
+    function preventFocusChange(event: MouseEvent): void {
       const isField = event.target instanceof Element && event.target.matches('input, textarea');
       if (document.activeElement === frameRef.current && !isField) {
         event.preventDefault();
@@ -35,7 +35,10 @@ export function IframeTerminalWebView({ html, label, onMessage, ref }: TerminalW
 
     const controller = new AbortController();
     window.addEventListener('message', handleMessage, { signal: controller.signal });
-    window.addEventListener('mousedown', keepFocus, { signal: controller.signal, capture: true });
+    window.addEventListener('mousedown', preventFocusChange, {
+      signal: controller.signal,
+      capture: true,
+    });
     return () => controller.abort();
   }, []);
 

@@ -40,7 +40,7 @@ function openChannel(
   socket.binaryType = 'arraybuffer';
   socket.onopen = () => socket.send(JSON.stringify(request));
 
-  const opened = new Promise<SocketAddresses>((resolve, reject) => {
+  const openPromise = new Promise<SocketAddresses>((resolve, reject) => {
     let handleClose = (error?: AppError) => {
       reject(error ?? new AppError('hostUnreachable', 'the socket bridge closed the connection'));
     };
@@ -62,7 +62,7 @@ function openChannel(
   });
 
   return {
-    opened,
+    opened: openPromise,
     close: () => network.runWhenOnline(() => socket.close()),
     send: (message: string | Uint8Array) => {
       if (socket.readyState === socket.OPEN) {
@@ -123,11 +123,12 @@ async function openDatagramSocket(
   { address, port, onMessage, onError }: DatagramSocketOptions,
 ): Promise<DatagramSocket> {
   requireOnline(client.network);
-  const dropWhenOffline = (deliver: (datagram: Uint8Array) => void) => (datagram: Uint8Array) => {
-    if (client.network.isOnline()) {
-      deliver(datagram);
-    }
-  };
+  const dropWhenOffline =
+    (deliverDatagram: (datagram: Uint8Array) => void) => (datagram: Uint8Array) => {
+      if (client.network.isOnline()) {
+        deliverDatagram(datagram);
+      }
+    };
   let isClosed = false;
   const handlers: ByteStreamHandlers = {
     onData: dropWhenOffline(onMessage),

@@ -36,9 +36,11 @@ function getStorageEntries({ settings = {}, records, storageEntries = {} }: Inst
 
 /** Fails at once, with the cause, if the bundle does not build or throws while starting. */
 async function launchApp(page: Page): Promise<void> {
-  const timeout = LAUNCH_TIMEOUT_MS;
+  const timeoutMs = LAUNCH_TIMEOUT_MS;
   const [bundleResponse] = await Promise.all([
-    page.waitForResponse((response) => response.request().resourceType() === 'script', { timeout }),
+    page.waitForResponse((response) => response.request().resourceType() === 'script', {
+      timeout: timeoutMs,
+    }),
     page.goto('/', { waitUntil: 'commit' }),
   ]);
   if (bundleResponse.status() >= 400) {
@@ -46,7 +48,7 @@ async function launchApp(page: Page): Promise<void> {
     throw new Error(`the bundle failed to build: ${(await response.json()).message}`);
   }
   await Promise.race([
-    page.waitForFunction(() => 'holdfastDev' in window, undefined, { timeout }),
+    page.waitForFunction(() => 'holdfastDev' in window, undefined, { timeout: timeoutMs }),
     new Promise((_resolve, reject) => page.once('pageerror', reject)),
   ]);
 }

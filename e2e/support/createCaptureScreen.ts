@@ -35,13 +35,13 @@ function getBaseName(name: string, presentation: Presentation): string {
 function waitForIdleDocument(page: Page): Promise<void> {
   return page.evaluate(
     async ({ intervalMs, timeoutMs }) => {
-      const deadline = Date.now() + timeoutMs;
+      const deadlineMs = Date.now() + timeoutMs;
       let previousHtml;
       do {
         previousHtml = document.body.innerHTML;
         await new Promise((resolve) => setTimeout(resolve, intervalMs));
         await new Promise(requestAnimationFrame);
-      } while (previousHtml !== document.body.innerHTML && Date.now() < deadline);
+      } while (previousHtml !== document.body.innerHTML && Date.now() < deadlineMs);
     },
     { intervalMs: MOTION_DURATION_MS, timeoutMs: IDLE_TIMEOUT_MS },
   );
@@ -79,7 +79,7 @@ export function createCaptureScreen(
     });
     const { appearance } = testPresentation;
     if (isEqual({ ...presentation, appearance }, testPresentation)) {
-      const reportLines = (await auditAccessibility(page)).map((finding) => `${finding}\n`);
+      const reportLines = (await auditAccessibility(page)).map((violation) => `${violation}\n`);
       await mkdir(REPORT_DIRECTORY, { recursive: true });
       await writeFile(path.join(REPORT_DIRECTORY, `${baseName}.txt`), reportLines);
     }

@@ -43,10 +43,10 @@ export async function createTerminalDriver(page: Page, app: AppDriver, t: Transl
     const startSeconds = Date.now() / 1_000;
     const events = range(GESTURE_STEP_COUNT + 1).map((step) => ({
       type: step === 0 ? ('touchStart' as const) : ('touchMove' as const),
-      touchPoints: paths.map(([from, to], id) => ({
+      touchPoints: paths.map(([startPoint, endPoint], id) => ({
         id,
-        x: from.x + ((to.x - from.x) * step) / GESTURE_STEP_COUNT,
-        y: from.y + ((to.y - from.y) * step) / GESTURE_STEP_COUNT,
+        x: startPoint.x + ((endPoint.x - startPoint.x) * step) / GESTURE_STEP_COUNT,
+        y: startPoint.y + ((endPoint.y - startPoint.y) * step) / GESTURE_STEP_COUNT,
       })),
     }));
     await Promise.all(

@@ -53,10 +53,10 @@ export function connectToCodex(
   async function callMethod(method: string, params: object): Promise<unknown> {
     const id = randomUUID();
     sendMessage({ id, method, params });
-    const emitted: unknown[] = await once(responses, id, {
+    const eventArguments: unknown[] = await once(responses, id, {
       signal: AbortSignal.timeout(CALL_TIMEOUT_MS),
     });
-    const { result, error } = messageSchema.parse(emitted[0]);
+    const { result, error } = messageSchema.parse(eventArguments[0]);
     if (error) {
       throw new Error(`Codex method ${method} failed with code ${error.code}`);
     }

@@ -6,18 +6,19 @@ const CONTEXT_LINE_COUNT = 3;
 
 function formatHunkSide(text: string, sign: '-' | '+'): { range: string; body: string } {
   const lines = text === '' ? [] : text.split(/(?<=\n)/);
-  const ending = text === '' || text.endsWith('\n') ? '' : '\n\\ No newline at end of file\n';
+  const noNewlineMarker =
+    text === '' || text.endsWith('\n') ? '' : '\n\\ No newline at end of file\n';
   return {
     range: `${sign}${Math.min(lines.length, 1)},${lines.length}`,
-    body: lines.map((line) => sign + line).join('') + ending,
+    body: lines.map((line) => sign + line).join('') + noNewlineMarker,
   };
 }
 
 function createReplacementDiff(filePath: string, oldText: string, newText: string): string {
-  const removed = formatHunkSide(oldText, '-');
-  const added = formatHunkSide(newText, '+');
-  const header = `--- ${filePath}\n+++ ${filePath}\n@@ ${removed.range} ${added.range} @@\n`;
-  return header + removed.body + added.body;
+  const oldSide = formatHunkSide(oldText, '-');
+  const newSide = formatHunkSide(newText, '+');
+  const header = `--- ${filePath}\n+++ ${filePath}\n@@ ${oldSide.range} ${newSide.range} @@\n`;
+  return header + oldSide.body + newSide.body;
 }
 
 /** A change of more than MAX_EDIT_LENGTH lines is shown as a replacement of the whole text. */

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { AgentStatus } from '../../src/protocols/envelope/helperApi';
 import type { Agent } from '../../src/protocols/envelope/payloads';
 import { readTextFile, writeUserFile } from '../files';
-import { HOME_DIRECTORY, shortenHomePath } from '../paths';
+import { HOME_DIRECTORY, abbreviateHomePath } from '../paths';
 import { buildHookGroups } from './hookDeclarations';
 import { mergeHookGroups } from './hookSettings';
 import { installLauncher } from './launcher';
@@ -54,7 +54,7 @@ export function getAgentStatus(agent: Agent): AgentStatus {
   return {
     agent,
     isFound: existsSync(getAgentDirectory(agent)) || isOnPath(agent),
-    settingsPath: shortenHomePath(getSettingsPath(agent)),
+    settingsPath: abbreviateHomePath(getSettingsPath(agent)),
     hookState: getHookState(agent),
   };
 }

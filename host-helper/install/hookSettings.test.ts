@@ -7,15 +7,15 @@ const OWN_HOOKS = mapValues(OWN_GROUPS, (group) => [group]);
 const USER_GROUP = { matcher: 'Bash', hooks: [{ type: 'command', command: 'say done' }] };
 const USER_SETTINGS = { model: 'opus', hooks: { Stop: [USER_GROUP] } };
 
-const installInto = (text) => mergeHookGroups(text, OWN_GROUPS);
-const removeFrom = (text) => mergeHookGroups(text, {});
+const installHooks = (text) => mergeHookGroups(text, OWN_GROUPS);
+const removeHooks = (text) => mergeHookGroups(text, {});
 
 it('creates the settings from empty text', () => {
-  expect(JSON.parse(installInto(''))).toEqual({ hooks: OWN_HOOKS });
+  expect(JSON.parse(installHooks(''))).toEqual({ hooks: OWN_HOOKS });
 });
 
 it("appends to the user's hooks", () => {
-  expect(JSON.parse(installInto(JSON.stringify(USER_SETTINGS)))).toEqual({
+  expect(JSON.parse(installHooks(JSON.stringify(USER_SETTINGS)))).toEqual({
     model: 'opus',
     hooks: { ...OWN_HOOKS, Stop: [USER_GROUP, OWN_GROUPS.Stop] },
   });
@@ -31,7 +31,7 @@ it('replaces the declarations of an older version', () => {
   const oldGroup = { hooks: [{ ...OWN_GROUPS.Stop.hooks[0], timeout: 1 }] };
   const text = JSON.stringify({ hooks: { Stop: [oldGroup], Removed: [oldGroup] } });
 
-  expect(JSON.parse(installInto(text))).toEqual({ hooks: OWN_HOOKS });
+  expect(JSON.parse(installHooks(text))).toEqual({ hooks: OWN_HOOKS });
 });
 
 it.each([
@@ -40,13 +40,13 @@ it.each([
   ['a comment', '{\n    // Keep this.\n    "model": "opus"\n}\n'],
   ['a byte order mark and CRLF', '\uFEFF{\r\n  "model": "opus"\r\n}\r\n'],
 ])('restores a file with %s exactly', (_description, text) => {
-  expect(removeFrom(installInto(text))).toBe(text);
+  expect(removeHooks(installHooks(text))).toBe(text);
 });
 
 it("keeps a handler that the user added to the host helper's group", () => {
   const sharedGroup = { hooks: [...OWN_GROUPS.Stop.hooks, ...USER_GROUP.hooks] };
 
-  expect(JSON.parse(removeFrom(JSON.stringify({ hooks: { Stop: [sharedGroup] } })))).toEqual({
+  expect(JSON.parse(removeHooks(JSON.stringify({ hooks: { Stop: [sharedGroup] } })))).toEqual({
     hooks: { Stop: [{ hooks: USER_GROUP.hooks }] },
   });
 });
@@ -54,6 +54,6 @@ it("keeps a handler that the user added to the host helper's group", () => {
 it.each(['{"model": ', '[]', '{"hooks": []}', '{"hooks": {"Stop": "say"}}'])(
   'refuses the text %s',
   (text) => {
-    expect(installInto(text)).toBeUndefined();
+    expect(installHooks(text)).toBeUndefined();
   },
 );

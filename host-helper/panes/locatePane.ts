@@ -45,7 +45,9 @@ async function findCodexTmuxPane(
   if (!pane || otherPanes.length === 0) {
     return pane;
   }
-  const isOneSession = otherPanes.every((other) => other.multiplexerName === pane.multiplexerName);
+  const isOneSession = otherPanes.every(
+    (otherPane) => otherPane.multiplexerName === pane.multiplexerName,
+  );
   return isOneSession ? { ...pane, paneId: undefined } : undefined;
 }
 

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import type { AgentEvent, EventContent, Pane } from '../../src/protocols/envelope/payloads';
-import { shortenHomePath } from '../paths';
+import { abbreviateHomePath } from '../paths';
 import type { AgentRequest } from './request.types';
 
 const DEFAULT_LIFETIME_MS = 24 * 60 * 60_000;
@@ -49,8 +49,8 @@ export function buildEvent(
   const createdAtMs = Date.now();
   return {
     agent: source.agent,
-    project: path.basename(shortenHomePath(source.directory)),
-    directory: shortenHomePath(source.directory),
+    project: path.basename(abbreviateHomePath(source.directory)),
+    directory: abbreviateHomePath(source.directory),
     pane,
     transcriptPath: source.transcriptPath,
     content: isTruncated ? truncateContent(content) : content,

@@ -7,8 +7,8 @@ const COMPLETION = JSON.stringify({
 });
 let endpoint;
 
-async function requestNotice(respond, overrides = {}) {
-  endpoint = await startRecordingServer((_request, response) => respond(response));
+async function requestNotice(sendResponse, overrides = {}) {
+  endpoint = await startRecordingServer((_request, response) => sendResponse(response));
   const settings = {
     baseUrl: `${endpoint.url}/v1/`,
     model: 'small',
@@ -53,6 +53,6 @@ it.each([
   ['refuses the key', (response) => response.writeHead(401).end(COMPLETION)],
   ['returns another format', (response) => response.end('<html>')],
   ['does not respond within 3 seconds', () => undefined],
-])('returns no notice if the endpoint %s', async (_description, respond) => {
-  expect(await requestNotice(respond)).toBeUndefined();
+])('returns no notice if the endpoint %s', async (_description, sendResponse) => {
+  expect(await requestNotice(sendResponse)).toBeUndefined();
 });

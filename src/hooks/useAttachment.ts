@@ -33,7 +33,7 @@ export function useAttachment(hostId: string, onInsertPath: (quotedPath: string)
   const controllerRef = useRef<AbortController>(undefined);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const pick = useMutation({
+  const pickMutation = useMutation({
     mutationFn: (source: AttachmentSource) => pickFromSource(adapters, source),
     onSettled(file, error) {
       if (file ?? error) {
@@ -42,40 +42,40 @@ export function useAttachment(hostId: string, onInsertPath: (quotedPath: string)
     },
   });
 
-  const upload = useMutation({
+  const uploadMutation = useMutation({
     async mutationFn(file: LocalFile) {
       controllerRef.current = new AbortController();
       const { signal } = controllerRef.current;
       const host = connectionService.getRemoteHost(hostId);
       setSentBytes(0);
-      const uploading = uploadAttachment(host, file, { onProgress: setSentBytes, signal });
-      onInsertPath(quoteShellWord(await rejectOnAbort(uploading, signal)));
+      const uploadPromise = uploadAttachment(host, file, { onProgress: setSentBytes, signal });
+      onInsertPath(quoteShellWord(await rejectOnAbort(uploadPromise, signal)));
       setIsOpen(false);
     },
   });
 
   function cancelUpload(): void {
     controllerRef.current?.abort();
-    upload.reset();
+    uploadMutation.reset();
   }
 
   return {
     hostId,
     isOpen,
-    file: pick.data,
-    error: pick.error ?? upload.error,
-    isUploading: upload.isPending,
+    file: pickMutation.data,
+    error: pickMutation.error ?? uploadMutation.error,
+    isUploading: uploadMutation.isPending,
     sentBytes,
-    startUpload: upload.mutate,
+    startUpload: uploadMutation.mutate,
     cancelUpload,
     showSources: () => {
       cancelUpload();
-      pick.reset();
+      pickMutation.reset();
       setIsOpen(true);
     },
     pickFile: (source: AttachmentSource) => {
       cancelUpload();
-      pick.mutate(source);
+      pickMutation.mutate(source);
     },
     onClose: () => {
       cancelUpload();

@@ -21,7 +21,7 @@ export function useHostListing(host: Host) {
   const isOnline = useIsOnline();
   const listing = useSessionListingStore((state) => state.listingsByHostId.get(host.id));
   const {
-    data: freshListing,
+    data: refreshedListing,
     error,
     refetch,
   } = useQuery({
@@ -41,13 +41,14 @@ export function useHostListing(host: Host) {
 
   // Only after the first listing: ending the last session must not create another.
   const createSessionIfNone = useEffectEvent(() => {
-    const isEmpty = freshListing?.sessions.length === 0 && freshListing.multiplexers.length > 0;
+    const isEmpty =
+      refreshedListing?.sessions.length === 0 && refreshedListing.multiplexers.length > 0;
     if (host.multiplexer === 'auto' && isEmpty && isFocused) {
       defaultSession.runAction();
     }
   });
-  const hasFreshListing = freshListing !== undefined;
-  useEffect(() => createSessionIfNone(), [hasFreshListing]);
+  const hasRefreshedListing = refreshedListing !== undefined;
+  useEffect(() => createSessionIfNone(), [hasRefreshedListing]);
 
   return { listing, error: isOnline ? error : OFFLINE_ERROR, refresh, defaultSession };
 }

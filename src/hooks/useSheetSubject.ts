@@ -6,6 +6,6 @@ export function useSheetSubject<Subject>() {
   return {
     ...state,
     onOpen: (subject: Subject) => setState({ subject, isOpen: true }),
-    onClose: () => setState((current) => ({ ...current, isOpen: false })),
+    onClose: () => setState((previousState) => ({ ...previousState, isOpen: false })),
   };
 }

@@ -20,7 +20,9 @@ export function useShortcutOrder() {
     shortcutService
       .moveShortcut(shortcut.id, targetIndex)
       .finally(() =>
-        setPendingShortcuts((pending) => (pending === reorderedShortcuts ? undefined : pending)),
+        setPendingShortcuts((previousShortcuts) =>
+          previousShortcuts === reorderedShortcuts ? undefined : previousShortcuts,
+        ),
       )
       .catch(errorReporter.reportError);
   }

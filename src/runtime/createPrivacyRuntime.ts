@@ -1,6 +1,6 @@
 import { createAppLockService } from '../services/appLock.service';
 import { createAttributionService } from '../services/attribution.service';
-import { removeLeftoverSecrets } from '../services/storage/removeLeftoverSecrets';
+import { removeOrphanedSecrets } from '../services/storage/removeOrphanedSecrets';
 import { createDerivedStore } from '../store/createDerivedStore';
 import type { CoreRuntime } from './createCoreRuntime';
 
@@ -13,7 +13,7 @@ export function createPrivacyRuntime(core: CoreRuntime) {
 
   lifecycle.onLoad(async () => {
     if (core.hostRepository.getAll().length === 0) {
-      await removeLeftoverSecrets(adapters.storage, core.secretStorage).catch(reportError);
+      await removeOrphanedSecrets(adapters.storage, core.secretStorage).catch(reportError);
     }
   });
   lifecycle.onStart(() => {

@@ -37,7 +37,7 @@ export function createAppLockService({
   settingsService,
 }: AppLockDependencies): AppLockService {
   const events = createNanoEvents<{ change: () => void }>();
-  let isOwnerPresent = false;
+  let isAuthenticated = false;
   let shouldPromptWhenActive = true;
   let activePrompt: Promise<boolean> | undefined;
 
@@ -45,7 +45,7 @@ export function createAppLockService({
     if (!settingsService.getSettings().appLockEnabled) {
       return 'unlocked';
     }
-    if (!isOwnerPresent) {
+    if (!isAuthenticated) {
       return 'locked';
     }
     return appState.getState() === 'active' ? 'unlocked' : 'covered';
@@ -63,7 +63,7 @@ export function createAppLockService({
     if (!(await activePrompt)) {
       throw new AppError('cancelled', `authentication failed for reason ${reason}`);
     }
-    isOwnerPresent = true;
+    isAuthenticated = true;
     events.emit('change');
   }
 
@@ -97,7 +97,7 @@ export function createAppLockService({
 
     handleAppState(state) {
       if (state === 'background') {
-        isOwnerPresent = false;
+        isAuthenticated = false;
         // Android's passcode prompt is another activity, so it sends the app to the background.
         shouldPromptWhenActive = activePrompt === undefined;
       } else if (state === 'active' && shouldPromptWhenActive) {

@@ -52,9 +52,9 @@ for (const agentName of ['codex', 'opencode'] as const) {
     it('cannot approve an open dialog with a message', async () => {
       const { pane } = await openDialog({ type: 'command', command: 'touch guarded.txt' });
 
-      const sending = sendMessage(shell.runCommand, pane, 'No, do not run that');
+      const sendPromise = sendMessage(shell.runCommand, pane, 'No, do not run that');
 
-      await expect(sending).rejects.toMatchObject({ code: 'composerNotFocused' });
+      await expect(sendPromise).rejects.toMatchObject({ code: 'composerNotFocused' });
       expect((await readChat()).dialog.text).toContain('touch guarded.txt');
       expect(hasFile('guarded.txt')).toBe(false);
     });

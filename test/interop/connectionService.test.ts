@@ -119,9 +119,12 @@ describeWithPrograms('the connection service against sshd', ['sshd', 'tmux'], ()
     });
 
     it('refuses more than one line', async () => {
-      const installing = installKey(await startServer({ password: 'secret' }), `${line}\n${line}`);
+      const installPromise = installKey(
+        await startServer({ password: 'secret' }),
+        `${line}\n${line}`,
+      );
 
-      await expect(installing).rejects.toMatchObject({ code: 'keyDamaged' });
+      await expect(installPromise).rejects.toMatchObject({ code: 'keyDamaged' });
     });
   });
 });

@@ -187,9 +187,9 @@ function declareEtTests(etserverPath) {
 
   it('keeps the replacement running when a replaced transport closes late', async () => {
     const sessionId = createId();
-    const replaced = await openEchoTransport({ sessionId });
+    const previousSession = await openEchoTransport({ sessionId });
     const { events, typeText, waitForOutput } = await openEchoTransport({ sessionId });
-    await replaced.transport.close();
+    await previousSession.transport.close();
     typeText('running');
     await waitForOutput('running');
     expect(events.ends).toEqual([]);

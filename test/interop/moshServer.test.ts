@@ -52,9 +52,9 @@ describeWithPrograms('starting and ending mosh-server', ['mosh-server'], () => {
     await once(socket, 'listening');
     const { port } = socket.address();
 
-    const starting = host.startServer({ portRange: { firstPort: port, lastPort: port } });
+    const startPromise = host.startServer({ portRange: { firstPort: port, lastPort: port } });
 
-    await expect(starting.finally(() => socket.close())).rejects.toMatchObject({
+    await expect(startPromise.finally(() => socket.close())).rejects.toMatchObject({
       code: 'moshServerFailed',
       message: expect.stringContaining('Address already in use'),
     });
@@ -69,37 +69,37 @@ describeWithPrograms('starting and ending mosh-server', ['mosh-server'], () => {
   });
 
   it('reports a missing server', async () => {
-    const starting = host.startServer({ serverPath: '~/absent/mosh-server' });
+    const startPromise = host.startServer({ serverPath: '~/absent/mosh-server' });
 
-    await expect(starting).rejects.toMatchObject({ code: 'moshServerMissing' });
+    await expect(startPromise).rejects.toMatchObject({ code: 'moshServerMissing' });
   });
 
   it('reports a locale that the host lacks', async () => {
     const serverPath = path.join(host.homeDirectory, 'server');
     writeFileSync(serverPath, 'exec mosh-server "$@" -l LC_ALL=xx_XX.UTF-8', { mode: 0o755 });
 
-    const starting = host.startServer({ serverPath });
+    const startPromise = host.startServer({ serverPath });
 
-    await expect(starting).rejects.toMatchObject({ code: 'moshLocaleMissing' });
+    await expect(startPromise).rejects.toMatchObject({ code: 'moshLocaleMissing' });
   });
 
   it('keeps the key out of an error message', async () => {
     const serverPath = path.join(host.homeDirectory, 'server');
     writeFileSync(serverPath, 'echo MOSH CONNECT 60001 AAECAwQFBgcICQoLDA0ODw', { mode: 0o755 });
 
-    const starting = host.startServer({ serverPath });
+    const startPromise = host.startServer({ serverPath });
 
-    await expect(starting).rejects.toThrow(/MOSH CONNECT 60001$/);
+    await expect(startPromise).rejects.toThrow(/MOSH CONNECT 60001$/);
   });
 
   it('ends the previous server and no other', async () => {
     const previous = await host.startServer();
-    const unrelated = await host.startServer();
+    const unrelatedRecord = await host.startServer();
 
     await host.startServer({ previousServerProcess: previous.serverProcess });
 
     await waitUntil(async () => !(await host.isServerRunning(previous)));
-    expect(await host.isServerRunning(unrelated)).toBe(true);
+    expect(await host.isServerRunning(unrelatedRecord)).toBe(true);
   });
 
   it('does not signal a process that has reused the recorded id', async () => {

@@ -8,7 +8,7 @@ import { startDropbearServer } from '../support/ssh/startDropbearServer';
 import { waitUntil } from '../support/waitUntil';
 
 const RC_FILE_PATHS = { bash: '.bashrc', zsh: '.zshenv', fish: '.config/fish/config.fish' };
-const DIFFICULT_NAMES = [`it's "my" work!`, '$(touch ran) 日本語'];
+const EDGE_CASE_NAMES = [`it's "my" work!`, '$(touch ran) 日本語'];
 const UTILITY_NAMES = 'grep head locale printenv sed sh tail';
 
 for (const shell of ['bash', 'zsh', 'fish'] as const) {
@@ -34,7 +34,7 @@ for name in ${UTILITY_NAMES}; do ln -s "$(command -v $name)" utilities; done`,
         );
       });
 
-      it.each(DIFFICULT_NAMES)('creates, lists and attaches %s', async (name) => {
+      it.each(EDGE_CASE_NAMES)('creates, lists and attaches %s', async (name) => {
         const phone = await startPhone();
         const { sessionListingService } = phone.getRuntime();
 
@@ -109,7 +109,7 @@ describeWithPrograms('attaching', ['sshd', 'tmux', 'zellij'], () => {
     },
   );
 
-  it.each(DIFFICULT_NAMES)('attaches the zellij session %s', async (name) => {
+  it.each(EDGE_CASE_NAMES)('attaches the zellij session %s', async (name) => {
     const phone = await startPhone();
     await phone.openShell('zellij', await createSession('zellij', name));
 
@@ -169,13 +169,13 @@ describeWithPrograms('attaching', ['sshd', 'tmux', 'zellij'], () => {
 
   describe('with tmux history', () => {
     async function startScrolledPhone() {
-      const attached = await startAttachedPhone('ssh', 'tmux');
-      const { phone, sessionId } = attached;
+      const attachedPhone = await startAttachedPhone('ssh', 'tmux');
+      const { phone, sessionId } = attachedPhone;
       phone.typeText('seq 100\r');
       await phone.waitForText(/^100\n.+/m);
       phone.getRuntime().sessionService.scrollSession(sessionId, -30);
       await waitUntil(() => phone.getSession().isScrolledBack);
-      return attached;
+      return attachedPhone;
     }
 
     it('scrolls up by lines', async () => {

@@ -68,10 +68,10 @@ describeWithPrograms('keys from ssh-keygen', ['ssh-keygen'], () => {
   ])('converts a key made with %s', async (keygenArguments) => {
     const original = await generateKey(keygenArguments);
 
-    const imported = await importPrivateKey(original.privateKeyText, PASSPHRASE);
+    const importedKey = await importPrivateKey(original.privateKeyText, PASSPHRASE);
 
-    expect(removeComment(imported.publicKeyLine)).toBe(removeComment(original.publicKeyLine));
-    expect(derivePublicKeyLine(imported.privateKeyText)).toBe(imported.publicKeyLine);
+    expect(removeComment(importedKey.publicKeyLine)).toBe(removeComment(original.publicKeyLine));
+    expect(derivePublicKeyLine(importedKey.privateKeyText)).toBe(importedKey.publicKeyLine);
   });
 
   it.each([
@@ -89,12 +89,12 @@ describeWithPrograms('keys from ssh-keygen', ['ssh-keygen'], () => {
     const controller = new AbortController();
     const onProgress = jest.fn(() => setTimeout(() => controller.abort()));
 
-    const importing = importPrivateKey(privateKeyText, PASSPHRASE, {
+    const importPromise = importPrivateKey(privateKeyText, PASSPHRASE, {
       signal: controller.signal,
       onProgress,
     });
 
-    await expect(importing).rejects.toMatchObject({ code: 'cancelled' });
+    await expect(importPromise).rejects.toMatchObject({ code: 'cancelled' });
     expect(onProgress.mock.calls).toEqual([[0.25]]);
   });
 
@@ -104,17 +104,17 @@ describeWithPrograms('keys from ssh-keygen', ['ssh-keygen'], () => {
       .kdfOptions.subarray(-4)
       .set(encodeFields(MAX_BCRYPT_ROUNDS + 1));
 
-    const importing = importPrivateKey(encodePem(block), PASSPHRASE);
+    const importPromise = importPrivateKey(encodePem(block), PASSPHRASE);
 
-    await expect(importing).rejects.toMatchObject({ code: 'keyEncryptionUnsupported' });
+    await expect(importPromise).rejects.toMatchObject({ code: 'keyEncryptionUnsupported' });
   });
 
   it('recognizes an RFC 4716 public key', async () => {
     await generateKey('-t ed25519');
 
-    const importing = importPrivateKey(runProgram('ssh-keygen', '-e -f key.pub'));
+    const importPromise = importPrivateKey(runProgram('ssh-keygen', '-e -f key.pub'));
 
-    await expect(importing).rejects.toMatchObject({ code: 'keyIsPublic' });
+    await expect(importPromise).rejects.toMatchObject({ code: 'keyIsPublic' });
   });
 });
 
@@ -149,9 +149,9 @@ describeWithPrograms('keys from PuTTYgen', ['puttygen'], () => {
   });
 
   it('recognizes a PuTTY file', async () => {
-    const importing = importPrivateKey(readFileSync(path.join(directory, 'key.ppk'), 'utf8'));
+    const importPromise = importPrivateKey(readFileSync(path.join(directory, 'key.ppk'), 'utf8'));
 
-    await expect(importing).rejects.toMatchObject({ code: 'keyIsPutty' });
+    await expect(importPromise).rejects.toMatchObject({ code: 'keyIsPutty' });
   });
 
   it('converts its OpenSSH export', async () => {

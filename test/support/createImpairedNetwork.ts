@@ -21,13 +21,13 @@ export function createImpairedNetwork(
   const rebindCallbacks = new Set<() => Promise<void>>();
   let isBlackhole = false;
 
-  function scheduleDelivery(deliver: () => void): void {
+  function scheduleDelivery(deliverDatagram: () => void): void {
     if (isBlackhole || getRandom() < lossRate) {
       return;
     }
     const copyCount = getRandom() < duplicationRate ? 2 : 1;
     for (let copyIndex = 0; copyIndex < copyCount; copyIndex++) {
-      setTimeout(deliver, delayMs + getRandom() * jitterMs);
+      setTimeout(deliverDatagram, delayMs + getRandom() * jitterMs);
     }
   }
 

@@ -39,7 +39,7 @@ export async function startLoginServer(
     env: { PATH: process.env.PATH, NODE_ENV: process.env.NODE_ENV },
     stdio: ['ignore', 'ignore', 'pipe'],
   });
-  const exited = once(child, 'exit');
+  const exitPromise = once(child, 'exit');
   let log = '';
   child.stderr.on('data', (chunk) => (log += chunk));
   await waitUntil(() => readyPattern.test(log) || child.stderr.readableEnded);
@@ -59,7 +59,7 @@ export async function startLoginServer(
   }
 
   async function removeSandbox(): Promise<void> {
-    await exited;
+    await exitPromise;
     child.stderr.destroy();
     await rm(sandbox.directory, { recursive: true, force: true, maxRetries: 5 });
   }

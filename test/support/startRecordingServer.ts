@@ -8,22 +8,22 @@ type RecordedRequest = Pick<IncomingMessage, 'method' | 'url' | 'headers'> & {
 };
 export type RecordingServer = Awaited<ReturnType<typeof startRecordingServer>>;
 
-/** Starts an HTTP server on loopback that records every request before `respond` handles it. */
+/** Starts an HTTP server on loopback that records every request before `sendResponse` handles it. */
 export async function startRecordingServer(
-  respond: (request: RecordedRequest, response: ServerResponse) => unknown,
+  sendResponse: (request: RecordedRequest, response: ServerResponse) => unknown,
 ) {
   const requests: RecordedRequest[] = [];
-  const server = createServer((incoming, response) => {
-    text(incoming).then(
+  const server = createServer((incomingMessage, response) => {
+    text(incomingMessage).then(
       (body) => {
         const request = {
-          method: incoming.method,
-          url: incoming.url,
-          headers: incoming.headers,
+          method: incomingMessage.method,
+          url: incomingMessage.url,
+          headers: incomingMessage.headers,
           body,
         };
         requests.push(request);
-        respond(request, response);
+        sendResponse(request, response);
       },
       () => response.destroy(),
     );

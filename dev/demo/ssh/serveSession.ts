@@ -15,7 +15,7 @@ function runWithPty(
   { term: name, cols, rows }: PseudoTtyInfo,
 ): IPty {
   const pty = spawnPty(env.SHELL, shellArgs, { name, cols, rows, cwd: env.HOME, env });
-  const hangUp = () => pty.kill('SIGHUP');
+  const sendSighup = () => pty.kill('SIGHUP');
   const writeInput = (bytes: Buffer) => pty.write(bytes);
   pty.onData((text) => {
     if (channel.writable && !channel.write(text)) {
@@ -23,13 +23,13 @@ function runWithPty(
     }
   });
   pty.onExit(({ exitCode, signal }) => {
-    channel.off('close', hangUp).off('data', writeInput);
+    channel.off('close', sendSighup).off('data', writeInput);
     channel.exit(signal ? SIGNAL_EXIT_STATUS_BASE + signal : exitCode);
     channel.end();
   });
   channel.on('drain', () => pty.resume());
   channel.on('data', writeInput);
-  channel.on('close', hangUp);
+  channel.on('close', sendSighup);
   return pty;
 }
 

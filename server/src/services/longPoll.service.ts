@@ -86,7 +86,9 @@ export function createLongPollService() {
   }
 
   function countPolls(): number {
-    return emitter.eventNames().reduce((total, topic) => total + emitter.listenerCount(topic), 0);
+    return emitter
+      .eventNames()
+      .reduce((listenerCount, topic) => listenerCount + emitter.listenerCount(topic), 0);
   }
 
   return { waitForResult, publishChange, rejectPolls, countPolls, close };

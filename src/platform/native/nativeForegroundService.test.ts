@@ -15,11 +15,11 @@ function createService(operatingSystem = 'android') {
 
 async function startService() {
   const service = createService();
-  const starting = service.startService(NOTIFICATION);
+  const startPromise = service.startService(NOTIFICATION);
   const [, getTask] = registerHeadlessTask.mock.lastCall;
   const onTaskEnd = jest.fn();
   getTask()().then(onTaskEnd);
-  await starting;
+  await startPromise;
   await jest.runAllTimersAsync();
   return { service, onTaskEnd };
 }

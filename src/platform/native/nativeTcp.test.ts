@@ -138,13 +138,13 @@ it('reports a drain only once the native side has written every chunk', async ()
 describe('openLoopbackListener', () => {
   function startListening(eventName = 'listening') {
     const onConnection = jest.fn();
-    const listening = openLoopbackListener({ port: 0, onConnection });
+    const listenerPromise = openLoopbackListener({ port: 0, onConnection });
     const [id, options] = nativeModule.listen.mock.lastCall;
     DeviceEventEmitter.emit(eventName, {
       id,
       connection: { localAddress: options.host, localPort: 50_000 },
     });
-    return { listening, onConnection, id, options };
+    return { listening: listenerPromise, onConnection, id, options };
   }
 
   it('binds only the loopback address', () => {
@@ -171,10 +171,10 @@ describe('openLoopbackListener', () => {
   });
 
   it('does not close a server that an error has already closed', async () => {
-    const { id, listening } = startListening();
+    const { id, listening: listenerPromise } = startListening();
     DeviceEventEmitter.emit('error', { id, error: 'accept failed' });
 
-    (await listening).close();
+    (await listenerPromise).close();
 
     expect(nativeModule.close).toHaveBeenCalledTimes(1);
   });

@@ -71,9 +71,9 @@ it('releases a socket that cannot bind', async () => {
 it('refuses an IPv6 peer on iOS', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
 
-  const opening = openDatagramSocket({ ...OPTIONS, address: '2001:db8::1' });
+  const openPromise = openDatagramSocket({ ...OPTIONS, address: '2001:db8::1' });
 
-  await expect(opening).rejects.toMatchObject({ code: 'addressFamilyUnsupported' });
+  await expect(openPromise).rejects.toMatchObject({ code: 'addressFamilyUnsupported' });
 });
 
 it('binds the IPv6 wildcard address for an IPv6 peer on Android', async () => {

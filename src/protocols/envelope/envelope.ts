@@ -2,7 +2,7 @@ import type * as z from 'zod';
 import { AppError } from '../../utils/appError';
 import { decodeUtf8, encodeUtf8 } from '../../utils/encoding';
 import type { PairingKeys } from './pairingKeys';
-import { hashToHex } from './pairingKeys';
+import { computeSha256Hex } from './pairingKeys';
 import { parseJson } from './parseJson';
 import type { AgentEvent, Answer, ItemKind, Outcome } from './payloads';
 import { decisionSchema, eventSchema, outcomeSchema } from './payloads';
@@ -50,7 +50,7 @@ export function sealEvent(
   event: AgentEvent,
 ): { envelope: string; requestHash: string } {
   const { envelope, plaintext } = sealPayload('event', context, event);
-  return { envelope, requestHash: hashToHex(plaintext) };
+  return { envelope, requestHash: computeSha256Hex(plaintext) };
 }
 
 export function openEvent(
@@ -58,7 +58,7 @@ export function openEvent(
   envelope: string,
 ): { event: AgentEvent; requestHash: string } {
   const { payload, plaintext } = openPayload('event', context, envelope, eventSchema);
-  return { event: payload, requestHash: hashToHex(plaintext) };
+  return { event: payload, requestHash: computeSha256Hex(plaintext) };
 }
 
 export function sealDecision(

@@ -23,7 +23,7 @@ export function deriveKey(secret: Uint8Array, label: string, salt?: Uint8Array):
   return hkdf(sha256, secret, salt, encodeUtf8(`holdfast/1/${label}`), KEY_BYTES);
 }
 
-export function hashToHex(bytes: Uint8Array): string {
+export function computeSha256Hex(bytes: Uint8Array): string {
   return bytesToHex(sha256(bytes));
 }
 
@@ -36,7 +36,7 @@ export function derivePairingKeys(pairingSecret: string): PairingKeys {
   const secret = decodeBase64(pairingSecret);
   const helperToken = bytesToHex(deriveKey(secret, 'helper-token'));
   return {
-    pairingId: hashToHex(encodeUtf8(helperToken)),
+    pairingId: computeSha256Hex(encodeUtf8(helperToken)),
     helperToken,
     eventKey: deriveKey(secret, 'event-key'),
     decisionKey: deriveKey(secret, 'decision-key'),

@@ -5,8 +5,8 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { openDecision, openEvent, openOutcome } from './envelope';
 import { derivePairingKeys } from './pairingKeys';
 
-const manual = readFileSync(path.join(__dirname, '../../../docs/envelope.md'), 'utf8');
-const vectors = JSON.parse(/## Test vectors[^]*?```json([^]*?)```/.exec(manual)[1]);
+const documentText = readFileSync(path.join(__dirname, '../../../docs/envelope.md'), 'utf8');
+const vectors = JSON.parse(/## Test vectors[^]*?```json([^]*?)```/.exec(documentText)[1]);
 const keys = derivePairingKeys(vectors.pairingSecret);
 const context = { keys, itemId: vectors.itemId, kind: vectors.kind };
 
@@ -53,8 +53,11 @@ it.each([
     );
     decipher.setAAD(Buffer.from(associatedData)).setAuthTag(bytes.subarray(-16));
 
-    const decrypted = Buffer.concat([decipher.update(bytes.subarray(12, -16)), decipher.final()]);
+    const decryptedBytes = Buffer.concat([
+      decipher.update(bytes.subarray(12, -16)),
+      decipher.final(),
+    ]);
 
-    expect(decrypted.toString()).toBe(plaintext);
+    expect(decryptedBytes.toString()).toBe(plaintext);
   },
 );

@@ -42,7 +42,7 @@ export function startEtLink(options: EtLinkOptions): EtLink {
   const session = { clientId: credentials.clientId, sendBuffer, receiveBuffer, maxCatchUpBytes };
   const monitor = startLinkMonitor({
     onLinkChange: options.onLinkChange,
-    onKeepAliveDue: handleKeepAliveDue,
+    onKeepaliveDue: handleKeepaliveDue,
     onTimeout: handleTimeout,
   });
   const dialer = createDialer({
@@ -55,7 +55,7 @@ export function startEtLink(options: EtLinkOptions): EtLink {
   let handshake: 'newClient' | 'returningClient' = 'newClient';
   let firstHandshakeRetryCount = 0;
   let wasClosedByServer = false;
-  let timedKeepAlive: { sequenceNumber: number; sentAtMs: number } | undefined;
+  let timedKeepalive: { sequenceNumber: number; sentAtMs: number } | undefined;
   let pausedAtMs = 0;
   let deliveryState: 'flowing' | 'paused' | 'disposed' = 'flowing';
   /** Reported once the packets that arrived before it have been delivered. */
@@ -65,7 +65,7 @@ export function startEtLink(options: EtLinkOptions): EtLink {
     connection?.close();
     connection = undefined;
     connectionState = 'closed';
-    timedKeepAlive = undefined;
+    timedKeepalive = undefined;
   }
 
   function releaseResources(): void {
@@ -95,24 +95,24 @@ export function startEtLink(options: EtLinkOptions): EtLink {
     connection = startEtConnection(stream, handshake, session, handlers);
   }
 
-  function sendKeepAlive(): void {
-    timedKeepAlive = { sequenceNumber: sendBuffer.queueKeepAlive(), sentAtMs: performance.now() };
+  function sendKeepalive(): void {
+    timedKeepalive = { sequenceNumber: sendBuffer.queueKeepalive(), sentAtMs: performance.now() };
     connection?.flushPackets();
   }
 
-  function handleKeepAliveDue(): void {
-    if (connectionState === 'established' && !sendBuffer.hasPendingKeepAlive()) {
-      sendKeepAlive();
+  function handleKeepaliveDue(): void {
+    if (connectionState === 'established' && !sendBuffer.hasPendingKeepalive()) {
+      sendKeepalive();
     }
   }
 
-  function handleKeepAliveAnswer(): void {
-    const sequenceNumber = sendBuffer.confirmKeepAlive();
+  function handleKeepaliveAnswer(): void {
+    const sequenceNumber = sendBuffer.confirmKeepalive();
     connection?.flushPackets();
     // The answer to an earlier keepalive may have been buffered before the link failed.
-    if (sequenceNumber === timedKeepAlive?.sequenceNumber) {
-      const roundTripMs = performance.now() - timedKeepAlive.sentAtMs;
-      timedKeepAlive = undefined;
+    if (sequenceNumber === timedKeepalive?.sequenceNumber) {
+      const roundTripMs = performance.now() - timedKeepalive.sentAtMs;
+      timedKeepalive = undefined;
       dialer.stopDialing();
       monitor.restartTimeout({ isRecovering: false });
       if (monitor.isLinkUp()) {
@@ -137,8 +137,8 @@ export function startEtLink(options: EtLinkOptions): EtLink {
         const packet = receiveBuffer.takePacket();
         if (!packet) {
           break;
-        } else if (packet.type === PACKET_TYPE.keepAlive) {
-          handleKeepAliveAnswer();
+        } else if (packet.type === PACKET_TYPE.keepalive) {
+          handleKeepaliveAnswer();
         } else {
           options.onPacket(packet);
         }
@@ -159,7 +159,7 @@ export function startEtLink(options: EtLinkOptions): EtLink {
       handshake = 'returningClient';
       wasClosedByServer = false;
       // 6.x does not act on our catch-up until its socket is readable again.
-      sendKeepAlive();
+      sendKeepalive();
       monitor.setLinkUp(true);
     }
     deliverPackets();
@@ -213,8 +213,8 @@ export function startEtLink(options: EtLinkOptions): EtLink {
       if (deliveryState === 'paused') {
         deliveryState = 'flowing';
         monitor.restartTimeout({ isRecovering: true });
-        if (timedKeepAlive && Date.now() - pausedAtMs > MAX_MEASURED_PAUSE_MS) {
-          sendKeepAlive();
+        if (timedKeepalive && Date.now() - pausedAtMs > MAX_MEASURED_PAUSE_MS) {
+          sendKeepalive();
         }
         deliverPackets();
       }
@@ -222,7 +222,7 @@ export function startEtLink(options: EtLinkOptions): EtLink {
     /** Races a keepalive on the current connection against a new connection. */
     probeLink() {
       if (connectionState === 'established') {
-        sendKeepAlive();
+        sendKeepalive();
       }
       if (deliveryState !== 'disposed' && !pendingEnd) {
         dialer.startDialing(0);

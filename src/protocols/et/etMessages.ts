@@ -10,7 +10,7 @@ const KILL_COMMAND_VERSION = 1;
 
 /** Up to 7.0, a packet of a type unknown to etserver aborts it, with every user's sessions. */
 export const PACKET_TYPE = {
-  keepAlive: 0,
+  keepalive: 0,
   terminalBuffer: 1,
   terminalInfo: 2,
   exitStatus: 12,

@@ -2,13 +2,13 @@ import type { TerminalTransportHandlers } from '../terminalTransport.types';
 
 /** Time is counted in ticks, so that time spent suspended does not count as silence. */
 const TICK_INTERVAL_MS = 1_000;
-const KEEP_ALIVE_INTERVAL_TICKS = 2;
-const SILENCE_TIMEOUT_TICKS = 5;
+const KEEPALIVE_INTERVAL_TICKS = 2;
+const INACTIVITY_TIMEOUT_TICKS = 5;
 /** During a recovery, etserver up to 7.0 stalls for 5 s if the old connection is unreachable. */
 const RECOVERY_TIMEOUT_TICKS = 9;
 
 interface LinkMonitorHandlers extends Pick<TerminalTransportHandlers, 'onLinkChange'> {
-  onKeepAliveDue: () => void;
+  onKeepaliveDue: () => void;
   /** Called on every tick for as long as the timeout is exceeded. */
   onTimeout: () => void;
 }
@@ -27,16 +27,16 @@ export function startLinkMonitor(handlers: LinkMonitorHandlers): LinkMonitor {
   let isLinkUp = true;
   let lastContactAtMs = Date.now();
   let tickCount = 0;
-  let silentTickCount = 0;
-  let timeoutTicks = SILENCE_TIMEOUT_TICKS;
+  let inactiveTickCount = 0;
+  let timeoutTicks = INACTIVITY_TIMEOUT_TICKS;
 
   const timer = setInterval(() => {
     tickCount += 1;
-    silentTickCount += 1;
-    if (tickCount % KEEP_ALIVE_INTERVAL_TICKS === 0) {
-      handlers.onKeepAliveDue();
+    inactiveTickCount += 1;
+    if (tickCount % KEEPALIVE_INTERVAL_TICKS === 0) {
+      handlers.onKeepaliveDue();
     }
-    if (silentTickCount >= timeoutTicks) {
+    if (inactiveTickCount >= timeoutTicks) {
       handlers.onTimeout();
     }
   }, TICK_INTERVAL_MS);
@@ -44,11 +44,11 @@ export function startLinkMonitor(handlers: LinkMonitorHandlers): LinkMonitor {
   return {
     recordContact() {
       lastContactAtMs = Date.now();
-      silentTickCount = 0;
+      inactiveTickCount = 0;
     },
     restartTimeout({ isRecovering }) {
-      timeoutTicks = isRecovering ? RECOVERY_TIMEOUT_TICKS : SILENCE_TIMEOUT_TICKS;
-      silentTickCount = 0;
+      timeoutTicks = isRecovering ? RECOVERY_TIMEOUT_TICKS : INACTIVITY_TIMEOUT_TICKS;
+      inactiveTickCount = 0;
     },
     hasRecentContact: () => Date.now() - lastContactAtMs < timeoutTicks * TICK_INTERVAL_MS,
     isLinkUp: () => isLinkUp,

@@ -23,7 +23,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-async function startOpening(overrides = {}) {
+async function startTransportOpen(overrides = {}) {
   const { events, handlers } = recordTransportEvents();
   const { connectTcp, runCommand } = server;
   const size = { columns: 80, rows: 24 };
@@ -41,7 +41,7 @@ function acceptNewClient() {
 }
 
 async function openTransport(overrides = {}) {
-  const { outcome, events } = await startOpening(overrides);
+  const { outcome, events } = await startTransportOpen(overrides);
   acceptNewClient();
   const transport = await outcome;
   await advanceTime(0);
@@ -52,7 +52,7 @@ function sendOutput(text) {
   server.sendPacket(PACKET_TYPE.terminalBuffer, encodeTerminalBuffer(encodeUtf8(text)));
 }
 
-async function closeAndRedial() {
+async function forceRedial() {
   server.closeConnection();
   await advanceTime(0);
 }
@@ -61,7 +61,7 @@ describe('opening', () => {
   it('names the port, and runs no command, when the port does not answer', async () => {
     const runCommand = jest.fn();
     server.network.isUp = false;
-    const { outcome } = await startOpening({ runCommand });
+    const { outcome } = await startTransportOpen({ runCommand });
     await advanceTime(3_000);
     expect(await outcome).toMatchObject({
       code: 'etServerUnavailable',
@@ -77,12 +77,12 @@ describe('opening', () => {
     ['etStartFailed', 1, 'mkdir: Read-only file system'],
   ])('rejects with %s for exit status %i and output "%s"', async (code, exitStatus, stdout) => {
     const runCommand = async () => ({ exitStatus, stdout: encodeUtf8(stdout), stderr: '' });
-    const { outcome } = await startOpening({ runCommand });
+    const { outcome } = await startTransportOpen({ runCommand });
     expect(await outcome).toMatchObject({ code });
   });
 
   it('retries a key that etserver has not registered yet', async () => {
-    const { outcome } = await startOpening();
+    const { outcome } = await startTransportOpen();
     server.sendStatus(CONNECT_STATUS.invalidKey);
     await advanceTime(250);
     acceptNewClient();
@@ -90,7 +90,7 @@ describe('opening', () => {
   });
 
   it('rejects with etKeyRejected when the key stays unknown', async () => {
-    const { outcome } = await startOpening();
+    const { outcome } = await startTransportOpen();
     for (let attemptIndex = 0; attemptIndex < 9; attemptIndex++) {
       server.sendStatus(CONNECT_STATUS.invalidKey);
       await advanceTime(250);
@@ -99,14 +99,14 @@ describe('opening', () => {
   });
 
   it('rejects with etProtocolError when the port belongs to an SSH server', async () => {
-    const { outcome } = await startOpening();
+    const { outcome } = await startTransportOpen();
     server.sendBytes(encodeUtf8('SSH-2.0-OpenSSH_9.2\r\n'));
     expect(await outcome).toMatchObject({ code: 'etProtocolError' });
   });
 
   it('leaves no socket or timer when cancelled during the handshake', async () => {
     const controller = new AbortController();
-    const { outcome } = await startOpening({ signal: controller.signal });
+    const { outcome } = await startTransportOpen({ signal: controller.signal });
     controller.abort();
     expect(await outcome).toMatchObject({ code: 'cancelled' });
     expect(server.connections[0].state.isClosed).toBe(true);
@@ -114,7 +114,7 @@ describe('opening', () => {
   });
 
   it('holds early output until the caller has the transport', async () => {
-    const { outcome, events } = await startOpening();
+    const { outcome, events } = await startTransportOpen();
     acceptNewClient();
     sendOutput('prompt');
     await outcome;
@@ -128,7 +128,7 @@ describe('link monitoring', () => {
   it('reports the round-trip time of a keepalive', async () => {
     const { events } = await openTransport();
     await advanceTime(120);
-    server.sendPacket(PACKET_TYPE.keepAlive);
+    server.sendPacket(PACKET_TYPE.keepalive);
     expect(events.roundTripsMs).toEqual([120]);
   });
 
@@ -136,13 +136,13 @@ describe('link monitoring', () => {
     const { transport, events } = await openTransport();
     transport.write(new Uint8Array(200_000));
     await advanceTime(120);
-    server.sendPacket(PACKET_TYPE.keepAlive);
+    server.sendPacket(PACKET_TYPE.keepalive);
     expect(events.roundTripsMs).toEqual([120]);
   });
 
   it('reports the link as down after 5 seconds of silence', async () => {
     const { events } = await openTransport();
-    server.sendPacket(PACKET_TYPE.keepAlive);
+    server.sendPacket(PACKET_TYPE.keepalive);
     await advanceTime(5_000);
     expect(events.linkStates).toEqual([false]);
   });
@@ -176,7 +176,7 @@ describe('link monitoring', () => {
     const { events } = await openTransport();
     server.network.isUp = false;
     await advanceTime(10_000);
-    server.sendPacket(PACKET_TYPE.keepAlive);
+    server.sendPacket(PACKET_TYPE.keepalive);
     server.network.isUp = true;
     await advanceTime(1_000);
     expect(events.linkStates).toEqual([false, true]);
@@ -185,7 +185,7 @@ describe('link monitoring', () => {
 
   it('tolerates the 5 second stall of etserver 6 after a recovery', async () => {
     const { events } = await openTransport();
-    await closeAndRedial();
+    await forceRedial();
     server.acceptRecovery();
     await advanceTime(6_500);
     expect(events.linkStates).toEqual([]);
@@ -193,7 +193,7 @@ describe('link monitoring', () => {
 
   it('waits before redialing a peer that closes during the handshake', async () => {
     await openTransport();
-    await closeAndRedial();
+    await forceRedial();
     server.closeConnection();
     await advanceTime(249);
     expect(server.connections).toHaveLength(2);
@@ -231,7 +231,7 @@ describe('backpressure', () => {
     const { transport, events } = await openTransport();
     transport.pauseOutput();
     sendOutput('last line');
-    await closeAndRedial();
+    await forceRedial();
     server.sendStatus(CONNECT_STATUS.invalidKey);
     expect(events.ends).toEqual([]);
     transport.resumeOutput();
@@ -243,14 +243,14 @@ describe('ending', () => {
   it('reports the exit status that etserver 7.1 sends', async () => {
     const { events } = await openTransport();
     server.sendPacket(PACKET_TYPE.exitStatus, encodeFields([[1, 3]]));
-    await closeAndRedial();
+    await forceRedial();
     expect(events.ends).toEqual([{ kind: 'exited', exitStatus: 3 }]);
   });
 
   it('reports a key that is rejected after a suspension as lost', async () => {
     const { events } = await openTransport();
     jest.setSystemTime(Date.now() + 3_600_000);
-    await closeAndRedial();
+    await forceRedial();
     server.sendStatus(CONNECT_STATUS.invalidKey);
     expect(events.ends).toEqual([buildLostEnd('etKeyRejected')]);
   });
@@ -263,14 +263,14 @@ describe('ending', () => {
 
   it('ends when the server claims more packets than were sent', async () => {
     const { events } = await openTransport();
-    await closeAndRedial();
+    await forceRedial();
     server.acceptRecovery(1_000);
     expect(events.ends).toEqual([buildLostEnd('etProtocolError')]);
   });
 
   it('refuses a 16 MiB catch-up for a multiplexer from its header alone', async () => {
     const { events } = await openTransport({ commandLine: 'tmux attach' });
-    await closeAndRedial();
+    await forceRedial();
     server.sendStatus(CONNECT_STATUS.returningClient);
     server.sendMessages(encodeSequenceHeader(0));
     server.sendBytes(Uint8Array.of(0, 0, 0, 1, 0, 0, 0, 0));

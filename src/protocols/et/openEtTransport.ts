@@ -23,7 +23,7 @@ async function openTerminal(
 ): Promise<TerminalTransport> {
   let resolveOpen = noop;
   let rejectOpen: (error: AppError) => void = noop;
-  const opening = new Promise<void>((resolve, reject) => {
+  const openPromise = new Promise<void>((resolve, reject) => {
     resolveOpen = resolve;
     rejectOpen = reject;
   });
@@ -50,7 +50,7 @@ async function openTerminal(
       resolveOpen();
     },
   });
-  await waitForConnect(opening, { timeoutMs: OPEN_TIMEOUT_MS, signal }, transport.dispose);
+  await waitForConnect(openPromise, { timeoutMs: OPEN_TIMEOUT_MS, signal }, transport.dispose);
   handlers = options.handlers;
   const resumeTimer = setTimeout(transport.resumeOutput, 0);
   return {

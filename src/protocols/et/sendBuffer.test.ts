@@ -24,13 +24,13 @@ it('sends about 64 KiB of a large paste before any confirmation', () => {
 it('sends more once a keepalive is answered', () => {
   const sendBuffer = createFilledBuffer(1_000);
   sendBuffer.takeUnwrittenPackets();
-  sendBuffer.confirmKeepAlive();
+  sendBuffer.confirmKeepalive();
   expect(sendBuffer.takeUnwrittenPackets()).not.toHaveLength(0);
 });
 
 it('refuses to rewind to packets that the server has confirmed', () => {
   const sendBuffer = createFilledBuffer(20);
   sendBuffer.takeUnwrittenPackets();
-  sendBuffer.confirmKeepAlive();
+  sendBuffer.confirmKeepalive();
   expect(() => sendBuffer.rewindPackets(1)).toThrow('receivedCount 1');
 });

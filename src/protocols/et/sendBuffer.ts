@@ -7,8 +7,8 @@ import { createPacketCipher } from './packetCipher';
 /** Limits what a recovery has to resend, so that a large paste survives a slow, unstable uplink. */
 const SEND_WINDOW_BYTES = 64 * 1024;
 /** A keepalive follows this much data, so that the window advances before it is full. */
-const KEEP_ALIVE_SPACING_BYTES = 16 * 1024;
-const KEEP_ALIVE_PACKET = { type: PACKET_TYPE.keepAlive, payload: new Uint8Array(0) };
+const KEEPALIVE_SPACING_BYTES = 16 * 1024;
+const KEEPALIVE_PACKET = { type: PACKET_TYPE.keepalive, payload: new Uint8Array(0) };
 
 /**
  * Seals outgoing packets in order and retains them for recovery. ET has no acknowledgements, but
@@ -17,10 +17,10 @@ const KEEP_ALIVE_PACKET = { type: PACKET_TYPE.keepAlive, payload: new Uint8Array
 export interface SendBuffer {
   queuePacket: (packet: EtPacket) => void;
   /** Bypasses the send window. Returns the keepalive's sequence number. */
-  queueKeepAlive: () => number;
+  queueKeepalive: () => number;
   /** Records an answer, and returns the sequence number of the keepalive that it belongs to. */
-  confirmKeepAlive: () => number;
-  hasPendingKeepAlive: () => boolean;
+  confirmKeepalive: () => number;
+  hasPendingKeepalive: () => boolean;
   /** Returns the sealed packets that have not yet been written to the current connection. */
   takeUnwrittenPackets: () => Uint8Array[];
   /** Marks every packet after the first `receivedCount` of the session as unwritten. */
@@ -32,11 +32,11 @@ export function createSendBuffer(passkey: string): SendBuffer {
   const waitingPackets: EtPacket[] = [];
   const retainedPackets: Uint8Array[] = [];
   /** For each unanswered keepalive, the number of packets up to and including it. */
-  const keepAlivePacketCounts: number[] = [];
+  const keepalivePacketCounts: number[] = [];
   let confirmedCount = 0;
   let writtenCount = 0;
   let retainedBytes = 0;
-  let bytesSinceKeepAlive = 0;
+  let bytesSinceKeepalive = 0;
 
   function getSealedCount(): number {
     return confirmedCount + retainedPackets.length;
@@ -46,13 +46,13 @@ export function createSendBuffer(passkey: string): SendBuffer {
     const sealedPacket = sealPacket(packet);
     retainedPackets.push(sealedPacket);
     retainedBytes += sealedPacket.length;
-    bytesSinceKeepAlive += sealedPacket.length;
+    bytesSinceKeepalive += sealedPacket.length;
   }
 
-  function queueKeepAlive(): number {
-    retainPacket(KEEP_ALIVE_PACKET);
-    keepAlivePacketCounts.push(getSealedCount());
-    bytesSinceKeepAlive = 0;
+  function queueKeepalive(): number {
+    retainPacket(KEEPALIVE_PACKET);
+    keepalivePacketCounts.push(getSealedCount());
+    bytesSinceKeepalive = 0;
     return getSealedCount();
   }
 
@@ -63,21 +63,21 @@ export function createSendBuffer(passkey: string): SendBuffer {
         return;
       }
       retainPacket(packet);
-      if (bytesSinceKeepAlive >= KEEP_ALIVE_SPACING_BYTES) {
-        queueKeepAlive();
+      if (bytesSinceKeepalive >= KEEPALIVE_SPACING_BYTES) {
+        queueKeepalive();
       }
     }
   }
 
   return {
-    queueKeepAlive,
-    hasPendingKeepAlive: () => keepAlivePacketCounts.length > 0,
+    queueKeepalive,
+    hasPendingKeepalive: () => keepalivePacketCounts.length > 0,
     queuePacket(packet) {
       waitingPackets.push(packet);
       fillWindow();
     },
-    confirmKeepAlive() {
-      const packetCount = keepAlivePacketCounts.shift() ?? confirmedCount;
+    confirmKeepalive() {
+      const packetCount = keepalivePacketCounts.shift() ?? confirmedCount;
       const confirmedPackets = retainedPackets.splice(0, packetCount - confirmedCount);
       retainedBytes -= sumBy(confirmedPackets, (packet) => packet.length);
       confirmedCount = packetCount;

@@ -12,13 +12,13 @@ const TOKEN_PATTERN = new RegExp(
 );
 
 /**
- * Returns `base` after `output`. mosh-server describes a screen change with a small, fixed subset
+ * Returns `baseScreen` after `output`. mosh-server describes a screen change with a small, fixed subset
  * of ECMA-48, and never splits a sequence between two diffs.
  */
-export function applyHostOutput(base: Screen, output: string): Screen {
-  const editor = createGridEditor(base);
-  const modes = new Set(base.modes);
-  let { title, clipboard, bellCount } = base;
+export function applyHostOutput(baseScreen: Screen, output: string): Screen {
+  const editor = createGridEditor(baseScreen);
+  const modes = new Set(baseScreen.modes);
+  let { title, clipboard, bellCount } = baseScreen;
 
   function resetMode(mode: number): void {
     const affectedModes = MOUSE_PROTOCOL_MODES.includes(mode) ? MOUSE_PROTOCOL_MODES : [mode];
@@ -32,10 +32,10 @@ export function applyHostOutput(base: Screen, output: string): Screen {
         editor.moveCursor(first - 1, second - 1);
         break;
       case 'r':
-        editor.setScrollRegion((first || 1) - 1, (second || base.size.rows) - 1);
+        editor.setScrollRegion((first || 1) - 1, (second || baseScreen.size.rows) - 1);
         break;
       case 'K':
-        editor.eraseCells(base.size.columns);
+        editor.eraseCells(baseScreen.size.columns);
         break;
       case 'X':
         editor.eraseCells(first || 1);
@@ -64,7 +64,7 @@ export function applyHostOutput(base: Screen, output: string): Screen {
   function applyControlCharacter(character: string): void {
     switch (character) {
       case '\r':
-        editor.moveCursorLeft(base.size.columns);
+        editor.moveCursorLeft(baseScreen.size.columns);
         break;
       case '\b':
         editor.moveCursorLeft(1);
@@ -90,5 +90,5 @@ export function applyHostOutput(base: Screen, output: string): Screen {
       applyControlCharacter(token);
     }
   }
-  return { ...base, ...editor.getGrid(), modes, title, clipboard, bellCount };
+  return { ...baseScreen, ...editor.getGrid(), modes, title, clipboard, bellCount };
 }

@@ -61,15 +61,15 @@ function getLinkReports() {
 }
 
 describe('nonces', () => {
-  const waitForever = () => new Promise<never>(noop);
+  const createPendingPromise = () => new Promise<never>(noop);
   const crashPoints: [string, Partial<MoshConnectOptions>, number][] = [
-    ['before the save is durable', { saveRecord: waitForever }, 1_000],
+    ['before the save is durable', { saveRecord: createPendingPromise }, 1_000],
     [
       'before the save resolves',
-      { saveRecord: (record) => saveRecord(record).then(waitForever) },
+      { saveRecord: (record) => saveRecord(record).then(createPendingPromise) },
       1_000,
     ],
-    ['before the socket opens', { openDatagramSocket: waitForever }, 1_000],
+    ['before the socket opens', { openDatagramSocket: createPendingPromise }, 1_000],
     ['before the first reply', {}, 0],
     ['on the first reply', {}, FAKE_ROUND_TRIP_MS],
     ['while idle', {}, 10_000],

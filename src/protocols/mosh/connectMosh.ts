@@ -24,9 +24,13 @@ function createTimeoutError({ address, port, sequenceLimit }: MoshRecord, timeou
  */
 export async function connectMosh(options: MoshConnectOptions): Promise<MoshTransport> {
   const { record, saveRecord, signal } = options;
-  const start = record.sequenceLimit;
-  const { timeoutMs = start === 0 ? FIRST_CONNECT_TIMEOUT_MS : RESUME_TIMEOUT_MS } = options;
-  const sequenceRange = { start, limit: start + RESERVED_SEQUENCE_COUNT };
+  const firstSequenceNumber = record.sequenceLimit;
+  const { timeoutMs = firstSequenceNumber === 0 ? FIRST_CONNECT_TIMEOUT_MS : RESUME_TIMEOUT_MS } =
+    options;
+  const sequenceRange = {
+    start: firstSequenceNumber,
+    limit: firstSequenceNumber + RESERVED_SEQUENCE_COUNT,
+  };
   await saveRecord({ ...record, sequenceLimit: sequenceRange.limit });
   // The attempt that replaces a cancelled one may have read `record` before that save completed.
   if (signal?.aborted) {
@@ -34,12 +38,12 @@ export async function connectMosh(options: MoshConnectOptions): Promise<MoshTran
   }
 
   let onConnect: () => void = noop;
-  const connected = new Promise<void>((resolve) => {
+  const connectPromise = new Promise<void>((resolve) => {
     onConnect = resolve;
   });
   const { transport, openSocket } = createMoshClient({ ...options, sequenceRange, onConnect });
   try {
-    const connecting = openSocket().then(() => connected);
+    const connecting = openSocket().then(() => connectPromise);
     await waitForConnect(connecting, { timeoutMs, signal }, transport.dispose);
   } catch (error) {
     throw hasErrorCode(error, 'connectTimeout') ? createTimeoutError(record, timeoutMs) : error;

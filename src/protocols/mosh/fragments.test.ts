@@ -28,9 +28,9 @@ it('does not count a duplicate as a missing fragment', () => {
 });
 
 it('assembles interleaved messages', () => {
-  const interleaved = fragments.flatMap((fragment) => [fragment, { ...fragment, id: 2 }]);
+  const interleavedFragments = fragments.flatMap((fragment) => [fragment, { ...fragment, id: 2 }]);
 
-  expect(assembleMessages(interleaved)).toEqual([message, message]);
+  expect(assembleMessages(interleavedFragments)).toEqual([message, message]);
 });
 
 it('discards the oldest of many incomplete messages', () => {
@@ -40,9 +40,9 @@ it('discards the oldest of many incomplete messages', () => {
 });
 
 it('refuses a message that inflates beyond the limit', () => {
-  const oversized = createFragments(1, new Uint8Array(MAX_MESSAGE_BYTES + 1));
+  const oversizedFragments = createFragments(1, new Uint8Array(MAX_MESSAGE_BYTES + 1));
 
-  expect(() => assembleMessages(oversized)).toThrow(protocolError);
+  expect(() => assembleMessages(oversizedFragments)).toThrow(protocolError);
 });
 
 it('refuses a truncated zlib stream', () => {

@@ -32,7 +32,7 @@ export function createFragments(id: number, message: Uint8Array): Fragment[] {
   return chunks.map((bytes, index) => ({ id, index, isLast: index === chunks.length - 1, bytes }));
 }
 
-function inflateMessage(compressed: Uint8Array): Uint8Array {
+function inflateMessage(compressedBytes: Uint8Array): Uint8Array {
   const outputChunks: Uint8Array[] = [];
   let byteCount = 0;
   const inflater = new Unzlib((chunk) => {
@@ -43,7 +43,7 @@ function inflateMessage(compressed: Uint8Array): Uint8Array {
     }
     outputChunks.push(chunk);
   });
-  const inputChunks = splitBytes(compressed, INFLATE_CHUNK_BYTES);
+  const inputChunks = splitBytes(compressedBytes, INFLATE_CHUNK_BYTES);
   try {
     inputChunks.forEach((chunk, index) => inflater.push(chunk, index === inputChunks.length - 1));
   } catch (error) {
@@ -57,17 +57,19 @@ export function createFragmentAssembler(): (fragment: Fragment) => Uint8Array | 
   const partialMessages = new Map<number, PartialMessage>();
 
   return (fragment) => {
-    const partial: PartialMessage = partialMessages.get(fragment.id) ?? { fragments: new Map() };
-    partial.fragments.set(fragment.index, fragment);
+    const partialMessage: PartialMessage = partialMessages.get(fragment.id) ?? {
+      fragments: new Map(),
+    };
+    partialMessage.fragments.set(fragment.index, fragment);
     if (fragment.isLast) {
-      partial.fragmentCount = fragment.index + 1;
+      partialMessage.fragmentCount = fragment.index + 1;
     }
-    if (partial.fragments.size === partial.fragmentCount) {
+    if (partialMessage.fragments.size === partialMessage.fragmentCount) {
       partialMessages.delete(fragment.id);
-      const fragments = sortBy([...partial.fragments.values()], ['index']);
+      const fragments = sortBy([...partialMessage.fragments.values()], ['index']);
       return inflateMessage(concatBytes(...fragments.map(({ bytes }) => bytes)));
     }
-    partialMessages.set(fragment.id, partial);
+    partialMessages.set(fragment.id, partialMessage);
     if (partialMessages.size > MAX_PARTIAL_MESSAGE_COUNT) {
       partialMessages.delete(Math.min(...partialMessages.keys()));
     }

@@ -15,14 +15,14 @@ function createErasedCell(style: string): Cell {
   return background ? { ...BLANK_CELL, style: `${DEFAULT_STYLE};${background}` } : BLANK_CELL;
 }
 
-/** Cursor and cell operations on a copy of `base`. A row is copied when it is first written. */
-export function createGridEditor(base: Screen) {
-  const { columns: columnCount, rows: rowCount } = base.size;
-  const rows = [...base.rows];
+/** Cursor and cell operations on a copy of `baseScreen`. A row is copied when it is first written. */
+export function createGridEditor(baseScreen: Screen) {
+  const { columns: columnCount, rows: rowCount } = baseScreen.size;
+  const rows = [...baseScreen.rows];
   const writableRows = new Map<Row, Cell[]>();
-  let { style } = base;
+  let { style } = baseScreen;
   // `columnIndex` equals `columnCount` while a wrap is deferred.
-  let { rowIndex, columnIndex } = base.cursor;
+  let { rowIndex, columnIndex } = baseScreen.cursor;
   let scrollRegion = { topIndex: 0, bottomIndex: rowCount - 1 };
   let lastPrintedColumnIndex = columnIndex;
 

@@ -69,10 +69,10 @@ export function createInputStates(initialNumber: number) {
     while (hasSendableEvents()) {
       inFlightEvents.push(...queuedEvents.splice(0, 1));
     }
-    const number = nextNumber++;
-    sentStates.push({ number, eventCount: getSentEventCount() });
+    const stateNumber = nextNumber++;
+    sentStates.push({ number: stateNumber, eventCount: getSentEventCount() });
     const diff = encodeInputEvents(inFlightEvents);
-    return { ...createCopyUpdate(acknowledgedState.number, number), diff };
+    return { ...createCopyUpdate(acknowledgedState.number, stateNumber), diff };
   }
 
   /** Returns the updates of one transmission: new input, a retransmission or a heartbeat. */
@@ -99,13 +99,13 @@ export function createInputStates(initialNumber: number) {
     return createResumeStateUpdate() ?? createCopyUpdate(0, 0);
   }
 
-  /** Returns whether `number` was new information. */
-  function acknowledgeState(number: number): boolean {
-    if (inheritedNumber === RESUME_STATE_NUMBER && number < initialNumber) {
-      inheritedNumber = number;
+  /** Returns whether `stateNumber` was new information. */
+  function acknowledgeState(stateNumber: number): boolean {
+    if (inheritedNumber === RESUME_STATE_NUMBER && stateNumber < initialNumber) {
+      inheritedNumber = stateNumber;
       return true;
     }
-    const index = sentStates.findIndex((state) => state.number === number);
+    const index = sentStates.findIndex((state) => state.number === stateNumber);
     const state = sentStates[index];
     if (!state) {
       return false;

@@ -1,7 +1,7 @@
 import type { ProbeReason, TerminalTransportHandlers } from '../terminalTransport.types';
 
 /** The server sends a heartbeat every 3 s. */
-const SILENCE_TIMEOUT_MS = 4_000;
+const INACTIVITY_TIMEOUT_MS = 4_000;
 /** Our heartbeat can wait for the server's next one before it is acknowledged. */
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 7_000;
 const PROBE_TIMEOUT_MS = 2_500;
@@ -17,12 +17,16 @@ const PROBE_SCHEDULE = [
 interface LinkMonitorOptions {
   onLinkChange: TerminalTransportHandlers['onLinkChange'];
   /** The server missed a heartbeat. */
-  onSilence: () => void;
+  onInactivityTimeout: () => void;
   replaceSocket: () => void;
 }
 
 /** Decides when the link is down, and how often to probe it. */
-export function createLinkMonitor({ onLinkChange, onSilence, replaceSocket }: LinkMonitorOptions) {
+export function createLinkMonitor({
+  onLinkChange,
+  onInactivityTimeout,
+  replaceSocket,
+}: LinkMonitorOptions) {
   let isUp = true;
   let isDisposed = false;
   let lastContactAtMs = Date.now();
@@ -64,7 +68,7 @@ export function createLinkMonitor({ onLinkChange, onSilence, replaceSocket }: Li
     if (performance.now() - lastAcknowledgementAtMs < ACKNOWLEDGEMENT_TIMEOUT_MS) {
       lastContactAtMs = Date.now();
       probeStartedAtMs = undefined;
-      restartTimer(onSilence, SILENCE_TIMEOUT_MS);
+      restartTimer(onInactivityTimeout, INACTIVITY_TIMEOUT_MS);
       reportLink(true);
     }
   }

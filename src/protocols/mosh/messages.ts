@@ -70,12 +70,12 @@ function decodeMessage(message: Uint8Array): DecodedFields {
   return decodeFields(message, 'moshProtocolError');
 }
 
-function encodeStateNumber(number: number): number {
-  return number === SHUTDOWN_STATE_NUMBER ? ENCODED_SHUTDOWN_STATE_NUMBER : number;
+function encodeStateNumber(stateNumber: number): number {
+  return stateNumber === SHUTDOWN_STATE_NUMBER ? ENCODED_SHUTDOWN_STATE_NUMBER : stateNumber;
 }
 
-function decodeStateNumber(number: number): number {
-  return number === ENCODED_SHUTDOWN_STATE_NUMBER ? SHUTDOWN_STATE_NUMBER : number;
+function decodeStateNumber(stateNumber: number): number {
+  return stateNumber === ENCODED_SHUTDOWN_STATE_NUMBER ? SHUTDOWN_STATE_NUMBER : stateNumber;
 }
 
 /** Random padding, which hides from an observer how long a key's sequence is. */

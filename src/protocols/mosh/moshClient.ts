@@ -48,7 +48,7 @@ export function createMoshClient(options: MoshClientOptions) {
     onOpen: () => sender.sendState(),
   });
   const linkMonitor = createLinkMonitor({
-    onSilence: sendProbe,
+    onInactivityTimeout: sendProbe,
     replaceSocket: socket.replaceSocket,
     onLinkChange(link) {
       display.setLinkUp(link.isUp);
@@ -65,7 +65,7 @@ export function createMoshClient(options: MoshClientOptions) {
   let screenRequestCount = 0;
   let closeTimer: ReturnType<typeof setTimeout> | undefined;
   let resolveClosed: () => void = noop;
-  const closed = new Promise<void>((resolve) => {
+  const closePromise = new Promise<void>((resolve) => {
     resolveClosed = resolve;
   });
 
@@ -199,7 +199,7 @@ export function createMoshClient(options: MoshClientOptions) {
     } else if (phase !== 'closing') {
       dispose();
     }
-    return closed;
+    return closePromise;
   }
 
   if (isResuming) {

@@ -7,7 +7,7 @@ import type { MoshBootstrapOptions, MoshRecord, MoshServerProcess } from './mosh
 import { moshRecordSchema } from './mosh.types';
 
 /** A server whose client never returns exits after this time, and its shell with it. */
-const ABANDONED_SERVER_TIMEOUT_SECONDS = 7 * 24 * 60 * 60;
+const SERVER_IDLE_TIMEOUT_SECONDS = 7 * 24 * 60 * 60;
 const CONNECT_LINE_PATTERN = /MOSH CONNECT (\d+) (\S+)/;
 
 /**
@@ -40,7 +40,7 @@ shift 4
 case $server in "~/"*) server=$HOME/\${server#??} ;; esac
 locales=$(locale -a 2>/dev/null | grep -iE 'utf-?8$')
 locale=$({ echo "$locales" | grep -E '^(C|en_US)[.]'; echo "$locales"; } | head -n 1)
-output=$(MOSH_SERVER_NETWORK_TMOUT=${ABANDONED_SERVER_TIMEOUT_SECONDS} "$server" new -s -c 256 \\
+output=$(MOSH_SERVER_NETWORK_TMOUT=${SERVER_IDLE_TIMEOUT_SECONDS} "$server" new -s -c 256 \\
   -l "LANG=\${locale:-C.UTF-8}" \${ports:+-p "$ports"} "$@" 2>&1 </dev/null)
 status=$?
 pid=\${output##*pid = }

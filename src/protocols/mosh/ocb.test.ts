@@ -22,8 +22,12 @@ it.each([
 it('encrypts as node:crypto does', () => {
   fc.assert(
     fc.property(keys, nonces, plaintexts, (key, nonce, plaintext) => {
-      const oracle = createCipheriv('aes-128-ocb', key, nonce, { authTagLength: 16 });
-      const expected = concatBytes(oracle.update(plaintext), oracle.final(), oracle.getAuthTag());
+      const referenceCipher = createCipheriv('aes-128-ocb', key, nonce, { authTagLength: 16 });
+      const expected = concatBytes(
+        referenceCipher.update(plaintext),
+        referenceCipher.final(),
+        referenceCipher.getAuthTag(),
+      );
 
       expect(bytesToHex(createOcbCipher(key).encrypt(nonce, plaintext))).toBe(bytesToHex(expected));
     }),

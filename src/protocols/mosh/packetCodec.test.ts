@@ -33,8 +33,8 @@ it('drops a datagram that was reflected to its sender', () => {
 
 it('drops arbitrary bytes', () => {
   fc.assert(
-    fc.property(fc.uint8Array({ maxLength: 100, size: 'max' }), (noise) => {
-      expect(decryptPacket(Uint8Array.of(0x80, ...noise), 'toClient')).toBeUndefined();
+    fc.property(fc.uint8Array({ maxLength: 100, size: 'max' }), (arbitraryBytes) => {
+      expect(decryptPacket(Uint8Array.of(0x80, ...arbitraryBytes), 'toClient')).toBeUndefined();
     }),
   );
 });

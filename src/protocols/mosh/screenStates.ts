@@ -8,10 +8,12 @@ import { createBlankScreen } from './screen';
 const INITIAL_SIZE = { columns: 80, rows: 24 };
 const MAX_RETAINED_STATE_COUNT = 1024;
 
-function applyScreenDiff(base: Screen, diff: ScreenDiff): Screen {
-  const { title, clipboard, bellCount, modes } = base;
-  const { size, output, echoedStateNumber = base.echoedStateNumber } = diff;
-  const screen = size ? { ...createBlankScreen(size), title, clipboard, bellCount, modes } : base;
+function applyScreenDiff(baseScreen: Screen, diff: ScreenDiff): Screen {
+  const { title, clipboard, bellCount, modes } = baseScreen;
+  const { size, output, echoedStateNumber = baseScreen.echoedStateNumber } = diff;
+  const screen = size
+    ? { ...createBlankScreen(size), title, clipboard, bellCount, modes }
+    : baseScreen;
   return applyHostOutput({ ...screen, echoedStateNumber }, output);
 }
 
@@ -25,10 +27,10 @@ export function createScreenStates({ isResuming }: { isResuming: boolean }) {
   let latestNumber = 0;
 
   function discardStates(throwawayNumber: number): void {
-    for (const number of screens.keys()) {
-      const isExcess = screens.size > MAX_RETAINED_STATE_COUNT && number !== throwawayNumber;
-      if (number < throwawayNumber || isExcess) {
-        screens.delete(number);
+    for (const stateNumber of screens.keys()) {
+      const isExcess = screens.size > MAX_RETAINED_STATE_COUNT && stateNumber !== throwawayNumber;
+      if (stateNumber < throwawayNumber || isExcess) {
+        screens.delete(stateNumber);
       }
     }
   }
@@ -38,14 +40,14 @@ export function createScreenStates({ isResuming }: { isResuming: boolean }) {
       return;
     }
     const screenDiff = decodeScreenDiff(diff);
-    let base = screens.get(oldNumber);
+    let baseScreen = screens.get(oldNumber);
     // A diff that resizes draws the whole screen, which is how a resumed client gets its first one.
     if (screenDiff.size && newNumber > latestNumber) {
-      base ??= screens.get(latestNumber) ?? initialScreen;
+      baseScreen ??= screens.get(latestNumber) ?? initialScreen;
     }
-    if (base) {
+    if (baseScreen) {
       discardStates(throwawayNumber);
-      screens.set(newNumber, applyScreenDiff(base, screenDiff));
+      screens.set(newNumber, applyScreenDiff(baseScreen, screenDiff));
       latestNumber = Math.max(latestNumber, newNumber);
     }
   }

@@ -41,7 +41,7 @@ export async function downloadFile(
   client: Pick<SftpClient, 'openFile'>,
   { path, startOffset = 0, onChunk, signal }: DownloadOptions,
 ): Promise<void> {
-  const opening = client.openFile(path);
+  const openPromise = client.openFile(path);
   const pendingBlocks: Promise<Uint8Array[]>[] = [];
   let nextOffset = startOffset;
 
@@ -56,7 +56,7 @@ export async function downloadFile(
   }
 
   try {
-    const file = await rejectOnAbort(opening, signal);
+    const file = await rejectOnAbort(openPromise, signal);
     fillWindow(file);
     for (let block = pendingBlocks.shift(); block; block = pendingBlocks.shift()) {
       const chunks = await rejectOnAbort(block, signal);
@@ -72,6 +72,6 @@ export async function downloadFile(
     }
   } finally {
     // Not awaited: the response queues behind every pending read, and cannot change the result.
-    opening.then((file) => file.close()).catch(noop);
+    openPromise.then((file) => file.close()).catch(noop);
   }
 }

@@ -15,9 +15,9 @@ function createServer() {
 
 async function openClient() {
   const server = createServer();
-  const opening = openSftpClient(server.stream);
+  const openPromise = openSftpClient(server.stream);
   server.emitData(encodePacket(RESPONSE_TYPE.version, [3]));
-  return { server, client: await opening };
+  return { server, client: await openPromise };
 }
 
 it('matches responses that arrive in reverse order', async () => {

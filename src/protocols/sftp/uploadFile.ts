@@ -26,8 +26,8 @@ async function writeContents(
   const pendingWrites: Promise<number>[] = [];
 
   async function waitForWrites(maxPendingCount: number): Promise<void> {
-    for (const write of pendingWrites.splice(0, pendingWrites.length - maxPendingCount)) {
-      onProgress(await rejectOnAbort(write, signal));
+    for (const pendingWrite of pendingWrites.splice(0, pendingWrites.length - maxPendingCount)) {
+      onProgress(await rejectOnAbort(pendingWrite, signal));
     }
   }
 
@@ -35,10 +35,10 @@ async function writeContents(
   let bytes = await readBytes(offset, MAX_DATA_BYTES);
   while (bytes.length > 0) {
     const endOffset = offset + bytes.length;
-    const write = file.writeBytes(offset, bytes).then(() => endOffset);
+    const pendingWrite = file.writeBytes(offset, bytes).then(() => endOffset);
     // `waitForWrites` throws the first failure; later ones are its consequences.
-    write.catch(noop);
-    pendingWrites.push(write);
+    pendingWrite.catch(noop);
+    pendingWrites.push(pendingWrite);
     await waitForWrites(MAX_PENDING_WRITE_COUNT - 1);
     offset = endOffset;
     bytes = await readBytes(offset, MAX_DATA_BYTES);
@@ -52,17 +52,17 @@ export async function uploadFile(
   options: UploadOptions,
 ): Promise<void> {
   const { path, signal } = options;
-  const creating = client.createFile(path, OWNER_ONLY_MODE);
+  const createPromise = client.createFile(path, OWNER_ONLY_MODE);
   try {
-    await writeContents(await rejectOnAbort(creating, signal), options);
+    await writeContents(await rejectOnAbort(createPromise, signal), options);
   } catch (error) {
-    // If `creating` failed, `path` may be someone else's file, and nothing is removed.
-    const cleanup = creating.then(async (file) => {
+    // If `createPromise` failed, `path` may be someone else's file, and nothing is removed.
+    const cleanup = createPromise.then(async (file) => {
       await Promise.all([file.close(), client.removeFile(path)]);
     });
     await withTimeout(() => cleanup, CLEANUP_TIMEOUT_MS).catch(noop);
     throw error;
   }
-  const file = await creating;
+  const file = await createPromise;
   await file.close();
 }

@@ -114,13 +114,13 @@ describe('keepalives', () => {
   it('does not count the time in which the app was suspended', async () => {
     const { peer, connection } = await connectToScriptedPeer();
     peer.setBlackhole(true);
-    const probing = connection.probeConnection(1_000);
+    const probePromise = connection.probeConnection(1_000);
 
     jest.setSystemTime(Date.now() + 60_000);
     await jest.advanceTimersByTimeAsync(1_000);
     peer.setBlackhole(false);
 
-    await expect(probing).resolves.toBeUndefined();
+    await expect(probePromise).resolves.toBeUndefined();
   });
 
   it('reports the round-trip time', async () => {

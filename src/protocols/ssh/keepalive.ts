@@ -23,7 +23,7 @@ interface PendingKeepalive {
 export function createKeepalive(sendMessage: SendMessage, onFailure: (error: unknown) => void) {
   const events = createNanoEvents<{ roundTrip: (roundTripMs: number) => void }>();
   const pendingKeepalives: PendingKeepalive[] = [];
-  let interval: ReturnType<typeof setInterval> | undefined;
+  let intervalTimer: ReturnType<typeof setInterval> | undefined;
   let lastActivityAtMs = 0;
   let lastRoundTripMs: number | undefined;
   let closeError: AppError | undefined;
@@ -68,7 +68,7 @@ export function createKeepalive(sendMessage: SendMessage, onFailure: (error: unk
     sendKeepalive,
     startInterval: () => {
       if (!closeError) {
-        interval = setInterval(sendKeepalive, KEEPALIVE_INTERVAL_MS);
+        intervalTimer = setInterval(sendKeepalive, KEEPALIVE_INTERVAL_MS);
       }
     },
     recordActivity: () => {
@@ -94,7 +94,7 @@ export function createKeepalive(sendMessage: SendMessage, onFailure: (error: unk
     },
     dispose: (error: AppError) => {
       closeError = error;
-      clearInterval(interval);
+      clearInterval(intervalTimer);
       for (const keepalive of pendingKeepalives.splice(0)) {
         clearTimeout(keepalive.timer);
         keepalive.reject(error);

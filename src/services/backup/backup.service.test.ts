@@ -33,12 +33,12 @@ it('exports no credentials unless the user passes the unlock prompt', async () =
   const { runtime, adapters } = await startTestRuntime();
   adapters.deviceLock.state.answerPrompt = () => false;
 
-  const exporting = runtime.backupService.exportBackup({
+  const exportPromise = runtime.backupService.exportBackup({
     passphrase,
     shouldIncludeCredentials: true,
   });
 
-  await expect(exporting).rejects.toMatchObject({ code: 'cancelled' });
+  await expect(exportPromise).rejects.toMatchObject({ code: 'cancelled' });
   expect(adapters.fileStore.sharedPaths).toEqual([]);
 });
 

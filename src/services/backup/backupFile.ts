@@ -15,7 +15,7 @@ const KEY_BYTES = 32;
 /** Takes 128 MiB: scrypt needs 128 * cost * blockSize bytes. */
 const SCRYPT_PARAMETERS = { cost: 2 ** 17, blockSize: 8, parallelization: 1 };
 /** Twice the product of SCRYPT_PARAMETERS, which bounds both memory and time. */
-const MAX_SCRYPT_WORK = 2 ** 21;
+const MAX_SCRYPT_WORK_FACTOR = 2 ** 21;
 
 const positiveIntegerSchema = z.number().min(1).refine(Number.isInteger);
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().positive() });
@@ -104,11 +104,11 @@ export function parseBackupFile(crypto: CryptoProvider, text: string): SealedBac
   if (!backup) {
     throw new AppError('backupDamaged', 'a field is missing or invalid');
   }
-  const work = backup.scrypt.cost * backup.scrypt.blockSize * backup.scrypt.parallelization;
-  if (work > MAX_SCRYPT_WORK) {
+  const workFactor = backup.scrypt.cost * backup.scrypt.blockSize * backup.scrypt.parallelization;
+  if (workFactor > MAX_SCRYPT_WORK_FACTOR) {
     throw new AppError(
       'backupCostExcessive',
-      `scrypt work ${work} exceeds MAX_SCRYPT_WORK ${MAX_SCRYPT_WORK}`,
+      `scrypt work ${workFactor} exceeds MAX_SCRYPT_WORK_FACTOR ${MAX_SCRYPT_WORK_FACTOR}`,
     );
   }
   if (getChecksum(crypto, backup) !== backup.checksum) {

@@ -28,9 +28,9 @@ it('restores a draft after a relaunch', async () => {
 it('keeps what is typed while the saved draft loads', async () => {
   const { runtime } = await startTestRuntime((await startWithSavedDraft('Old')).adapters);
 
-  const loading = runtime.draftService.loadDraft(target);
+  const loadPromise = runtime.draftService.loadDraft(target);
   runtime.draftService.setDraft(target, 'New');
-  await loading;
+  await loadPromise;
 
   expect(runtime.draftService.getDraft(target)).toBe('New');
 });

@@ -30,7 +30,7 @@ export function createConnectionService(
   const events = createNanoEvents<{ change: () => void }>();
   const onChange = () => events.emit('change');
   const { showPrompt, getPrompts } = createPromptQueue(onChange);
-  const dial: DialHost = (draft, options) => dialHost(dependencies, draft, options);
+  const dialSavedHost: DialHost = (draft, options) => dialHost(dependencies, draft, options);
   const draftPins = createDraftPins(hostKeyService);
   /** `host` is the version of the host that `pool` connects to. */
   const entriesByHostId = new Map<string, { host: Host; pool: ConnectionPool }>();
@@ -60,7 +60,7 @@ export function createConnectionService(
     const getHost = () => requireHost(hostId);
     const entry = entriesByHostId.get(hostId) ?? {
       host: getHost(),
-      pool: createConnectionPool({ getHost, dialHost: dial, showPrompt, onChange }),
+      pool: createConnectionPool({ getHost, dialHost: dialSavedHost, showPrompt, onChange }),
     };
     entriesByHostId.set(hostId, entry);
     return entry.pool;
@@ -77,8 +77,9 @@ export function createConnectionService(
     hostId: string,
     options: GetConnectionOptions,
   ): Omit<HostConnection, 'route'> {
-    const openChannel = async <Channel>(open: (connection: SshConnection) => Promise<Channel>) =>
-      getPool(hostId).openChannel(options, open);
+    const openChannel = async <Channel>(
+      openOnConnection: (connection: SshConnection) => Promise<Channel>,
+    ) => getPool(hostId).openChannel(options, openOnConnection);
     const connection: SshChannelOpener = {
       openSession: (...args) => openChannel((ssh) => ssh.openSession(...args)),
       openSubsystem: (...args) => openChannel((ssh) => ssh.openSubsystem(...args)),

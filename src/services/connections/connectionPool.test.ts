@@ -194,9 +194,9 @@ describe('network changes', () => {
     const { openTerminal, waitForPrompt, adapters, peers } = await startConnectionHarness({
       script,
     });
-    const opening = openTerminal();
+    const openPromise = openTerminal();
     (await waitForPrompt('challenge')).submit(['1']);
-    await opening;
+    await openPromise;
 
     adapters.network.setOnline(true);
     await jest.advanceTimersByTimeAsync(PROBE_TIMEOUT_MS);

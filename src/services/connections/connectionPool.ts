@@ -28,7 +28,7 @@ export function createConnectionPool(poolOptions: ConnectionPoolOptions) {
   let closeError: AppError | undefined;
 
   function removeClosedConnections(): void {
-    remove(connections, (pooled) => !pooled.isOpen());
+    remove(connections, (pooledConnection) => !pooledConnection.isOpen());
     onChange();
   }
 
@@ -40,25 +40,29 @@ export function createConnectionPool(poolOptions: ConnectionPoolOptions) {
 
   async function addConnection(options: { signal: AbortSignal; showPrompt: ShowPrompt }) {
     const draft = { host: getHost(), password: unsavedPassword };
-    const added = await openPooledConnection(
+    const newConnection = await openPooledConnection(
       (callbacks) => dialHost(draft, { ...options, ...callbacks }),
       { onRoundTrip: onChange, onIdle: handleIdle, onClose: removeClosedConnections },
     );
     if (options.signal.aborted) {
-      added.close();
+      newConnection.close();
       throw new AppError('cancelled', 'signal aborted the attempt as it completed');
     }
-    if (added.typedPassword) {
-      unsavedPassword = added.typedPassword.shouldSave ? undefined : added.typedPassword.password;
+    if (newConnection.typedPassword) {
+      unsavedPassword = newConnection.typedPassword.shouldSave
+        ? undefined
+        : newConnection.typedPassword.password;
     }
     // An unanswered probe from the same address may only be waiting for a TCP retransmission.
     const staleConnections = connections.filter(
-      (pooled) => pooled.getPendingProbe() && pooled.localAddress !== added.localAddress,
+      (pooledConnection) =>
+        pooledConnection.getPendingProbe() &&
+        pooledConnection.localAddress !== newConnection.localAddress,
     );
-    connections.push(added);
-    staleConnections.forEach((pooled) => pooled.close());
+    connections.push(newConnection);
+    staleConnections.forEach((pooledConnection) => pooledConnection.close());
     removeClosedConnections();
-    return added;
+    return newConnection;
   }
 
   async function acquireConnection(
@@ -68,7 +72,9 @@ export function createConnectionPool(poolOptions: ConnectionPoolOptions) {
     if (closeError) {
       throw closeError;
     }
-    const candidate = connections.find((pooled) => !fullConnections.includes(pooled));
+    const candidate = connections.find(
+      (pooledConnection) => !fullConnections.includes(pooledConnection),
+    );
     if (!candidate) {
       return attempt.joinAttempt(options);
     }
@@ -76,28 +82,30 @@ export function createConnectionPool(poolOptions: ConnectionPoolOptions) {
     return candidate.isOpen() ? candidate : acquireConnection(options, fullConnections);
   }
 
-  /** Calls `open` on each connection in turn, and then on a new one, while the server refuses. */
+  /** Calls `openOnConnection` on each connection in turn, and then on a new one, while the server refuses. */
   async function openChannel<Channel>(
     options: GetConnectionOptions,
-    open: (connection: SshConnection) => Promise<Channel>,
+    openOnConnection: (connection: SshConnection) => Promise<Channel>,
     fullConnections: readonly PooledConnection[] = [],
   ): Promise<Channel> {
-    const pooled = await acquireConnection(options, fullConnections);
+    const pooledConnection = await acquireConnection(options, fullConnections);
     try {
-      return await open(pooled.connection);
+      return await openOnConnection(pooledConnection.connection);
     } catch (error) {
-      const refusesEveryChannel = fullConnections.length > 0 && !pooled.hasChannels();
+      const refusesEveryChannel = fullConnections.length > 0 && !pooledConnection.hasChannels();
       if (!hasErrorCode(error, 'channelRefused') || refusesEveryChannel) {
         throw error;
       }
-      return openChannel(options, open, [...fullConnections, pooled]);
+      return openChannel(options, openOnConnection, [...fullConnections, pooledConnection]);
     }
   }
 
   /** Resolves with whether every connection is still alive. */
   async function probeConnections(): Promise<boolean> {
     attempt.restartAttempt();
-    const results = await Promise.all(connections.map((pooled) => pooled.probeConnection()));
+    const results = await Promise.all(
+      connections.map((pooledConnection) => pooledConnection.probeConnection()),
+    );
     return results.every(Boolean);
   }
 
@@ -105,25 +113,29 @@ export function createConnectionPool(poolOptions: ConnectionPoolOptions) {
   async function handleNetworkChange(): Promise<void> {
     const controller = new AbortController();
     const [busyConnections, idleConnections] = partition(
-      connections.filter((pooled) => !pooled.wasInteractive),
-      (pooled) => pooled.hasChannels(),
+      connections.filter((pooledConnection) => !pooledConnection.wasInteractive),
+      (pooledConnection) => pooledConnection.hasChannels(),
     );
     // Dialling again costs the next caller less than waiting for a probe to time out.
-    idleConnections.forEach((pooled) => pooled.close());
-    const probing = probeConnections();
+    idleConnections.forEach((pooledConnection) => pooledConnection.close());
+    const probePromise = probeConnections();
     if (busyConnections.length > 0) {
       // The next caller dials again and receives the error.
       attempt.joinAttempt({ canPrompt: false, signal: controller.signal }).catch(noop);
     }
-    if (await probing) {
+    if (await probePromise) {
       controller.abort();
     }
   }
 
   function getStatus(): HostConnectionStatus | undefined {
-    const [primary] = connections;
-    if (primary) {
-      return { state: 'connected', route: primary.route, roundTripMs: primary.getRoundTripMs() };
+    const [primaryConnection] = connections;
+    if (primaryConnection) {
+      return {
+        state: 'connected',
+        route: primaryConnection.route,
+        roundTripMs: primaryConnection.getRoundTripMs(),
+      };
     }
     return attempt.isRunning() ? { state: 'connecting' } : undefined;
   }
@@ -131,7 +143,7 @@ export function createConnectionPool(poolOptions: ConnectionPoolOptions) {
   function dispose(error: AppError): void {
     closeError = error;
     attempt.rejectWaiters(error);
-    connections.splice(0).forEach((pooled) => pooled.close());
+    connections.splice(0).forEach((pooledConnection) => pooledConnection.close());
   }
 
   return {

@@ -31,7 +31,7 @@ function isPasswordChallenge({ instructions, prompts }: KeyboardInteractiveChall
 /** Answers the server's questions during one login, from saved secrets or by asking the user. */
 export function createLoginResponder(context: LoginContext) {
   const { draft, showPrompt, signal, canSavePassword, abortLogin } = context;
-  const unshownInstructions: string[] = [];
+  const pendingInstructions: string[] = [];
   let hasSentPassword = false;
   let typedPassword: PasswordAnswer | undefined;
   let wasInteractive = false;
@@ -70,11 +70,11 @@ export function createLoginResponder(context: LoginContext) {
 
   async function answerChallenge(round: KeyboardInteractiveChallenge): Promise<string[]> {
     withdrawBanner?.();
-    unshownInstructions.push(round.instructions.trim());
+    pendingInstructions.push(round.instructions.trim());
     if (round.prompts.length === 0) {
       return [];
     }
-    const challenge = { ...round, instructions: compact(unshownInstructions.splice(0)).join('\n') };
+    const challenge = { ...round, instructions: compact(pendingInstructions.splice(0)).join('\n') };
     if (isPasswordChallenge(challenge)) {
       return [await getPassword()];
     }

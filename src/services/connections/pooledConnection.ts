@@ -14,7 +14,7 @@ export type PooledConnection = Awaited<ReturnType<typeof openPooledConnection>>;
 
 /** Dials a connection, tracks its use and health, and closes it when it is idle. */
 export async function openPooledConnection(
-  dial: (options: Pick<DialOptions, 'onClose' | 'onChannelCountChange'>) => Promise<DialResult>,
+  dialHost: (options: Pick<DialOptions, 'onClose' | 'onChannelCountChange'>) => Promise<DialResult>,
   handlers: PooledConnectionHandlers,
 ) {
   let isOpen = true;
@@ -34,10 +34,10 @@ export async function openPooledConnection(
     result.connection.close();
   }
 
-  function handleChannelCount(count: number): void {
-    channelCount = count;
+  function handleChannelCount(newChannelCount: number): void {
+    channelCount = newChannelCount;
     clearTimeout(idleTimer);
-    if (count === 0 && isOpen) {
+    if (newChannelCount === 0 && isOpen) {
       idleTimer = setTimeout(() => {
         close();
         handlers.onIdle();
@@ -60,7 +60,7 @@ export async function openPooledConnection(
     return probe;
   }
 
-  const result = await dial({ onClose: handleClose, onChannelCountChange: handleChannelCount });
+  const result = await dialHost({ onClose: handleClose, onChannelCountChange: handleChannelCount });
   handleChannelCount(0);
   result.connection.onRoundTrip((measuredMs) => {
     roundTripMs = measuredMs;

@@ -17,9 +17,9 @@ function createPromptRequiredError(): AppError {
   return new AppError('promptRequired', 'the login needs the user, and canPrompt is false');
 }
 
-/** Runs at most one `connect` at a time, for as long as anyone is waiting for its result. */
+/** Runs at most one `connectToHost` at a time, for as long as anyone is waiting for its result. */
 export function createSharedAttempt<Result>(
-  connect: (options: { signal: AbortSignal; showPrompt: ShowPrompt }) => Promise<Result>,
+  connectToHost: (options: { signal: AbortSignal; showPrompt: ShowPrompt }) => Promise<Result>,
   showPrompt: ShowPrompt,
   onChange: () => void,
 ) {
@@ -45,7 +45,7 @@ export function createSharedAttempt<Result>(
       return showPrompt(...promptArguments);
     };
     replaceAttempt(attempt);
-    connect({ signal: attempt.controller.signal, showPrompt: showAttemptPrompt }).then(
+    connectToHost({ signal: attempt.controller.signal, showPrompt: showAttemptPrompt }).then(
       (result) => getWaiters().forEach((waiter) => waiter.resolve(result)),
       (error: unknown) => getWaiters().forEach((waiter) => waiter.reject(toAppError(error))),
     );

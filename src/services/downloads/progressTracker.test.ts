@@ -3,7 +3,7 @@ import { createProgressTracker } from './progressTracker';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function reportOneSecond() {
+function recordOneSecondOfProgress() {
   const reports = [];
   const tracker = createProgressTracker((progress) => reports.push(progress));
   tracker.startPhase('transferring', 1_000_000);
@@ -15,9 +15,9 @@ function reportOneSecond() {
 }
 
 it('reports the phase and then five times a second', () => {
-  expect(reportOneSecond()).toHaveLength(6);
+  expect(recordOneSecondOfProgress()).toHaveLength(6);
 });
 
 it('reports the speed', () => {
-  expect(reportOneSecond().at(-1).bytesPerSecond).toBe(100_000);
+  expect(recordOneSecondOfProgress().at(-1).bytesPerSecond).toBe(100_000);
 });

@@ -49,12 +49,12 @@ async function readSha256(runCommand: RunCommand, path: string): Promise<string>
  */
 export async function startRemoteChecksum(runCommand: RunCommand, path: string) {
   const initialVersion = await readVersion(runCommand, path);
-  const hashing = readSha256(runCommand, path);
+  const sha256Promise = readSha256(runCommand, path);
   // The returned function throws a failure, which is irrelevant if the transfer fails first.
-  hashing.catch(noop);
+  sha256Promise.catch(noop);
 
   return async function verifyChecksum(localSha256: string): Promise<Verification> {
-    const initialSha256 = await hashing;
+    const initialSha256 = await sha256Promise;
     if (initialSha256 !== localSha256) {
       return { status: 'mismatch', remoteSha256: initialSha256 };
     }

@@ -17,7 +17,7 @@ export interface RetryContext {
 /** Resolves with `false` if a network change or the app's return ends the wait early. */
 function waitForBackoff({ adapters, signal }: RetryContext, delayMs: number): Promise<boolean> {
   const cleanups: Unsubscribe[] = [];
-  const waiting = new Promise<boolean>((resolve) => {
+  const delayPromise = new Promise<boolean>((resolve) => {
     const timer = setTimeout(() => resolve(true), delayMs);
     cleanups.push(
       () => clearTimeout(timer),
@@ -25,13 +25,15 @@ function waitForBackoff({ adapters, signal }: RetryContext, delayMs: number): Pr
       adapters.appState.onChange(() => resolve(false)),
     );
   });
-  return rejectOnAbort(waiting, signal).finally(() => cleanups.forEach((cleanup) => cleanup()));
+  return rejectOnAbort(delayPromise, signal).finally(() =>
+    cleanups.forEach((cleanup) => cleanup()),
+  );
 }
 
-/** Repeats `attempt` while the connection is down. A download that never connected fails at once. */
+/** Repeats `runAttempt` while the connection is down. A download that never connected fails at once. */
 export async function retryAfterDrop<Result>(
   context: RetryContext,
-  attempt: () => Promise<Result>,
+  runAttempt: () => Promise<Result>,
 ): Promise<Result> {
   const { getProgress } = context.tracker;
   let retryCount = 0;
@@ -40,7 +42,7 @@ export async function retryAfterDrop<Result>(
   for (;;) {
     const initialBytes = getProgress().receivedBytes;
     try {
-      return await attempt();
+      return await runAttempt();
     } catch (error) {
       const { phase, receivedBytes } = getProgress();
       if (receivedBytes > initialBytes) {

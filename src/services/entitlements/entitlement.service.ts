@@ -36,13 +36,16 @@ function getRemainingMs({ isPro, expiresAt }: Entitlement): number {
   return isPro && expiresAt !== undefined ? Date.parse(expiresAt) - Date.now() : 0;
 }
 
-/** The stores stop listing a subscription that has ended, so its end is taken from `saved`. */
-function keepExpiry(reported: Entitlement, saved: Entitlement): Entitlement {
-  if (reported.expiresAt !== undefined || saved.expiresAt === undefined) {
-    return reported;
+/** The stores stop listing a subscription that has ended, so its end is taken from `savedEntitlement`. */
+function mergeSavedExpiry(
+  storeEntitlement: Entitlement,
+  savedEntitlement: Entitlement,
+): Entitlement {
+  if (storeEntitlement.expiresAt !== undefined || savedEntitlement.expiresAt === undefined) {
+    return storeEntitlement;
   }
-  const expiryMs = Math.min(Date.parse(saved.expiresAt), Date.now());
-  return { ...reported, expiresAt: new Date(expiryMs).toISOString() };
+  const expiryMs = Math.min(Date.parse(savedEntitlement.expiresAt), Date.now());
+  return { ...storeEntitlement, expiresAt: new Date(expiryMs).toISOString() };
 }
 
 export function createEntitlementService({
@@ -60,17 +63,17 @@ export function createEntitlementService({
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function getEntitlement(): Entitlement {
-    const saved = repository.findById(RECORD_ID)?.entitlement ?? FREE_ENTITLEMENT;
-    return { ...saved, isPro: getRemainingMs(saved) > 0 };
+    const savedEntitlement = repository.findById(RECORD_ID)?.entitlement ?? FREE_ENTITLEMENT;
+    return { ...savedEntitlement, isPro: getRemainingMs(savedEntitlement) > 0 };
   }
 
   function refreshEntitlement(): Promise<void> {
     return runExclusive(refreshMutex, async () => {
-      const saved = getEntitlement();
-      const entitlement = keepExpiry(await entitlements.getEntitlement(), saved);
+      const savedEntitlement = getEntitlement();
+      const entitlement = mergeSavedExpiry(await entitlements.getEntitlement(), savedEntitlement);
       // Without a network, an empty answer may only mean that the store's own cache is empty.
       const isReliable = entitlement.isPro || network.isOnline();
-      if (isReliable && !isEqual(entitlement, saved)) {
+      if (isReliable && !isEqual(entitlement, savedEntitlement)) {
         await repository.saveRecord({ id: RECORD_ID, entitlement });
       }
     });

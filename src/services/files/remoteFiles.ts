@@ -23,10 +23,10 @@ export async function runWithSftp<Result>(
   task: (sftp: SftpClient) => Promise<Result>,
 ): Promise<Result> {
   // A stream that opens after an abort is closed by `openSftpClient`.
-  const opening = host
+  const openPromise = host
     .openSubsystem('sftp', { windowBytes: DOWNLOAD_WINDOW_BYTES })
     .then((stream) => openSftpClient(coalesceWrites(stream), signal));
-  const sftp = await rejectOnAbort(opening, signal);
+  const sftp = await rejectOnAbort(openPromise, signal);
   try {
     return await task(sftp);
   } finally {

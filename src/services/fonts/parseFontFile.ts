@@ -14,7 +14,7 @@ const MACINTOSH_PLATFORM_ID = 1;
 const US_ENGLISH_LANGUAGE_ID = 0x409;
 const MAX_NAME_LENGTH = 120;
 /** Symbols, ligatures and CJK glyphs give even a monospaced font several advance widths. */
-const MIN_MONOSPACED_GLYPH_SHARE = 0.4;
+const MIN_MONOSPACED_GLYPH_FRACTION = 0.4;
 
 type Tables = ReadonlyMap<string, DataView>;
 
@@ -85,7 +85,7 @@ function hasDominantAdvanceWidth(tables: Tables): boolean {
     .map((glyphIndex) => metrics.getUint16(Math.min(glyphIndex, metricCount - 1) * 4))
     .filter((width) => width > 0);
   return Object.values(countBy(widths, (width) => width)).some(
-    (count) => count / widths.length >= MIN_MONOSPACED_GLYPH_SHARE,
+    (count) => count / widths.length >= MIN_MONOSPACED_GLYPH_FRACTION,
   );
 }
 

@@ -4,42 +4,48 @@ import type { NotificationButton, NotificationConfiguration } from '../../types/
 
 /** `opensApp` applies to Approve and Reply: see `mustOpenAppToAnswer`. */
 export function buildConfiguration(i18n: I18n, opensApp: boolean): NotificationConfiguration {
-  const approve: NotificationButton = {
+  const approveButton: NotificationButton = {
     type: 'approve',
     title: i18n.t('inbox:actions.approve'),
     requiresUnlock: true,
     opensApp,
   };
-  const deny: NotificationButton = {
+  const denyButton: NotificationButton = {
     type: 'deny',
     title: i18n.t('inbox:actions.deny'),
     requiresUnlock: false,
     opensApp: false,
   };
-  const review: NotificationButton = {
+  const reviewButton: NotificationButton = {
     type: 'open',
     title: i18n.t('inbox:actions.review'),
     requiresUnlock: true,
     opensApp: true,
   };
-  const buildReply = (placeholder: string, submitButtonTitle: string): NotificationButton => ({
+  const buildReplyButton = (
+    placeholder: string,
+    submitButtonTitle: string,
+  ): NotificationButton => ({
     type: 'reply',
     title: i18n.t('inbox:actions.reply'),
     requiresUnlock: true,
     opensApp,
     textInput: { placeholder, submitButtonTitle },
   });
-  const denyWithText = buildReply(
+  const denyWithTextButton = buildReplyButton(
     i18n.t('inbox:reply.approvalPlaceholder'),
     i18n.t('inbox:reply.denyAndSend'),
   );
-  const answer = buildReply(i18n.t('inbox:reply.fieldLabel'), i18n.t('notifications:send'));
+  const answerButton = buildReplyButton(
+    i18n.t('inbox:reply.fieldLabel'),
+    i18n.t('notifications:send'),
+  );
 
   return {
     categories: [
-      { id: 'approval', buttons: [approve, deny, denyWithText] },
-      { id: 'review', buttons: [review, deny, denyWithText] },
-      { id: 'question', buttons: [answer] },
+      { id: 'approval', buttons: [approveButton, denyButton, denyWithTextButton] },
+      { id: 'review', buttons: [reviewButton, denyButton, denyWithTextButton] },
+      { id: 'question', buttons: [answerButton] },
     ],
     channels: itemKindSchema.options.map((id) => ({
       id,

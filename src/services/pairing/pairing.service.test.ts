@@ -167,7 +167,7 @@ describe('by QR code', () => {
   }
 
   /** Claims `offer`, and cancels as soon as the confirmation code is shown. */
-  function claimAndCancel(phone, offer) {
+  function cancelQrPairing(phone, offer) {
     const controller = new AbortController();
     const options = { onConfirmationCode: () => controller.abort(), signal: controller.signal };
     return phone.pairingService.pairByQrCode(offer, options).catch((error) => error.code);
@@ -204,7 +204,7 @@ describe('by QR code', () => {
   it('leaves no pairing after it is cancelled', async () => {
     const phone = await startPhone();
 
-    await claimAndCancel(phone, createOffer(getRelay().url));
+    await cancelQrPairing(phone, createOffer(getRelay().url));
     await phone.pairingService.refreshPairings();
 
     expect(await listRelayPairings(phone)).toEqual([]);
@@ -212,13 +212,13 @@ describe('by QR code', () => {
 
   it('refuses a code that another phone has used', async () => {
     const offer = createOffer(getRelay().url);
-    await claimAndCancel(await startPhone(), offer);
+    await cancelQrPairing(await startPhone(), offer);
 
-    expect(await claimAndCancel(await startPhone(), offer)).toBe('pairingCodeUsed');
+    expect(await cancelQrPairing(await startPhone(), offer)).toBe('pairingCodeUsed');
   });
 
   it('refuses a code for another relay', async () => {
-    expect(await claimAndCancel(await startPhone(), createOffer(`${getRelay().url}/other`))).toBe(
+    expect(await cancelQrPairing(await startPhone(), createOffer(`${getRelay().url}/other`))).toBe(
       'pairingRelayMismatch',
     );
   });

@@ -54,10 +54,10 @@ export function createPairingSync(dependencies: PairingSyncDependencies) {
     const wasRemovedByComputer = !storedPairing && pairing.relayDeviceId === device.id;
 
     if (pairing.state === 'pending') {
-      const isAbandoned = Date.now() - Date.parse(pairing.pairedAt) > MAX_PENDING_DURATION_MS;
+      const hasTimedOut = Date.now() - Date.parse(pairing.pairedAt) > MAX_PENDING_DURATION_MS;
       if (storedPairing?.confirmedAt) {
         await pairingRegistry.updatePairing(pairing.id, { state: 'active' });
-      } else if (wasRemovedByComputer || isAbandoned) {
+      } else if (wasRemovedByComputer || hasTimedOut) {
         await pairingRegistry.removePairing(pairing.id);
       }
     } else if (wasRemovedByComputer) {

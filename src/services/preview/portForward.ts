@@ -70,16 +70,16 @@ export function startPortForward(
     }
   }
 
-  function joinStreams(local: ByteStream, remote: ByteStream): void {
-    const closeStreams = () => [local, remote].forEach(closeStream);
+  function joinStreams(localStream: ByteStream, remoteStream: ByteStream): void {
+    const closeStreams = () => [localStream, remoteStream].forEach(closeStream);
     if (state === 'stopped') {
       closeStreams();
       return;
     }
-    openStreams.add(remote);
-    local.resume();
-    pipeStream(local, remote, closeStreams);
-    pipeStream(remote, local, (error) => {
+    openStreams.add(remoteStream);
+    localStream.resume();
+    pipeStream(localStream, remoteStream, closeStreams);
+    pipeStream(remoteStream, localStream, (error) => {
       closeStreams();
       if (error) {
         handleFailure(error);
@@ -87,18 +87,18 @@ export function startPortForward(
     });
   }
 
-  function handleConnection(local: ByteStream): void {
+  function handleConnection(localStream: ByteStream): void {
     // Otherwise a page that polls would dial the host once per request, bypassing the backoff.
     if (state !== 'ready') {
-      local.close();
+      localStream.close();
       return;
     }
-    openStreams.add(local);
-    local.pause();
+    openStreams.add(localStream);
+    localStream.pause();
     openForward({ host: serverAddress, port: remotePort })
-      .then((remote) => joinStreams(local, remote))
+      .then((remoteStream) => joinStreams(localStream, remoteStream))
       .catch((error: unknown) => {
-        closeStream(local);
+        closeStream(localStream);
         handleFailure(error);
       });
   }

@@ -8,7 +8,7 @@ function visitUrl(url) {
   return { type: 'pageChanged', page: { url, canGoBack: true, isLoading: false } };
 }
 
-function reduceAfterCart(...events) {
+function reduceEventsOnCartPage(...events) {
   return [READY, visitUrl('http://localhost:3000/cart'), ...events].reduce(reducePreview, {
     path: '/',
     loadCount: 0,
@@ -16,11 +16,11 @@ function reduceAfterCart(...events) {
 }
 
 it('keeps the page when the forward restarts without an error', () => {
-  expect(reduceAfterCart(READY).loadCount).toBe(1);
+  expect(reduceEventsOnCartPage(READY).loadCount).toBe(1);
 });
 
 it.each(['forwardFailed', 'pageFailed'])('loads the last path again after %s', (type) => {
-  expect(reduceAfterCart({ type, error }, READY)).toMatchObject({
+  expect(reduceEventsOnCartPage({ type, error }, READY)).toMatchObject({
     loadCount: 2,
     forwardError: undefined,
     page: { url: 'http://localhost:3000/cart' },
@@ -28,13 +28,13 @@ it.each(['forwardFailed', 'pageFailed'])('loads the last path again after %s', (
 });
 
 it('follows the listener to a new local port', () => {
-  expect(reduceAfterCart({ ...READY, localPort: 4000 }).page.url).toBe(
+  expect(reduceEventsOnCartPage({ ...READY, localPort: 4000 }).page.url).toBe(
     'http://localhost:4000/cart',
   );
 });
 
 it('returns to the forwarded server after another site fails', () => {
-  const state = reduceAfterCart(
+  const state = reduceEventsOnCartPage(
     visitUrl('https://login.test/start'),
     { type: 'pageFailed', error },
     READY,

@@ -10,7 +10,7 @@ interface ReconnectTimerOptions {
 
 /** Counts ticks instead of reading the clock, because no tick fires while the app is suspended. */
 export function createReconnectTimer({ isPaused, onTimeout }: ReconnectTimerOptions) {
-  let interval: ReturnType<typeof setInterval> | undefined;
+  let intervalTimer: ReturnType<typeof setInterval> | undefined;
   let elapsedMs = 0;
 
   function handleTick(): void {
@@ -25,11 +25,11 @@ export function createReconnectTimer({ isPaused, onTimeout }: ReconnectTimerOpti
     /** Stopping resets the elapsed time. */
     setRunning(isRunning: boolean): void {
       if (isRunning) {
-        interval ??= setInterval(handleTick, TICK_INTERVAL_MS);
+        intervalTimer ??= setInterval(handleTick, TICK_INTERVAL_MS);
         return;
       }
-      clearInterval(interval);
-      interval = undefined;
+      clearInterval(intervalTimer);
+      intervalTimer = undefined;
       elapsedMs = 0;
     },
   };

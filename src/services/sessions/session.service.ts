@@ -127,7 +127,7 @@ export function createSessionService(
     onChange: (listener) => events.on('change', listener),
     openSession(target) {
       const session =
-        state.sessions.find((open) => isSameTarget(open, target)) ?? addSession(target);
+        state.sessions.find((candidate) => isSameTarget(candidate, target)) ?? addSession(target);
       setActiveSession(session.id);
       if (session.state !== 'live') {
         retrySession(session.id);

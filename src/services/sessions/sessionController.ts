@@ -27,36 +27,36 @@ export type SessionController = ReturnType<typeof createSessionController>;
 export function createSessionController(options: SessionControllerOptions) {
   const { session, isRestored, backend, onTransportStart, onOutput } = options;
   let state: SessionMachineState = { session, transportId: 0, hasBeenLive: isRestored };
-  let attempt: AbortController | undefined;
+  let attemptController: AbortController | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   const slot = createTransportSlot(options.size);
   const backoff = createRetryBackoff();
   const reconnectTimer = createReconnectTimer({
     isPaused: backend.isWaitingForUser,
     onTimeout: (error) =>
-      dispatch({ type: 'timedOut', error, hasTransport: slot.getTransport() !== undefined }),
+      dispatchEvent({ type: 'timedOut', error, hasTransport: slot.getTransport() !== undefined }),
   });
   const scroller = createHistoryScroller({
     history: backend.history,
-    onChange: (isScrolledBack) => dispatch({ type: 'scrolled', isScrolledBack }),
+    onChange: (isScrolledBack) => dispatchEvent({ type: 'scrolled', isScrolledBack }),
     reportError: options.reportError,
   });
 
   function stopAttempt(): void {
     clearTimeout(retryTimer);
-    attempt?.abort();
-    attempt = undefined;
+    attemptController?.abort();
+    attemptController = undefined;
     slot.takeTransport()?.dispose();
   }
 
   function startAttempt(): void {
     const { transportId } = state;
-    attempt = new AbortController();
+    attemptController = new AbortController();
     runAttempt({
       backend,
       slot,
-      signal: attempt.signal,
-      onEvent: (event) => dispatch({ ...event, transportId }),
+      signal: attemptController.signal,
+      onEvent: (event) => dispatchEvent({ ...event, transportId }),
       onTransportStart,
       onOutput,
     });
@@ -65,13 +65,13 @@ export function createSessionController(options: SessionControllerOptions) {
   function scheduleRetry(): void {
     const delayMs = backoff.takeNextDelayMs();
     if (delayMs === 0) {
-      dispatch({ type: 'attemptRequested' });
+      dispatchEvent({ type: 'attemptRequested' });
       return;
     }
-    retryTimer = setTimeout(() => dispatch({ type: 'attemptRequested' }), delayMs);
+    retryTimer = setTimeout(() => dispatchEvent({ type: 'attemptRequested' }), delayMs);
   }
 
-  function dispatch(event: SessionEvent): void {
+  function dispatchEvent(event: SessionEvent): void {
     const previousState = state;
     state = reduceSession(state, event);
     if (state === previousState) {
@@ -96,14 +96,14 @@ export function createSessionController(options: SessionControllerOptions) {
   function checkConnection(reason: ProbeReason): void {
     const canRecover =
       state.session.state === 'reconnecting' || isRetryableSessionError(state.session.error);
-    if (attempt) {
+    if (attemptController) {
       // It may still fail because of the previous network, which is no reason to wait.
       backoff.resetDelay({ shouldSkipNext: true });
-      dispatch({ type: 'linkProbed' });
+      dispatchEvent({ type: 'linkProbed' });
       slot.getTransport()?.probeLink(reason);
     } else if (canRecover || reason === 'userRequest') {
       backoff.resetDelay({ shouldSkipNext: false });
-      dispatch({ type: 'attemptRequested' });
+      dispatchEvent({ type: 'attemptRequested' });
     }
   }
 
@@ -121,7 +121,7 @@ export function createSessionController(options: SessionControllerOptions) {
   /** Releases every local resource, and leaves a resumable server running. */
   function dispose(): void {
     scroller.dispose();
-    dispatch({ type: 'detached', reason: 'disconnected', transportId: state.transportId });
+    dispatchEvent({ type: 'detached', reason: 'disconnected', transportId: state.transportId });
   }
 
   /** Waits for the host only if it is known to be reachable. */
@@ -130,11 +130,11 @@ export function createSessionController(options: SessionControllerOptions) {
     const isLinkUp = transport !== undefined && state.session.state === 'live';
     const closedProtocol = isLinkUp ? state.session.activeProtocol : undefined;
     dispose();
-    const closing = Promise.resolve(transport?.close())
+    const closePromise = Promise.resolve(transport?.close())
       .then(() => backend.releaseServers(closedProtocol))
       .catch(options.reportError);
     if (isLinkUp) {
-      await closing;
+      await closePromise;
     }
   }
 

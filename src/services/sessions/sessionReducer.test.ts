@@ -19,15 +19,16 @@ const CONNECTING: SessionMachineState = {
   },
 };
 
-function reduceCurrent(state: SessionMachineState, ...events: (TransportEvent | SessionEvent)[]) {
+function reduceEvents(state: SessionMachineState, ...events: (TransportEvent | SessionEvent)[]) {
   return events.reduce(
-    (current, event) => reduceSession(current, { transportId: current.transportId, ...event }),
+    (currentState, event) =>
+      reduceSession(currentState, { transportId: currentState.transportId, ...event }),
     state,
   );
 }
 
-const LIVE = reduceCurrent(CONNECTING, { type: 'opened', description, atMs: 1_000 });
-const RECONNECTING = reduceCurrent(LIVE, { type: 'lost', error, lastContactAtMs: 2_000 });
+const LIVE = reduceEvents(CONNECTING, { type: 'opened', description, atMs: 1_000 });
+const RECONNECTING = reduceEvents(LIVE, { type: 'lost', error, lastContactAtMs: 2_000 });
 
 it('goes live when the transport opens', () => {
   expect(LIVE.session).toMatchObject({ state: 'live', activeProtocol: 'ssh' });
@@ -39,16 +40,16 @@ it('keeps the time of the last contact when the transport is lost', () => {
 });
 
 it('keeps the error visible during the next attempt', () => {
-  expect(reduceCurrent(RECONNECTING, { type: 'attemptRequested' }).session.error).toBe(error);
+  expect(reduceEvents(RECONNECTING, { type: 'attemptRequested' }).session.error).toBe(error);
 });
 
 it('clears the error when a later transport opens', () => {
-  const { session } = reduceCurrent(RECONNECTING, { type: 'opened', description, atMs: 3_000 });
+  const { session } = reduceEvents(RECONNECTING, { type: 'opened', description, atMs: 3_000 });
   expect(session).toMatchObject({ state: 'live', error: undefined, errorMessage: undefined });
 });
 
 it('clears the fallback reason when a later transport needs no fallback', () => {
-  const { session } = reduceCurrent(
+  const { session } = reduceEvents(
     CONNECTING,
     { type: 'opened', description: { ...description, fallbackReason: error }, atMs: 0 },
     { type: 'lost', error, lastContactAtMs: 0 },
@@ -58,21 +59,21 @@ it('clears the fallback reason when a later transport needs no fallback', () => 
 });
 
 it('goes live again when a timed-out transport recovers by itself', () => {
-  const failed = reduceCurrent(
+  const failedState = reduceEvents(
     LIVE,
     { type: 'linkChanged', isUp: false, lastContactAtMs: 0 },
     { type: 'timedOut', error, hasTransport: true },
   );
   const { transportId } = LIVE;
 
-  const { session } = reduceSession(failed, {
+  const { session } = reduceSession(failedState, {
     type: 'linkChanged',
     isUp: true,
     lastContactAtMs: 0,
     transportId,
   });
 
-  expect([failed.session.state, session.state]).toEqual(['failed', 'live']);
+  expect([failedState.session.state, session.state]).toEqual(['failed', 'live']);
 });
 
 it.each<TransportEvent>([

@@ -50,10 +50,11 @@ function toRestoredSession(record: SessionRecord): OpenSession {
     : { ...session, state: 'connecting', errorMessage: undefined };
 }
 
-function isUpToDate(saved: SessionRecord, current: SessionRecord): boolean {
+function isUpToDate(savedRecord: SessionRecord, currentRecord: SessionRecord): boolean {
   return (
-    saved.state === current.state &&
-    Date.parse(current.lastSeenAt) - Date.parse(saved.lastSeenAt) < LAST_SEEN_WRITE_INTERVAL_MS
+    savedRecord.state === currentRecord.state &&
+    Date.parse(currentRecord.lastSeenAt) - Date.parse(savedRecord.lastSeenAt) <
+      LAST_SEEN_WRITE_INTERVAL_MS
   );
 }
 

@@ -35,13 +35,13 @@ it('edits a shortcut without moving it', async () => {
 
 it('keeps a new order across a relaunch', async () => {
   const service = await startShortcuts();
-  const [first, second, third, ...others] = service.getShortcuts().map(({ id }) => id);
-  await service.moveShortcut(first, 2);
+  const [firstId, secondId, thirdId, ...otherIds] = service.getShortcuts().map(({ id }) => id);
+  await service.moveShortcut(firstId, 2);
   expect((await service.readAfterRelaunch()).map(({ id }) => id)).toEqual([
-    second,
-    third,
-    first,
-    ...others,
+    secondId,
+    thirdId,
+    firstId,
+    ...otherIds,
   ]);
 });
 

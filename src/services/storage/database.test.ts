@@ -16,9 +16,9 @@ describe('repository', () => {
     const { storage, repository } = await openDatabase();
     await repository.saveRecord({ id: 'a', text: 'first' });
 
-    const relaunched = await openDatabase(storage);
+    const reopenedDatabase = await openDatabase(storage);
 
-    expect(relaunched.repository.getAll()).toEqual([{ id: 'a', text: 'first' }]);
+    expect(reopenedDatabase.repository.getAll()).toEqual([{ id: 'a', text: 'first' }]);
   });
 
   it('keeps both of two concurrent updates', async () => {
@@ -47,18 +47,18 @@ describe('repository', () => {
     await repository.saveRecord({ id: 'a', text: 'first' });
     storage.setItem = () => Promise.reject(new Error('SQLITE_FULL'));
 
-    const saving = repository.saveRecord({ id: 'a', text: 'second' });
+    const savePromise = repository.saveRecord({ id: 'a', text: 'second' });
 
-    await expect(saving).rejects.toMatchObject({ code: 'storageWriteFailed' });
+    await expect(savePromise).rejects.toMatchObject({ code: 'storageWriteFailed' });
     expect(repository.findById('a').text).toBe('first');
   });
 
   it('refuses a record that Android could not read back', async () => {
     const { repository } = await openDatabase();
 
-    const saving = repository.saveRecord({ id: 'a', text: 'x'.repeat(700_000) });
+    const savePromise = repository.saveRecord({ id: 'a', text: 'x'.repeat(700_000) });
 
-    await expect(saving).rejects.toMatchObject({ code: 'storageWriteFailed' });
+    await expect(savePromise).rejects.toMatchObject({ code: 'storageWriteFailed' });
   });
 });
 

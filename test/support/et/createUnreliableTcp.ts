@@ -26,8 +26,8 @@ export function createUnreliableTcp(roundTripMs = 0) {
       },
     };
 
-    function scheduleDelivery(deliver: () => void): void {
-      setTimeout(() => connection.isReachable && deliver(), roundTripMs / 2);
+    function scheduleDelivery(deliverEvent: () => void): void {
+      setTimeout(() => connection.isReachable && deliverEvent(), roundTripMs / 2);
     }
 
     connections.add(connection);

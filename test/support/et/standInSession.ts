@@ -70,8 +70,8 @@ export function createStandInSession(
       receivedCount += 1;
       if (type === PACKET_TYPE.initialPayload && receivedCount === 1) {
         startShell();
-      } else if (type === PACKET_TYPE.keepAlive) {
-        sendPacket(PACKET_TYPE.keepAlive);
+      } else if (type === PACKET_TYPE.keepalive) {
+        sendPacket(PACKET_TYPE.keepalive);
       } else if (type === PACKET_TYPE.terminalBuffer) {
         pty?.write(Buffer.from(fields.getBytes(1)));
       } else if (type === PACKET_TYPE.terminalInfo) {

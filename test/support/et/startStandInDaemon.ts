@@ -105,9 +105,11 @@ export async function startStandInDaemon({ host, port, fifoPath }: DaemonAddress
   await once(terminalServer.listen(fifoPath), 'listening');
   return {
     async stop(): Promise<void> {
-      const closing = [clientServer, terminalServer].map((server) => once(server.close(), 'close'));
+      const closePromises = [clientServer, terminalServer].map((server) =>
+        once(server.close(), 'close'),
+      );
       sockets.forEach((socket) => socket.destroy());
-      await Promise.all(closing);
+      await Promise.all(closePromises);
     },
   };
 }

@@ -10,11 +10,11 @@ export function createInputReceiver() {
 
   /** Returns whether `update` became the latest state. */
   function receiveUpdate({ oldNumber, newNumber, throwawayNumber, diff }: StateUpdate): boolean {
-    const base = states.get(oldNumber);
-    if (!base || states.has(newNumber)) {
+    const baseState = states.get(oldNumber);
+    if (!baseState || states.has(newNumber)) {
       return false;
     }
-    const diffHex = base.diffHex + bytesToHex(diff);
+    const diffHex = baseState.diffHex + bytesToHex(diff);
     const isLatest = newNumber > latestNumber;
     if (isLatest && !diffHex.startsWith(states.get(latestNumber)!.diffHex)) {
       throw new Error(`newNumber ${newNumber} does not extend latestNumber ${latestNumber}`);
@@ -22,15 +22,15 @@ export function createInputReceiver() {
     if (throwawayNumber > oldNumber) {
       throw new Error(`throwawayNumber ${throwawayNumber} exceeds oldNumber ${oldNumber}`);
     }
-    for (const number of states.keys()) {
-      if (number < throwawayNumber) {
-        states.delete(number);
+    for (const stateNumber of states.keys()) {
+      if (stateNumber < throwawayNumber) {
+        states.delete(stateNumber);
       }
     }
     const keystrokes = decodeDiffEntries(diff, DIFF_FIELD.data).map(({ getBytes }) =>
       decodeUtf8(getBytes(DIFF_FIELD.dataBytes)),
     );
-    states.set(newNumber, { diffHex, typedText: base.typedText + keystrokes.join('') });
+    states.set(newNumber, { diffHex, typedText: baseState.typedText + keystrokes.join('') });
     latestNumber = Math.max(latestNumber, newNumber);
     return isLatest;
   }

@@ -73,8 +73,11 @@ export async function startTestPhone(
   }
 
   /** Like `waitUntil`, but a timeout reports the session and its screen. */
-  async function waitWithContext(isMet: () => boolean, expectation: string): Promise<void> {
-    await waitUntil(isMet).catch(() => {
+  async function waitWithContext(
+    isConditionMet: () => boolean,
+    expectation: string,
+  ): Promise<void> {
+    await waitUntil(isConditionMet).catch(() => {
       const context = `${JSON.stringify(getSession())}\n${app.screen.readText()}`;
       throw new Error(`timed out waiting for ${expectation}: ${context}`);
     });

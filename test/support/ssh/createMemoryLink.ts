@@ -10,13 +10,13 @@ export function createMemoryLink(onBytes: (bytes: Uint8Array) => void, roundTrip
   let isClosed = false;
   let writeCount = 0;
 
-  function scheduleDelivery(deliver: () => void): void {
+  function scheduleDelivery(deliverEvent: () => void): void {
     if (isBlackhole) {
-      heldDeliveries.push(deliver);
+      heldDeliveries.push(deliverEvent);
     } else if (roundTripMs > 0) {
-      setTimeout(deliver, roundTripMs / 2);
+      setTimeout(deliverEvent, roundTripMs / 2);
     } else {
-      Promise.resolve().then(deliver);
+      Promise.resolve().then(deliverEvent);
     }
   }
 

@@ -66,7 +66,7 @@ function parseChallenge(reader: WireReader): KeyboardInteractiveChallenge {
 }
 
 /** Asks for the list of methods. It is also how Tailscale SSH logs in. */
-export async function tryNone(context: AuthContext): Promise<AuthResult> {
+export async function tryNoneMethod(context: AuthContext): Promise<AuthResult> {
   return parseResult(await requestMethod(context, 'none'));
 }
 

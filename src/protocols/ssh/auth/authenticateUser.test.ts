@@ -25,7 +25,7 @@ function repeatReply(...reply: Parameters<ScriptedSshPeer['sendMessage']>) {
 }
 
 /** Returns a script that offers `methodName`, and from then on answers with `reply`. */
-function offerThenRepeat(methodName: string, ...reply: Parameters<typeof repeatReply>) {
+function buildMethodScript(methodName: string, ...reply: Parameters<typeof repeatReply>) {
   const script = refuseLogins(methodName);
   script.beforeSend = {
     [MessageType.userAuthFailure]: () => Object.assign(script, repeatReply(...reply)),
@@ -75,7 +75,7 @@ it('sends no password to a server that accepts only keys', async () => {
 });
 
 it('reports an expired password', async () => {
-  const script = offerThenRepeat('password', MessageType.userAuthInfoRequest, 'Change it', '');
+  const script = buildMethodScript('password', MessageType.userAuthInfoRequest, 'Change it', '');
 
   const { ended } = startScriptedHandshake(script, { getPassword: async () => 'old' });
 
@@ -105,7 +105,7 @@ it.each([
   ['endless rounds', 0],
   ['a billion prompts', 1_000_000_000],
 ])('rejects a challenge with %s', async (_title, promptCount) => {
-  const script = offerThenRepeat(
+  const script = buildMethodScript(
     'keyboard-interactive',
     MessageType.userAuthInfoRequest,
     '',

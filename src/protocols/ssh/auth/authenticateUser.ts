@@ -1,6 +1,6 @@
 import { AppError } from '../../../utils/appError';
 import type { AuthContext } from './authMethods';
-import { tryKeyboardInteractive, tryNone, tryPassword, tryPublicKey } from './authMethods';
+import { tryKeyboardInteractive, tryNoneMethod, tryPassword, tryPublicKey } from './authMethods';
 
 /** Refused passwords and challenges, counted together. */
 const MAX_REFUSAL_COUNT = 3;
@@ -12,7 +12,7 @@ const AUTH_METHODS = [
   { name: 'publickey', isInteractive: false, tryMethod: tryPublicKey },
   { name: 'keyboard-interactive', isInteractive: true, tryMethod: tryKeyboardInteractive },
   { name: 'password', isInteractive: true, tryMethod: tryPassword },
-  { name: 'none', isInteractive: false, tryMethod: tryNone },
+  { name: 'none', isInteractive: false, tryMethod: tryNoneMethod },
 ];
 
 /** Tries the methods that the server offers until it accepts the user (RFC 4252, section 5). */

@@ -7,7 +7,7 @@ const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
 const BEGIN_PATTERN = /BEGIN\s+((?:[A-Z0-9]+\s+){0,2}PRIVATE\s+KEY)/;
 const END_PATTERN = /-\s*END\s/;
 /** Line breaks that are escaped for JSON or an .env file, mail quoting and invisible characters. */
-const NOISE_PATTERN = /\\[rn]|[\s>\\\u200b-\u200f\u2060-]/g;
+const IGNORED_TEXT_PATTERN = /\\[rn]|[\s>\\\u200b-\u200f\u2060-]/g;
 const BASE64_PATTERN = /^[A-Za-z0-9+/]+={0,2}$/;
 
 export interface PemBlock {
@@ -35,7 +35,7 @@ export function findPrivateKeyBlock(pastedText: string): PemBlock | undefined {
   if (label.includes('ENCRYPTED') || content.includes('Proc-Type:')) {
     throw new AppError('keyEncryptionUnsupported', `the ${label} block is encrypted`);
   }
-  const body = content.replace(NOISE_PATTERN, '');
+  const body = content.replace(IGNORED_TEXT_PATTERN, '');
   if (endIndex < 0 || !BASE64_PATTERN.test(body) || body.length % 4 !== 0) {
     throw new AppError('keyDamaged', `the ${label} block is truncated or is not base64`);
   }

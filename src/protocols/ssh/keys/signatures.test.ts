@@ -15,25 +15,29 @@ const keys = [
 
 describe.each(SIGNATURE_ALGORITHMS)('$name', (algorithm) => {
   const key = keys.find((candidate) => getKeyType(candidate) === algorithm.keyType)!;
-  const signed = { algorithm, publicKeyBlob: encodePublicKey(key), data };
-  const otherAlgorithm = SIGNATURE_ALGORITHMS.filter((other) => other !== algorithm).at(-1)!;
+  const signedData = { algorithm, publicKeyBlob: encodePublicKey(key), data };
+  const otherAlgorithm = SIGNATURE_ALGORITHMS.filter((candidate) => candidate !== algorithm).at(
+    -1,
+  )!;
 
   it.each([
-    ['accepts the signed data', signed, true],
-    ['rejects other data', { ...signed, data: Uint8Array.of(1, 2, 4) }, false],
+    ['accepts the signed data', signedData, true],
+    ['rejects other data', { ...signedData, data: Uint8Array.of(1, 2, 4) }, false],
     [
       'rejects an algorithm that was not negotiated',
-      { ...signed, algorithm: otherAlgorithm },
+      { ...signedData, algorithm: otherAlgorithm },
       false,
     ],
     [
       'rejects a truncated key',
-      { ...signed, publicKeyBlob: signed.publicKeyBlob.subarray(0, -1) },
+      { ...signedData, publicKeyBlob: signedData.publicKeyBlob.subarray(0, -1) },
       false,
     ],
-  ])('%s', async (_title, verified, isExpectedValid) => {
+  ])('%s', async (_title, verifiedData, isExpectedValid) => {
     const signature = await createSignature(nodeCryptoProvider, key, algorithm, data);
 
-    expect(await verifySignature(nodeCryptoProvider, verified, signature)).toBe(isExpectedValid);
+    expect(await verifySignature(nodeCryptoProvider, verifiedData, signature)).toBe(
+      isExpectedValid,
+    );
   });
 });

@@ -83,16 +83,16 @@ function verifyWithKey(
 /** Resolves with `false` also if the key or signature is malformed, or of another algorithm. */
 export async function verifySignature(
   crypto: CryptoProvider,
-  signed: SignedData,
+  signedData: SignedData,
   signatureBlob: Uint8Array,
 ): Promise<boolean> {
   const [, isValid] = await attemptAsync(async () => {
-    const key = parsePublicKey(signed.publicKeyBlob);
+    const key = parsePublicKey(signedData.publicKeyBlob);
     const reader = new WireReader(signatureBlob.subarray(0, MAX_SIGNATURE_BYTES));
     return (
-      getKeyType(key) === signed.algorithm.keyType &&
-      reader.readText() === signed.algorithm.name &&
-      (await verifyWithKey(crypto, key, signed, reader.readBytes()))
+      getKeyType(key) === signedData.algorithm.keyType &&
+      reader.readText() === signedData.algorithm.name &&
+      (await verifyWithKey(crypto, key, signedData, reader.readBytes()))
     );
   });
   return isValid === true;

@@ -128,8 +128,8 @@ export function createKeyExchange(
   async function handleReply(reader: WireReader, negotiation: Negotiation, version: Uint8Array) {
     const { proposal, hostKeyAlgorithm: algorithm } = negotiation;
     const { hostKey, signature, ...secrets } = parseReply(reader, negotiation, version);
-    const signed = { algorithm, publicKeyBlob: hostKey.blob, data: secrets.exchangeHash };
-    if (!(await verifySignature(crypto, signed, signature))) {
+    const signedData = { algorithm, publicKeyBlob: hostKey.blob, data: secrets.exchangeHash };
+    if (!(await verifySignature(crypto, signedData, signature))) {
       throw new AppError('hostSignatureInvalid', `${algorithm.name} signature does not verify`);
     }
     const material = { ...secrets, sessionId: session?.sessionId ?? secrets.exchangeHash };

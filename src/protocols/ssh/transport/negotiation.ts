@@ -27,14 +27,14 @@ export function selectAlgorithm<Selected extends Algorithm>(
   clientAlgorithms: readonly Selected[],
   serverNames: readonly string[],
 ): Selected {
-  const selected = clientAlgorithms.find(({ name }) => serverNames.includes(name));
-  if (!selected) {
+  const selectedAlgorithm = clientAlgorithms.find(({ name }) => serverNames.includes(name));
+  if (!selectedAlgorithm) {
     throw new AppError(
       'noCommonAlgorithm',
       `client offers ${joinNames(clientAlgorithms)}; server offers ${serverNames.join(',')}`,
     );
   }
-  return selected;
+  return selectedAlgorithm;
 }
 
 export function selectCipherSuite(cipherNames: string[], macNames: string[]): CipherSuite {

@@ -49,11 +49,11 @@ describe.each(suites)('$cipher.name, offered $mac.name', ({ cipher, mac }) => {
             ...payloads.flatMap((payload) => encoder.encodePacket(payload)),
           );
 
-          const decoded = splitBytes(bytes, chunkBytes).flatMap((chunk) =>
+          const decodedPayloads = splitBytes(bytes, chunkBytes).flatMap((chunk) =>
             decodePayloads(decoder, chunk),
           );
 
-          expect(decoded).toEqual(payloads);
+          expect(decodedPayloads).toEqual(payloads);
         },
       ),
     );

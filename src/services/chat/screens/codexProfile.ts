@@ -25,9 +25,9 @@ const COMMAND_STATUSES: Record<string, ToolCall['status']> = {
 
 function parseToolCall([firstLine = '', ...outputLines]: string[]): EntryContent | undefined {
   const output = removeIndent(outputLines).join('\n');
-  const [, editTitle, added, removed] = /^• (.*) \(\+(\d+) -(\d+)\)$/.exec(firstLine) ?? [];
+  const [, editTitle, addedText, removedText] = /^• (.*) \(\+(\d+) -(\d+)\)$/.exec(firstLine) ?? [];
   if (editTitle) {
-    const lineChanges = { addedCount: Number(added), removedCount: Number(removed) };
+    const lineChanges = { addedCount: Number(addedText), removedCount: Number(removedText) };
     return {
       type: 'tool',
       kind: 'edit',

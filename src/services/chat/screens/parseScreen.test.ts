@@ -86,8 +86,12 @@ it.each(['codex', 'gemini', 'opencode'])(
 );
 
 it('shows all of a command that imitates the start of the dialog', () => {
-  const imitation = '  $ rm data.db\n  Would you like to run the following command?\n  $ touch';
-  const screen = readAgentScreen('codex', 'approval-dialog').replace('  $ touch', () => imitation);
+  const spoofedDialogText =
+    '  $ rm data.db\n  Would you like to run the following command?\n  $ touch';
+  const screen = readAgentScreen('codex', 'approval-dialog').replace(
+    '  $ touch',
+    () => spoofedDialogText,
+  );
 
   expect(parseScreen('codex', screen).dialog.text).toContain('rm data.db');
 });

@@ -27,8 +27,8 @@ function getText(content: EntryContent): string {
 /** After a resize an agent draws its conversation again, below the part that went to the history. */
 function dropRedrawnPrefix(contents: EntryContent[]): EntryContent[] {
   const texts = contents.map((content) => `${content.type}/${getText(content)}`);
-  const isRepeated = (count: number) =>
-    range(count).every((index) => texts[index] === texts[count + index]);
+  const isRepeated = (entryCount: number) =>
+    range(entryCount).every((index) => texts[index] === texts[entryCount + index]);
   const prefixLength = range(1, texts.length).find(isRepeated);
   return prefixLength ? dropRedrawnPrefix(contents.slice(prefixLength)) : contents;
 }
@@ -38,9 +38,9 @@ function assignIds(contents: EntryContent[]): ChatEntry[] {
   const countsByPrefix = new Map<string, number>();
   return contents.map((content) => {
     const prefix = `${content.type}/${getText(content).slice(0, ID_TEXT_LENGTH)}`;
-    const count = (countsByPrefix.get(prefix) ?? 0) + 1;
-    countsByPrefix.set(prefix, count);
-    return addToolSummary({ ...content, id: `${prefix}/${count}` });
+    const entryCount = (countsByPrefix.get(prefix) ?? 0) + 1;
+    countsByPrefix.set(prefix, entryCount);
+    return addToolSummary({ ...content, id: `${prefix}/${entryCount}` });
   });
 }
 

@@ -22,21 +22,21 @@ const formatToolUse = (name, input) =>
   formatRecord('assistant', [{ type: 'tool_use', id: 'call', name, input }]);
 const formatToolResult = (fields) =>
   formatRecord('user', [{ type: 'tool_result', tool_use_id: 'call', ...fields }]);
-const readNext = (previous?, runCommand = shell.runCommand) =>
+const readNewEntries = (previous?, runCommand = shell.runCommand) =>
   readTranscript(runCommand, { path, parseRecord: parseClaudeRecord, previous });
 const listTexts = (transcript) => transcript.entries.map(({ text }) => text);
 
-function writeAndRead(...records) {
+function loadRecords(...records) {
   writeFileSync(path, records.join(''));
-  return readNext();
+  return readNewEntries();
 }
 
 it('transfers only what was appended', async () => {
-  const previous = await writeAndRead(formatRecord('user', 'x'.repeat(10_000)));
+  const previous = await loadRecords(formatRecord('user', 'x'.repeat(10_000)));
   appendFileSync(path, formatRecord('assistant', 'Done'));
   const runCommand = jest.fn(shell.runCommand);
 
-  const transcript = await readNext(previous, runCommand);
+  const transcript = await readNewEntries(previous, runCommand);
 
   expect(transcript.entries).toMatchObject([{ type: 'user' }, { type: 'assistant', text: 'Done' }]);
   expect((await runCommand.mock.results[0].value).stdout.length).toBeLessThan(200);
@@ -50,9 +50,9 @@ it('waits for the rest of a record that is cut at any byte', async () => {
       fc.integer({ min: bytes.length - 16, max: bytes.length }),
       async (splitIndex) => {
         writeFileSync(path, bytes.subarray(0, splitIndex));
-        const previous = await readNext();
+        const previous = await readNewEntries();
         appendFileSync(path, bytes.subarray(splitIndex));
-        expect(listTexts(await readNext(previous))).toEqual(['Grüße 日本語']);
+        expect(listTexts(await readNewEntries(previous))).toEqual(['Grüße 日本語']);
       },
     ),
     { numRuns: 8 },
@@ -60,7 +60,7 @@ it('waits for the rest of a record that is cut at any byte', async () => {
 });
 
 it('keeps only the newest entries of a large file', async () => {
-  const transcript = await writeAndRead(
+  const transcript = await loadRecords(
     range(20_000)
       .map((index) => formatRecord('user', `Message ${index}`))
       .join(''),
@@ -72,24 +72,27 @@ it('keeps only the newest entries of a large file', async () => {
 });
 
 it('continues after a record that is longer than one read', async () => {
-  const previous = await writeAndRead(formatRecord('user', 'Before'));
+  const previous = await loadRecords(formatRecord('user', 'Before'));
   appendFileSync(
     path,
     formatRecord('user', 'x'.repeat(MAX_READ_BYTES)) + formatRecord('user', 'After'),
   );
 
-  expect(listTexts(await readNext(await readNext(previous)))).toEqual(['Before', 'After']);
+  expect(listTexts(await readNewEntries(await readNewEntries(previous)))).toEqual([
+    'Before',
+    'After',
+  ]);
 });
 
 it('starts again when the file has shrunk', async () => {
-  const previous = await writeAndRead(formatRecord('user', 'The old conversation'));
+  const previous = await loadRecords(formatRecord('user', 'The old conversation'));
   writeFileSync(path, formatRecord('user', 'New'));
 
-  expect(listTexts(await readNext(previous))).toEqual(['New']);
+  expect(listTexts(await readNewEntries(previous))).toEqual(['New']);
 });
 
 it('resolves with undefined for a missing file', async () => {
-  expect(await readNext()).toBeUndefined();
+  expect(await readNewEntries()).toBeUndefined();
 });
 
 it.each([
@@ -99,7 +102,7 @@ it.each([
   ['injected text', formatRecord('user', '<system-reminder>Hidden</system-reminder>')],
   ['thinking', formatRecord('assistant', [{ type: 'thinking', thinking: 'Hidden' }])],
 ])('skips %s', async (_name, record) => {
-  expect(listTexts(await writeAndRead(record, formatRecord('user', 'Shown')))).toEqual(['Shown']);
+  expect(listTexts(await loadRecords(record, formatRecord('user', 'Shown')))).toEqual(['Shown']);
 });
 
 it.each([
@@ -130,10 +133,10 @@ it.each([
 ])(
   'summarizes a call of %s with its result from a later read',
   async (name, input, result, expectedEntry) => {
-    const previous = await writeAndRead(formatToolUse(name, input));
+    const previous = await loadRecords(formatToolUse(name, input));
     appendFileSync(path, formatToolResult(result));
 
-    expect((await readNext(previous)).entries).toMatchObject([expectedEntry]);
+    expect((await readNewEntries(previous)).entries).toMatchObject([expectedEntry]);
   },
 );
 

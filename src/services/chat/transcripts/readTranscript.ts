@@ -98,15 +98,15 @@ export async function readTranscript(
   const events = decodeUtf8(bytes.subarray(0, completeLength))
     .split('\n')
     .flatMap((line) => parseRecord(jsonTextSchema.safeParse(line).data));
-  const base =
+  const baseTranscript =
     previous && startOffset === previousOffset
       ? previous
       : { entries: [], hasEarlierEntries: startOffset > 0 };
-  const entries = applyEvents(base.entries, events);
+  const entries = applyEvents(baseTranscript.entries, events);
   return {
     path,
     offset: startOffset + (isInsideLongRecord ? MAX_READ_BYTES : completeLength),
     entries: entries.slice(-MAX_ENTRY_COUNT),
-    hasEarlierEntries: base.hasEarlierEntries || entries.length > MAX_ENTRY_COUNT,
+    hasEarlierEntries: baseTranscript.hasEarlierEntries || entries.length > MAX_ENTRY_COUNT,
   };
 }

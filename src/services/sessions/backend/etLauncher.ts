@@ -11,7 +11,7 @@ import type { LauncherContext, ServerLauncher } from './sessionBackend.types';
 export function createEtLauncher(context: LauncherContext, connectTcp: ConnectTcp): ServerLauncher {
   const { sessionId, startupCommand, runBackgroundCommand } = context;
 
-  async function diagnoseSilence(port: number, options: DiagnosisOptions) {
+  async function diagnoseOutage(port: number, options: DiagnosisOptions) {
     // Replacing a plain shell's transport would end the user's programs.
     if (!startupCommand) {
       return undefined;
@@ -28,7 +28,7 @@ export function createEtLauncher(context: LauncherContext, connectTcp: ConnectTc
       const port = host.etPort ?? DEFAULT_ET_PORT;
       return openWithWatchdog(
         request,
-        (options) => diagnoseSilence(port, options),
+        (options) => diagnoseOutage(port, options),
         (handlers) =>
           openEtTransport({
             size: request.getSize(),

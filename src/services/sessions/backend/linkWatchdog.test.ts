@@ -6,7 +6,7 @@ afterAll(() => jest.useRealTimers());
 
 const unreachableError = new AppError('hostUnreachable', 'no route');
 
-async function startOutage(diagnoseSilence: jest.Mock) {
+async function startOutage(diagnoseOutage: jest.Mock) {
   const handlers = {
     onOutput: jest.fn(),
     onLinkChange: jest.fn(),
@@ -16,7 +16,7 @@ async function startOutage(diagnoseSilence: jest.Mock) {
   const attempt = new AbortController();
   const openTransport = jest.fn().mockResolvedValue({ probeLink: jest.fn() });
   const request = { handlers, signal: attempt.signal, getSize: jest.fn() };
-  const transport = await openWithWatchdog(request, diagnoseSilence, openTransport);
+  const transport = await openWithWatchdog(request, diagnoseOutage, openTransport);
   const setLinkUp = (isUp: boolean) =>
     openTransport.mock.lastCall[0].onLinkChange({ isUp, lastContactAtMs: 0 });
   setLinkUp(false);
@@ -47,24 +47,24 @@ it('discards a diagnosis that finishes after the link has returned', async () =>
 });
 
 it('does not repeat a refused login', async () => {
-  const diagnoseSilence = jest
+  const diagnoseOutage = jest
     .fn()
     .mockRejectedValue(new AppError('authenticationFailed', 'refused'));
-  await startOutage(diagnoseSilence);
+  await startOutage(diagnoseOutage);
 
   await jest.advanceTimersByTimeAsync(600_000);
 
-  expect(diagnoseSilence).toHaveBeenCalledTimes(1);
+  expect(diagnoseOutage).toHaveBeenCalledTimes(1);
 });
 
 it('prompts only when the user asks for a retry', async () => {
-  const diagnoseSilence = jest.fn().mockRejectedValue(new AppError('promptRequired', 'code'));
-  const { transport } = await startOutage(diagnoseSilence);
+  const diagnoseOutage = jest.fn().mockRejectedValue(new AppError('promptRequired', 'code'));
+  const { transport } = await startOutage(diagnoseOutage);
 
   transport.probeLink('networkChange');
   transport.probeLink('userRequest');
 
-  expect(diagnoseSilence.mock.calls.map(([{ canPrompt }]) => canPrompt)).toEqual([
+  expect(diagnoseOutage.mock.calls.map(([{ canPrompt }]) => canPrompt)).toEqual([
     false,
     false,
     true,

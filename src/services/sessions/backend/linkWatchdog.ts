@@ -16,7 +16,7 @@ export interface DiagnosisOptions {
 }
 
 /** Asks the host over SSH. Resolves with an error if the silent transport has to be replaced. */
-type DiagnoseSilence = (options: DiagnosisOptions) => Promise<AppError | undefined>;
+type DiagnoseOutage = (options: DiagnosisOptions) => Promise<AppError | undefined>;
 
 /** Waits for a link to recover after a command that began at `commandStartedAtMs` succeeded. */
 export function waitForRecovery(commandStartedAtMs: number, signal: AbortSignal): Promise<void> {
@@ -26,11 +26,11 @@ export function waitForRecovery(commandStartedAtMs: number, signal: AbortSignal)
 
 /**
  * mosh and ET cannot distinguish an outage from a rebooted host or a blocked port, and would wait
- * forever. Opens a transport that runs `diagnoseSilence` for as long as its link is down.
+ * forever. Opens a transport that runs `diagnoseOutage` for as long as its link is down.
  */
 export async function openWithWatchdog(
   { handlers, signal }: TransportRequest,
-  diagnoseSilence: DiagnoseSilence,
+  diagnoseOutage: DiagnoseOutage,
   openTransport: (handlers: TerminalTransportHandlers) => Promise<SessionTransport>,
 ): Promise<SessionTransport> {
   let isOpen = false;
@@ -49,7 +49,7 @@ export async function openWithWatchdog(
     signal.addEventListener('abort', stopDiagnosis);
     const currentDiagnosis = new AbortController();
     diagnosis = currentDiagnosis;
-    diagnoseSilence({ signal: currentDiagnosis.signal, canPrompt }).then(
+    diagnoseOutage({ signal: currentDiagnosis.signal, canPrompt }).then(
       (error) => {
         if (error && diagnosis === currentDiagnosis) {
           handlers.onEnd({ kind: 'lost', error });

@@ -67,7 +67,7 @@ export function createMoshLauncher(
   // Ending a plain shell's server would end the user's programs too.
   const canReplaceServer = context.startupCommand !== undefined;
 
-  async function diagnoseSilence(record: MoshRecord, options: DiagnosisOptions): Promise<AppError> {
+  async function diagnoseOutage(record: MoshRecord, options: DiagnosisOptions): Promise<AppError> {
     const { address, port, serverProcess } = record;
     const { runCommand, remoteAddress } = await context.getConnection(options);
     const startedAtMs = Date.now();
@@ -97,7 +97,7 @@ export function createMoshLauncher(
     return openWithWatchdog(
       { ...request, handlers: { ...request.handlers, onEnd: handleEnd } },
       async (options) => {
-        const error = await diagnoseSilence(record, options);
+        const error = await diagnoseOutage(record, options);
         return canReplaceServer || error.code === 'sessionEnded' ? error : undefined;
       },
       (handlers) =>
@@ -128,7 +128,7 @@ export function createMoshLauncher(
           rethrowIfRetryable,
         ),
         delay(RESUME_DIAGNOSIS_DELAY_MS, { signal })
-          .then(() => diagnoseSilence(record, { signal, canPrompt: true }))
+          .then(() => diagnoseOutage(record, { signal, canPrompt: true }))
           .catch(async (error: unknown) => {
             await minimumDuration;
             throw error;

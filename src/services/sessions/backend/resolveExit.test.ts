@@ -30,23 +30,28 @@ it.each([
   ['only a similar name is listed', 1, listSimilarName, 'ended'],
   ['the host is unreachable', 0, rejectUnreachable, 'detached'],
   ['a listing would need a prompt', undefined, rejectPrompt, 'detached'],
-])('resolves when %s after exitStatus %s', async (_title, exitStatus, list, expectedReason) => {
-  expect(await resolveExit(TARGET, exitStatus, buildQueries(list))).toBe(expectedReason);
-});
+])(
+  'resolves when %s after exitStatus %s',
+  async (_title, exitStatus, listSessions, expectedReason) => {
+    expect(await resolveExit(TARGET, exitStatus, buildQueries(listSessions))).toBe(expectedReason);
+  },
+);
 
 it.each([
   ['the session is running', 1, listRunning, 'attachFailed'],
   ['the session is running', 137, listRunning, 'connectionLost'],
   ['the multiplexer is missing', 127, listNoMultiplexer, 'multiplexerMissing'],
   ['the host is unreachable', undefined, rejectUnreachable, 'hostUnreachable'],
-])('rejects when %s after exitStatus %s', async (_title, exitStatus, list, code) => {
-  await expect(resolveExit(TARGET, exitStatus, buildQueries(list))).rejects.toMatchObject({ code });
+])('rejects when %s after exitStatus %s', async (_title, exitStatus, listSessions, code) => {
+  await expect(resolveExit(TARGET, exitStatus, buildQueries(listSessions))).rejects.toMatchObject({
+    code,
+  });
 });
 
 it('uses the recorded exit status if the transport reports none', async () => {
-  const resolving = resolveExit(TARGET, undefined, buildQueries(listRunning, 129));
+  const resolvePromise = resolveExit(TARGET, undefined, buildQueries(listRunning, 129));
 
-  await expect(resolving).rejects.toMatchObject({ code: 'connectionLost' });
+  await expect(resolvePromise).rejects.toMatchObject({ code: 'connectionLost' });
 });
 
 it('reports a plain shell as ended without a listing', async () => {

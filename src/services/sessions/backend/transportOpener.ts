@@ -57,17 +57,17 @@ export function createTransportOpener({
       throw new AppError('hostNotFound', 'the host of the session was removed');
     }
     const { protocol } = host;
-    const resumed: MoshResumeResult =
+    const resumeResult: MoshResumeResult =
       protocol === 'mosh' ? await launchers.mosh.resumeTransport(request) : {};
-    if (resumed.transport) {
+    if (resumeResult.transport) {
       onResume();
-      return { transport: resumed.transport, activeProtocol: protocol, isViaTunnel: false };
+      return { transport: resumeResult.transport, activeProtocol: protocol, isViaTunnel: false };
     }
     const connection = await getConnection({ signal: request.signal });
     // The tunnel route has no address: it carries one TCP stream, to the SSH server.
     const address = connection.remoteAddress;
-    if (protocol === 'ssh' || !address || resumed.fallbackReason) {
-      return openSshTransport(connection, request, resumed.fallbackReason);
+    if (protocol === 'ssh' || !address || resumeResult.fallbackReason) {
+      return openSshTransport(connection, request, resumeResult.fallbackReason);
     }
     try {
       const transport = await launchers[protocol].startTransport({ host, address }, request);

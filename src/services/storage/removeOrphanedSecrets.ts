@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '../../platform/storage.types';
 import type { SecretStorage } from './secretStorage';
 
 /** The iOS keychain outlives an uninstall. Erases its secrets if `storage` is that of a new install. */
-export async function removeLeftoverSecrets(
+export async function removeOrphanedSecrets(
   storage: KeyValueStorage,
   secretStorage: SecretStorage,
 ): Promise<void> {
