@@ -2,5 +2,5 @@
 import '../host-helper/build';
 import '../terminal-page/build';
 import './buildFonts';
-import './buildLicenses';
 import './buildTranslations';
+import './buildLicenses';

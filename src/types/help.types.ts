@@ -13,7 +13,8 @@ export interface GuideStep {
 
 export interface PackageLicense {
   name: string;
-  version: string;
+  /** Absent for a work that is embedded in a package. */
+  version?: string;
   /** An SPDX expression. */
   license: string;
   text: string;

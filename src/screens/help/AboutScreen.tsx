@@ -1,25 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LicenseSheet } from '../../components/help/LicenseSheet';
 import { AppLogo } from '../../components/ui/AppLogo';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
 import { Hero } from '../../components/ui/Hero';
 import { ListGroupItem } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { SectionTitle } from '../../components/ui/Section';
-import type { SheetControlProps } from '../../components/ui/Sheet';
-import { Sheet } from '../../components/ui/Sheet';
-import { SheetTitle } from '../../components/ui/SheetTitle';
 import { packageLicenses } from '../../generated/licenses';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
 import { spacing } from '../../theme/tokens';
 import type { PackageLicense } from '../../types/help.types';
-
-/** Licence files are wrapped at 80 columns, which is wider than a phone. */
-const LINE_BREAK_IN_PARAGRAPH = /(\S) *\r?\n *(?=\S)/g;
 
 export function AboutScreen() {
   const { t } = useTranslation('help', { keyPrefix: 'about' });
@@ -50,7 +44,7 @@ export function AboutScreen() {
             <ListRow
               title={item.name}
               titleProps={{ isMono: true, variant: 'footnote' }}
-              value={item.license}
+              subtitle={item.license}
               hasChevron
               onPress={() => sheet.onOpen(item)}
             />
@@ -59,26 +53,6 @@ export function AboutScreen() {
       />
       {sheet.subject && <LicenseSheet {...sheet} {...sheet.subject} />}
     </>
-  );
-}
-
-function LicenseSheet({
-  isOpen,
-  onClose,
-  name,
-  version,
-  license,
-  text,
-}: SheetControlProps & PackageLicense) {
-  const { t } = useTranslation();
-  return (
-    <Sheet isOpen={isOpen} onClose={onClose} label={name}>
-      <SheetTitle isMono title={name} subtitle={`${version} · ${license}`} />
-      <AppText variant="footnote" color="textSecondary" selectable>
-        {text.replace(LINE_BREAK_IN_PARAGRAPH, '$1 ')}
-      </AppText>
-      <Button variant="secondary" label={t('done')} onPress={onClose} />
-    </Sheet>
   );
 }
 
