@@ -29,14 +29,19 @@ export const GUIDE_STEPS: Record<GuideId, readonly GuideStep[]> = {
   ],
   wslHost: [
     {
-      id: 'startSshServer',
-      commands: [{ platform: 'WSL', text: 'sudo apt install openssh-server' }],
-    },
-    {
       id: 'wslNetwork',
       commands: [
         { platform: '.wslconfig', text: '[wsl2]\nnetworkingMode=mirrored' },
         { platform: 'PowerShell', text: 'wsl --shutdown' },
+      ],
+    },
+    {
+      id: 'startSshServer',
+      commands: [
+        {
+          platform: 'WSL',
+          text: 'sudo apt update\nsudo apt install openssh-server\nsudo service ssh start',
+        },
       ],
     },
     {
@@ -79,10 +84,10 @@ export const GUIDE_STEPS: Record<GuideId, readonly GuideStep[]> = {
     {
       id: 'installEt',
       commands: [
-        { platform: 'macOS', text: 'brew install MisterTea/et/et\nsudo brew services start et' },
+        { platform: 'macOS', text: 'brew install et\nsudo brew services start et' },
         {
           platform: 'Ubuntu',
-          text: 'sudo add-apt-repository ppa:jgmath2000/et\nsudo apt install et',
+          text: 'sudo add-apt-repository ppa:jgmath2000/et\nsudo apt update\nsudo apt install et\nsudo systemctl enable --now et',
         },
       ],
     },
@@ -112,7 +117,13 @@ export const GUIDE_STEPS: Record<GuideId, readonly GuideStep[]> = {
       ],
     },
     { id: 'joinTailscale' },
-    { id: 'useTailscaleAddress', commands: [{ text: 'tailscale ip -4' }] },
+    {
+      id: 'useTailscaleAddress',
+      commands: [
+        { platform: 'Linux, Windows', text: 'tailscale ip -4' },
+        { platform: 'macOS', text: '/Applications/Tailscale.app/Contents/MacOS/Tailscale ip -4' },
+      ],
+    },
     { id: 'useTailscaleSsh', commands: [{ platform: 'Linux', text: 'sudo tailscale set --ssh' }] },
   ],
   tunnel: [
