@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useCredentialStore } from '../../hooks/useCredentialStore';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import type { HostFormProps } from '../../hooks/useHostForm';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { FormTextField } from '../ui/FormTextField';
 
 export function PasswordFields({ form }: HostFormProps) {
@@ -16,6 +18,7 @@ export function PasswordFields({ form }: HostFormProps) {
       (credential) => credential.hostId === hostId && credential.kind === 'password',
     ),
   );
+  const confirmation = useDisclosure();
   const removal = useAction(() => hostService.forgetPassword(hostId));
 
   return (
@@ -35,9 +38,16 @@ export function PasswordFields({ form }: HostFormProps) {
           variant="danger"
           isCompact
           label={t('editor.forgetPassword')}
-          onPress={removal.runAction}
+          onPress={confirmation.onOpen}
         />
       )}
+      <ConfirmSheet
+        {...confirmation}
+        title={t('editor.forgetPasswordTitle')}
+        message={t('editor.forgetPasswordMessage')}
+        confirmLabel={t('editor.forgetPassword')}
+        onConfirm={removal.runAction}
+      />
     </Card>
   );
 }
