@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Answer, EventContent } from '../../src/protocols/envelope/payloads';
+import { questionSchema } from '../../src/protocols/envelope/payloads';
 
 const commandInputSchema = z.object({ command: z.string(), description: z.string().nullish() });
 
@@ -7,7 +8,7 @@ const commandInputSchema = z.object({ command: z.string(), description: z.string
 export const agentQuestionSchema = z.object({
   question: z.string(),
   header: z.string().optional(),
-  options: z.array(z.object({ label: z.string(), description: z.string().optional() })).nullish(),
+  options: questionSchema.shape.options.nullish(),
   multiSelect: z.boolean().optional(),
   multiple: z.boolean().optional(),
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AgentEvent, Outcome } from '../../src/protocols/envelope/payloads';
-import { getItemKind } from '../../src/protocols/envelope/payloads';
+import { getAnsweredStatus, getItemKind } from '../../src/protocols/envelope/payloads';
 import type { Device } from '../devices/deviceStore';
 import { listDevices } from '../devices/deviceStore';
 import { logError } from '../errors';
@@ -69,8 +69,7 @@ export function createRequestBroker(runWithRetry: RunWithRetry) {
     if (!decision || !(await request.responder?.applyAnswer(decision.answer))) {
       return unansweredOutcome;
     }
-    const verdict = decision.answer.action === 'approve' ? 'approved' : 'denied';
-    const status = event.content.type === 'question' ? 'answered' : verdict;
+    const status = getAnsweredStatus(getItemKind(event.content), decision.answer);
     return recordOutcome(request, status, decision.device);
   }
 

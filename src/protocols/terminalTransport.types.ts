@@ -1,5 +1,7 @@
 import type { AppError } from '../utils/appError';
 
+export const TERMINAL_TYPE = 'xterm-256color';
+
 export interface TerminalSize {
   columns: number;
   rows: number;

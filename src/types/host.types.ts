@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-export const MIN_PORT = 1;
-export const MAX_PORT = 65_535;
+const MIN_PORT = 1;
+const MAX_PORT = 65_535;
 export const DEFAULT_SSH_PORT = 22;
 export const DEFAULT_ET_PORT = 2022;
 export const MIN_FONT_SIZE = 8;

@@ -1,5 +1,7 @@
 export { fromByteArray as encodeBase64, toByteArray as decodeBase64 } from 'base64-js';
 
+export const LINE_FEED = 0x0a;
+
 const textEncoder = new TextEncoder();
 const textDecoder = new TextDecoder();
 

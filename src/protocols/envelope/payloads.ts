@@ -17,7 +17,7 @@ export const paneSchema = z.object({
   paneId: z.string().optional(),
 });
 
-const questionSchema = z.object({
+export const questionSchema = z.object({
   header: z.string().optional(),
   text: z.string(),
   options: z.array(z.object({ label: z.string(), description: z.string().optional() })),
@@ -117,4 +117,12 @@ export function isAnswerComplete(event: AgentEvent, answer: Answer): boolean {
   return 'selections' in answer
     ? answer.selections.length === getQuestionCount(event)
     : !hasMultipleQuestions(event);
+}
+
+/** A reply to an approval denies it. */
+export function getAnsweredStatus(kind: ItemKind, answer: Answer): Outcome['status'] {
+  if (kind === 'question') {
+    return 'answered';
+  }
+  return answer.action === 'approve' ? 'approved' : 'denied';
 }

@@ -3,9 +3,9 @@ import { AppError } from '../../utils/appError';
 import { decodeUtf8, encodeUtf8 } from '../../utils/encoding';
 import { COMMAND_NOT_FOUND_STATUS } from '../exitStatus';
 import type { CommandResult, RunCommand } from '../remoteCommand.types';
+import { TERMINAL_TYPE } from '../terminalTransport.types';
 import type { EtCredentials, EtTransportOptions } from './et.types';
 
-const TERMINAL_TYPE = 'xterm-256color';
 /** Asks etterminal to generate the credentials. Early 6.0 keeps ours, so they are random too. */
 const REGENERATE_PREFIX = 'XXX';
 const CLIENT_ID_LENGTH = 16;

@@ -2,6 +2,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { AppError } from '../../utils/appError';
 import { decodeUtf8, encodeUtf8 } from '../../utils/encoding';
 import { jsonTextSchema } from '../../utils/jsonSchema';
+import { writeStoredFile } from '../files/localFiles';
 import type { BackupDependencies } from './backup.types';
 import type { BackupContents } from './backupContents';
 import { backupContentsSchema } from './backupContents';
@@ -63,12 +64,7 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
       checkSize(bytes.length);
 
       const fileName = `backup-${formatISO(new Date(), { representation: 'date' })}.holdfast`;
-      const writer = await fileStore.createWriter([EXPORT_DIRECTORY, fileName]);
-      try {
-        writer.writeBytes(bytes);
-      } finally {
-        await writer.close();
-      }
+      await writeStoredFile(fileStore, [EXPORT_DIRECTORY, fileName], bytes);
       await fileStore.shareFile([EXPORT_DIRECTORY, fileName]);
       return fileName;
     },

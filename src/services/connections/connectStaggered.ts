@@ -1,4 +1,5 @@
 import type { ConnectTcp, TcpConnectOptions, TcpStream } from '../../protocols/socket.types';
+import { createChildController } from '../../utils/createChildController';
 
 /** Not a whole second, so that each socket's SYN retransmissions fall between the others'. */
 export const ATTEMPT_INTERVAL_MS = 1_250;
@@ -11,11 +12,9 @@ export async function connectStaggered(
   connectTcp: ConnectTcp,
   { signal, ...options }: Required<TcpConnectOptions>,
 ): Promise<TcpStream> {
-  const controller = new AbortController();
-  const abortAttempts = () => controller.abort();
+  const controller = createChildController(signal);
   let timer: ReturnType<typeof setInterval> | undefined;
   let isSettled = false;
-  signal.addEventListener('abort', abortAttempts);
   try {
     return await new Promise((resolve, reject) => {
       function handleConnect(stream: TcpStream): void {
@@ -37,7 +36,6 @@ export async function connectStaggered(
   } finally {
     isSettled = true;
     clearInterval(timer);
-    signal.removeEventListener('abort', abortAttempts);
-    abortAttempts();
+    controller.abort();
   }
 }

@@ -4,6 +4,7 @@ import { openSshTerminal } from '../../protocols/ssh/openSshTerminal';
 import type { SshChannelOpener, SshConnection } from '../../protocols/ssh/ssh.types';
 import type { Host } from '../../types/host.types';
 import { AppError } from '../../utils/appError';
+import { combineUnsubscribes } from '../../utils/combineUnsubscribes';
 import { createRunCommand } from '../remoteCommand/createRunCommand';
 import { authorizeKey } from './authorizeKey';
 import type {
@@ -123,11 +124,11 @@ export function createConnectionService(
     }
   }
 
-  const subscriptions = [
+  const removeListeners = combineUnsubscribes([
     hostRepository.onChange(handleHostChange),
     adapters.network.onChange(handleNetworkChange),
     adapters.appState.onChange(handleAppStateChange),
-  ];
+  ]);
 
   return {
     getRemoteHost(hostId, options = {}) {
@@ -178,7 +179,7 @@ export function createConnectionService(
     onChange: (listener) => events.on('change', listener),
     dispose() {
       isDisposed = true;
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      removeListeners();
       [...entriesByHostId.keys()].forEach(closePool);
     },
   };

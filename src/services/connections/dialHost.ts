@@ -2,6 +2,7 @@ import { connectSsh } from '../../protocols/ssh/connectSsh';
 import { describePublicKeyLine } from '../../protocols/ssh/keys/publicKey';
 import type { Host } from '../../types/host.types';
 import { AppError, hasErrorCode } from '../../utils/appError';
+import { createChildController } from '../../utils/createChildController';
 import { isNetworkError } from './connectErrors';
 import type { ConnectionRoute, HostDraft } from './connection.types';
 import type { ConnectionDependencies, DialOptions, DialResult } from './dial.types';
@@ -73,14 +74,13 @@ async function runHandshake(
   options: DialOptions & { onHostKey: () => void },
 ): Promise<DialResult> {
   const { host } = draft;
-  const controller = new AbortController();
+  const controller = createChildController(options.signal);
   const { signal } = controller;
   const abortLogin = () => controller.abort();
   const context = { ...dependencies, host, draft, showPrompt: options.showPrompt, signal };
   const savedHost = dependencies.hostRepository.findById(host.id);
   const canSavePassword = host.authMethod === 'password' && isSameLogin(host, savedHost);
   const responder = createLoginResponder({ ...context, canSavePassword, abortLogin });
-  options.signal?.addEventListener('abort', abortLogin);
   try {
     const { stream, endpoint } = await openRoute(dependencies, draft, route, signal);
     options.onStreamOpen?.(endpoint);
@@ -101,7 +101,6 @@ async function runHandshake(
     });
     return { ...endpoint, ...responder.getOutcome(), connection };
   } finally {
-    options.signal?.removeEventListener('abort', abortLogin);
     // Withdraws a prompt that the server did not wait for.
     abortLogin();
   }

@@ -5,6 +5,7 @@ import type { Fetch } from '../../platform/http.types';
 import type { PlatformAdapters } from '../../platform/platformAdapters.types';
 import type { ErrorCode } from '../../types/error.types';
 import { AppError, toAppError } from '../../utils/appError';
+import { createChildController } from '../../utils/createChildController';
 import { createId } from '../../utils/createId';
 import { encodeUtf8 } from '../../utils/encoding';
 import { jsonTextSchema } from '../../utils/jsonSchema';
@@ -61,9 +62,8 @@ async function requestTranscription(
   cancelSignal: AbortSignal,
 ): Promise<string> {
   const boundary = createId();
-  const controller = new AbortController();
+  const controller = createChildController(cancelSignal);
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  cancelSignal.addEventListener('abort', () => controller.abort());
   try {
     const response = await fetch(baseUrl + TRANSCRIPTION_PATH, {
       method: 'POST',

@@ -1,24 +1,24 @@
 import { noop } from 'es-toolkit';
+import { COMMAND_NOT_FOUND_STATUS } from '../../protocols/exitStatus';
 import type { RunCommand } from '../../protocols/remoteCommand.types';
 import type { Download } from '../../types/download.types';
 import { AppError } from '../../utils/appError';
 import { decodeUtf8 } from '../../utils/encoding';
 import { requireSuccess } from '../remoteCommand/requireSuccess';
 
-const TOOL_MISSING_EXIT_STATUS = 127;
 const HASH_TIMEOUT_MS = 60 * 60_000;
 
 /** Reading from stdin keeps the file's name, which the tools escape, out of the output. */
 const HASH_SCRIPT = `[ -f "$1" ] || { echo 'path is no longer a regular file' >&2; exit 1; }
 command -v sha256sum >/dev/null && exec sha256sum <"$1"
 command -v shasum >/dev/null && exec shasum -a 256 <"$1"
-exit ${TOOL_MISSING_EXIT_STATUS}`;
+exit ${COMMAND_NOT_FOUND_STATUS}`;
 
 /** Prints inode, size and ctime with GNU's or BSD's stat. Unlike mtime, ctime cannot be restored. */
 const VERSION_SCRIPT = `stat -L -c '%i %s %z' "$1" || stat -L -f '%i %z %Fc' "$1"`;
 const SUBSECOND_PATTERN = /\.\d*[1-9]/;
 
-export type Verification = Pick<Download, 'status' | 'remoteSha256'>;
+type Verification = Pick<Download, 'status' | 'remoteSha256'>;
 
 async function readVersion(runCommand: RunCommand, path: string): Promise<string> {
   const { stdout } = await runCommand({ script: VERSION_SCRIPT, args: [path] });
@@ -30,7 +30,7 @@ async function readSha256(runCommand: RunCommand, path: string): Promise<string>
     { script: HASH_SCRIPT, args: [path] },
     { timeoutMs: HASH_TIMEOUT_MS },
   );
-  if (result.exitStatus === TOOL_MISSING_EXIT_STATUS) {
+  if (result.exitStatus === COMMAND_NOT_FOUND_STATUS) {
     throw new AppError('hashToolMissing', "neither sha256sum nor shasum is on the host's PATH");
   }
   const sha256 = /^[0-9a-f]{64}\b/.exec(requireSuccess(result))?.[0];

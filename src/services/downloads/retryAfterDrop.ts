@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from '../../platform/platformAdapters.types';
 import type { Unsubscribe } from '../../types/subscription.types';
 import { getBackoffDelayMs } from '../../utils/backoff';
+import { combineUnsubscribes } from '../../utils/combineUnsubscribes';
 import { rejectOnAbort } from '../../utils/rejectOnAbort';
 import { isRetryableConnectError } from '../connections/connectErrors';
 import type { ProgressTracker } from './progressTracker';
@@ -25,9 +26,7 @@ function waitForBackoff({ adapters, signal }: RetryContext, delayMs: number): Pr
       adapters.appState.onChange(() => resolve(false)),
     );
   });
-  return rejectOnAbort(delayPromise, signal).finally(() =>
-    cleanups.forEach((cleanup) => cleanup()),
-  );
+  return rejectOnAbort(delayPromise, signal).finally(combineUnsubscribes(cleanups));
 }
 
 /** Repeats `runAttempt` while the connection is down. A download that never connected fails at once. */

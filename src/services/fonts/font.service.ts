@@ -7,6 +7,7 @@ import { INHERITED_FONT_NAME } from '../../types/host.types';
 import type { Unsubscribe } from '../../types/subscription.types';
 import { AppError } from '../../utils/appError';
 import { createId } from '../../utils/createId';
+import { readLocalFile, writeStoredFile } from '../files/localFiles';
 import type { SettingsService } from '../settings.service';
 import type { Database } from '../storage/database';
 import type { Repository } from '../storage/repository';
@@ -48,16 +49,6 @@ function getFontPath({ id, format }: ImportedFont): StoredFilePath {
   return ['fonts', `${id}.${format}`];
 }
 
-function readFontBytes({ sizeBytes, readBytes }: LocalFile): Promise<Uint8Array> {
-  if (sizeBytes > MAX_FONT_FILE_BYTES) {
-    throw new AppError(
-      'fontFileTooLarge',
-      `sizeBytes ${sizeBytes} exceeds MAX_FONT_FILE_BYTES ${MAX_FONT_FILE_BYTES}`,
-    );
-  }
-  return readBytes(0, sizeBytes);
-}
-
 export function createFontService({
   database,
   fileStore,
@@ -74,18 +65,8 @@ export function createFontService({
     return [...BUILT_IN_FONTS, ...sortBy(repository.getAll(), [({ name }) => name.toLowerCase()])];
   }
 
-  async function storeFont(font: ImportedFont, bytes: Uint8Array): Promise<void> {
-    const writer = await fileStore.createWriter(getFontPath(font));
-    try {
-      writer.writeBytes(bytes);
-    } finally {
-      await writer.close();
-    }
-    await repository.saveRecord(font);
-  }
-
   async function importFont(file: LocalFile): Promise<ImportedFont> {
-    const bytes = await readFontBytes(file);
+    const bytes = await readLocalFile(file, MAX_FONT_FILE_BYTES, 'fontFileTooLarge');
     const metadata = parseFontFile(bytes);
     const name = metadata.name.replace(/ Regular$/, '') || file.name;
     if (name === INHERITED_FONT_NAME || listFonts().some((font) => font.name === name)) {
@@ -94,7 +75,8 @@ export function createFontService({
     const sizeBytes = bytes.length;
     const font: ImportedFont = { ...metadata, id: createId(), source: 'imported', name, sizeBytes };
     try {
-      await storeFont(font, bytes);
+      await writeStoredFile(fileStore, getFontPath(font), bytes);
+      await repository.saveRecord(font);
     } catch (error) {
       await fileStore.removePath(getFontPath(font));
       throw error;

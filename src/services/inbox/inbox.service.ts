@@ -7,6 +7,7 @@ import type {
 } from '../../types/inbox.types';
 import type { Unsubscribe } from '../../types/subscription.types';
 import { AppError } from '../../utils/appError';
+import { combineUnsubscribes } from '../../utils/combineUnsubscribes';
 import { createClosedItemError, requireValidAnswer } from './answerRules';
 import { createDecisionSender } from './decisionSender';
 import type { InboxFeedDependencies } from './inboxFeed';
@@ -101,10 +102,8 @@ export function createInboxService(dependencies: InboxFeedDependencies & InboxPo
     getSyncState: poller.getSyncState,
     onItemReceived: feed.onItemReceived,
     refreshInbox: poller.fetchAllPages,
-    onChange(listener) {
-      const subscriptions = [cache.onChange(listener), poller.onChange(listener)];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-    },
+    onChange: (listener) =>
+      combineUnsubscribes([cache.onChange(listener), poller.onChange(listener)]),
     async answerItem(itemId, answer, source = 'app') {
       const item = await requireCachedItem(itemId);
       requireValidAnswer(cipher.readEvent(item), answer);

@@ -1,4 +1,5 @@
 import type { Answer, Outcome } from '../../protocols/envelope/payloads';
+import { getAnsweredStatus } from '../../protocols/envelope/payloads';
 import type { InboxItem, StoredDecision } from '../../types/inbox.types';
 
 /** Whether the item has a decision of this phone that the computer has yet to confirm. */
@@ -24,8 +25,7 @@ export function applyDecision(
   answer: Answer,
   decision: StoredDecision,
 ): InboxItem {
-  const verdict = answer.action === 'approve' ? 'approved' : 'denied';
-  return { ...item, decision, status: item.kind === 'question' ? 'answered' : verdict };
+  return { ...item, decision, status: getAnsweredStatus(item.kind, answer) };
 }
 
 /** The outcome overrides whatever this phone has assumed. */

@@ -2,9 +2,9 @@ import type { PlatformAdapters } from '../../platform/platformAdapters.types';
 import { generateKeyPair } from '../../protocols/ssh/keys/generateKeyPair';
 import { importPrivateKey, MAX_KEY_TEXT_LENGTH } from '../../protocols/ssh/keys/importPrivateKey';
 import { describePublicKeyLine } from '../../protocols/ssh/keys/publicKey';
-import { AppError } from '../../utils/appError';
 import { decodeUtf8 } from '../../utils/encoding';
 import type { CredentialService } from '../credential.service';
+import { readLocalFile } from '../files/localFiles';
 
 export interface SshKey {
   id: string;
@@ -76,13 +76,8 @@ export function createKeyService(
       if (!file) {
         return undefined;
       }
-      if (file.sizeBytes > MAX_KEY_TEXT_LENGTH) {
-        throw new AppError(
-          'keyTooLarge',
-          `sizeBytes ${file.sizeBytes} exceeds MAX_KEY_TEXT_LENGTH ${MAX_KEY_TEXT_LENGTH}`,
-        );
-      }
-      return { fileName: file.name, keyText: decodeUtf8(await file.readBytes(0, file.sizeBytes)) };
+      const bytes = await readLocalFile(file, MAX_KEY_TEXT_LENGTH, 'keyTooLarge');
+      return { fileName: file.name, keyText: decodeUtf8(bytes) };
     },
   };
 }

@@ -1,13 +1,12 @@
 import type { RunCommand } from '../../protocols/remoteCommand.types';
 import type { MirrorDevice } from '../../types/preview.types';
 import { AppError } from '../../utils/appError';
-import { decodeUtf8, encodeBase64 } from '../../utils/encoding';
+import { decodeUtf8, encodeBase64, LINE_FEED } from '../../utils/encoding';
 import { ADB_PATH_SCRIPT } from './listDevices';
 
 const MAX_FRAME_EDGE_PIXELS = 1_400;
 /** On a device with several displays, a warning of about 350 bytes precedes the image. */
 const MAX_PREAMBLE_BYTES = 4_096;
-const LINE_FEED = 0x0a;
 
 const CAPTURE_METHODS = {
   // simctl writes by rename, so it needs a real file.

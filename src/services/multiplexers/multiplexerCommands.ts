@@ -1,3 +1,4 @@
+import { COMMAND_NOT_FOUND_STATUS } from '../../protocols/exitStatus';
 import type { CommandResult, RemoteCommand, RunCommand } from '../../protocols/remoteCommand.types';
 import type { MultiplexerKind } from '../../types/host.types';
 import { AppError } from '../../utils/appError';
@@ -6,7 +7,6 @@ import { requireSuccess } from '../remoteCommand/requireSuccess';
 import type { MultiplexerClient, MultiplexerSession } from './multiplexer.types';
 import { multiplexerAdapters } from './multiplexerAdapters';
 
-const PROGRAM_MISSING_EXIT_STATUS = 127;
 /** tmux's own message, which covers a name that it stores in an escaped form. */
 const DUPLICATE_MESSAGE = 'duplicate session';
 const CONTROL_CHARACTERS = /[\0-\x1f\x7f]+/g;
@@ -24,7 +24,7 @@ export LANG="$(locale -a 2>/dev/null | grep -iE '^(C|en_US)\\.utf-?8$' | head -n
  */
 export function buildFindScript(kind: MultiplexerKind): string {
   return `command -v ${kind} >/dev/null || ${APPEND_LOGIN_PATH_SCRIPT}
-command -v ${kind} >/dev/null || exit ${PROGRAM_MISSING_EXIT_STATUS}
+command -v ${kind} >/dev/null || exit ${COMMAND_NOT_FOUND_STATUS}
 ${multiplexerAdapters[kind].findScript}`;
 }
 
@@ -35,7 +35,7 @@ export function createMultiplexerMissingError(kind: MultiplexerKind): AppError {
 }
 
 function requireMultiplexerSuccess(kind: MultiplexerKind, result: CommandResult): string {
-  if (result.exitStatus === PROGRAM_MISSING_EXIT_STATUS) {
+  if (result.exitStatus === COMMAND_NOT_FOUND_STATUS) {
     throw createMultiplexerMissingError(kind);
   }
   return requireSuccess(result);

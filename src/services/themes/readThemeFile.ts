@@ -2,6 +2,7 @@ import type { LocalFile } from '../../platform/files.types';
 import type { ThemeDraft } from '../../types/theme.types';
 import { AppError } from '../../utils/appError';
 import { decodeUtf8 } from '../../utils/encoding';
+import { readLocalFile } from '../files/localFiles';
 import { DEFAULT_DARK_THEME, DEFAULT_LIGHT_THEME } from './builtInThemes';
 import { isDarkColor } from './colorConversion';
 import { parseGhosttyTheme } from './parseGhosttyTheme';
@@ -24,13 +25,8 @@ function parseThemeText(text: string): ParsedTheme {
 
 /** Reads a Ghostty or iTerm2 theme. A built-in theme supplies the palette entries that it omits. */
 export async function readThemeFile(file: LocalFile): Promise<ThemeDraft> {
-  if (file.sizeBytes > MAX_THEME_FILE_BYTES) {
-    throw new AppError(
-      'themeFileTooLarge',
-      `sizeBytes ${file.sizeBytes} exceeds MAX_THEME_FILE_BYTES ${MAX_THEME_FILE_BYTES}`,
-    );
-  }
-  const text = decodeUtf8(await file.readBytes(0, file.sizeBytes)).replace(/\r\n?/g, '\n');
+  const bytes = await readLocalFile(file, MAX_THEME_FILE_BYTES, 'themeFileTooLarge');
+  const text = decodeUtf8(bytes).replace(/\r\n?/g, '\n');
   const { background, foreground, cursor = foreground, palette } = parseThemeText(text);
   const fallbackTheme = isDarkColor(background) ? DEFAULT_DARK_THEME : DEFAULT_LIGHT_THEME;
   return {

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '../../../types/error.types';
 import { AppError } from '../../../utils/appError';
-import { SIGNAL_EXIT_STATUS_BASE } from '../../exitStatus';
+import { getSignalExitStatus } from '../../exitStatus';
 import { MessageType } from '../messageType';
 import type { SshChannel, SshChannelHandlers } from '../ssh.types';
 import { createUnexpectedMessageError } from '../sshErrors';
@@ -15,23 +15,6 @@ export class EarlyCloseError extends AppError {
     super('channelRequestRefused', 'the server closed the channel with unanswered requests');
   }
 }
-
-/** The signals of RFC 4254, section 6.10, whose numbers are the same on every Unix. */
-const SIGNAL_NUMBERS = new Map(
-  Object.entries({
-    HUP: 1,
-    INT: 2,
-    QUIT: 3,
-    ILL: 4,
-    ABRT: 6,
-    FPE: 8,
-    KILL: 9,
-    SEGV: 11,
-    PIPE: 13,
-    ALRM: 14,
-    TERM: 15,
-  }),
-);
 
 export interface ChannelRequest {
   name: string;
@@ -151,7 +134,7 @@ export function createChannel(options: ChannelOptions, owner: ChannelOwner) {
     if (name === 'exit-status') {
       exitStatus = reader.readUint32();
     } else if (name === 'exit-signal') {
-      exitStatus = SIGNAL_EXIT_STATUS_BASE + (SIGNAL_NUMBERS.get(reader.readText()) ?? 0);
+      exitStatus = getSignalExitStatus(reader.readText());
     } else if (isReplyExpected) {
       sendToChannel(MessageType.channelFailure);
     }

@@ -1,6 +1,7 @@
 import type { ByteStream } from '../../byteStream';
 import { createByteStream } from '../../byteStream';
 import type { TerminalSize } from '../../terminalTransport.types';
+import { TERMINAL_TYPE } from '../../terminalTransport.types';
 import type { SshChannelOpener } from '../ssh.types';
 import type { ChannelOptions, ChannelRequest } from './channel';
 import { EarlyCloseError } from './channel';
@@ -8,7 +9,6 @@ import type { OpenChannel } from './channelTable';
 import { OPEN_ADMINISTRATIVELY_PROHIBITED } from './channelTable';
 
 const DEFAULT_WINDOW_BYTES = 2 * 1024 * 1024;
-const TERMINAL_TYPE = 'xterm-256color';
 /** Sets IUTF8 (RFC 8160), so that Backspace erases a whole character, and ends the list. */
 const TERMINAL_MODES = Uint8Array.of(42, 0, 0, 0, 1, 0);
 /** sshd drops the variables that AcceptEnv does not list, and the host's own locale overrides. */

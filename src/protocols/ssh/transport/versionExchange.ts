@@ -1,10 +1,9 @@
 import { AppError } from '../../../utils/appError';
-import { decodeUtf8 } from '../../../utils/encoding';
+import { decodeUtf8, LINE_FEED } from '../../../utils/encoding';
 
 export const CLIENT_VERSION = 'SSH-2.0-Holdfast';
 export const MAX_GREETING_BYTES = 32 * 1024;
 const MAX_QUOTED_LENGTH = 100;
-const LINE_FEED = 0x0a;
 /** What sshd sends before closing when it limits a client's connection rate. */
 const RATE_LIMIT_PATTERN = /^(Not allowed at this time|Exceeded MaxStartups)/;
 

@@ -1,7 +1,7 @@
 import type { Agent } from '../../../protocols/envelope/payloads';
 import type { RunCommand } from '../../../protocols/remoteCommand.types';
 import type { ChatEntry } from '../../../types/chat.types';
-import { decodeUtf8 } from '../../../utils/encoding';
+import { decodeUtf8, LINE_FEED } from '../../../utils/encoding';
 import { jsonTextSchema } from '../../../utils/jsonSchema';
 import { addToolSummary } from '../toolCalls';
 import { parseClaudeRecord } from './claudeRecords';
@@ -14,7 +14,6 @@ export const MAX_ENTRY_COUNT = 500;
 const MAX_BACKLOG_BYTES = 8 * MAX_READ_BYTES;
 const MAX_MESSAGE_LENGTH = 20_000;
 const MAX_TOOL_TEXT_LENGTH = 4_000;
-const LINE_FEED = 0x0a;
 
 /** Prints the offset at which it starts, then the bytes. `$2` is empty on the first read. */
 const READ_SCRIPT = `[ -f "$1" ] && size=$(wc -c <"$1") || exit

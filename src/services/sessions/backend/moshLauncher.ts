@@ -9,6 +9,7 @@ import {
 import type { OpenDatagramSocket } from '../../../protocols/socket.types';
 import type { TransportEnd } from '../../../protocols/terminalTransport.types';
 import { AppError } from '../../../utils/appError';
+import { createChildController } from '../../../utils/createChildController';
 import type { SecretStorage } from '../../storage/secretStorage';
 import { isRetryableSessionError } from '../sessionErrors';
 import type { DiagnosisOptions } from './linkWatchdog';
@@ -117,10 +118,8 @@ export function createMoshLauncher(
     record: MoshRecord,
     request: TransportRequest,
   ): Promise<SessionTransport | AppError | undefined> {
-    const race = new AbortController();
-    const { signal } = race;
-    const abortRace = () => race.abort();
-    request.signal.addEventListener('abort', abortRace);
+    const controller = createChildController(request.signal);
+    const { signal } = controller;
     const minimumDuration = delay(MIN_RESUME_DURATION_MS, { signal }).catch(noop);
     try {
       return await Promise.race([
@@ -135,8 +134,7 @@ export function createMoshLauncher(
           }),
       ]);
     } finally {
-      request.signal.removeEventListener('abort', abortRace);
-      abortRace();
+      controller.abort();
     }
   }
 
