@@ -25,7 +25,7 @@ export function createInboxRuntime(
     ...core,
     deviceRegistry,
     pairingRegistry,
-    removeOrphanedItems: cache.pruneItems,
+    cache,
   });
   const { inboxService, ...inbox } = createInboxService({
     ...core,

@@ -62,6 +62,18 @@ it.each(['pairings', 'relayDevices'])(
   },
 );
 
+it.each(['inboxItems', 'inboxCursor', 'pairings', 'relayDevices'])(
+  'erases a quarantined record of %s on Delete my data',
+  async (collection) => {
+    const { phone } = await receiveRequest();
+    const { relayService, adapters } = await relaunchWithCorruption(phone, collection);
+
+    await relayService.deleteMyData();
+
+    expect([...adapters.storage.entries.keys()].join()).not.toContain('quarantine');
+  },
+);
+
 it('unlinks a pairing from its quarantined host', async () => {
   const { phone, itemId } = await receiveRequest();
 

@@ -10,6 +10,7 @@ import type { Database } from '../storage/database';
 import { listEvictedItems } from './eviction';
 
 const ITEM_COLLECTION = 'inboxItems';
+const CURSOR_COLLECTION = 'inboxCursor';
 const CURSOR_RECORD_ID = 'current';
 
 type SaveItem = (item: InboxItem) => Promise<void>;
@@ -28,6 +29,7 @@ export interface InboxCache {
   advanceCursor: (relayDeviceId: string, cursor: number) => Promise<void>;
   /** Makes the next poll start over if an item was quarantined, since the relay may still have it. */
   rewindAfterQuarantine: () => Promise<void>;
+  removeQuarantined: () => Promise<void>;
   /** Removes what exceeds the cache's limits, and what removed pairings have left behind. */
   pruneItems: () => Promise<void>;
   /** Call it after a change of the pairings or their keys. */
@@ -42,7 +44,7 @@ export function createInboxCache(database: Database, pairingRegistry: PairingReg
     schema: inboxItemSchema,
   });
   const cursorRepository = database.openRepository({
-    collection: 'inboxCursor',
+    collection: CURSOR_COLLECTION,
     version: 1,
     schema: z.object({ id: z.string(), relayDeviceId: z.string(), cursor: z.int() }),
   });
@@ -106,6 +108,10 @@ export function createInboxCache(database: Database, pairingRegistry: PairingReg
       if (database.listQuarantined(ITEM_COLLECTION).some((record) => !record.isAcknowledged)) {
         await cursorRepository.removeRecord(CURSOR_RECORD_ID);
       }
+    },
+    async removeQuarantined() {
+      await database.removeQuarantined(ITEM_COLLECTION);
+      await database.removeQuarantined(CURSOR_COLLECTION);
     },
     onChange: (listener) => events.on('change', listener),
     updateItem: (itemId, transition) =>

@@ -7,6 +7,7 @@ import { AppError } from '../../utils/appError';
 import type { Database } from '../storage/database';
 import type { SecretStorage } from '../storage/secretStorage';
 
+const PAIRING_COLLECTION = 'pairings';
 const SECRET_ID_PREFIX = 'pairing-';
 
 export type PairedComputer = Pick<Pairing, 'hostId' | 'computerName' | 'hasHostnameInName'>;
@@ -23,6 +24,7 @@ export interface PairingRegistry {
   addPairing: (pairingSecret: string, computer: PairedComputer) => Promise<Pairing>;
   updatePairing: (pairingId: string, changes: Partial<Pairing>) => Promise<void>;
   removePairing: (pairingId: string) => Promise<void>;
+  removeQuarantined: () => Promise<void>;
   /** Leaves every pairing `stale`, so that the app can offer to pair it again. */
   eraseSecrets: () => Promise<void>;
   onChange: (listener: () => void) => Unsubscribe;
@@ -37,7 +39,7 @@ export function createPairingRegistry(
   secretStorage: SecretStorage,
 ): PairingRegistry {
   const repository = database.openRepository({
-    collection: 'pairings',
+    collection: PAIRING_COLLECTION,
     version: 1,
     schema: pairingSchema,
   });
@@ -91,6 +93,7 @@ export function createPairingRegistry(
       await eraseSecret(pairingId);
       await repository.removeRecord(pairingId);
     },
+    removeQuarantined: () => database.removeQuarantined(PAIRING_COLLECTION),
     async eraseSecrets() {
       for (const { id } of repository.getAll()) {
         await eraseSecret(id);

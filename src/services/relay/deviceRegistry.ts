@@ -82,6 +82,7 @@ export function createDeviceRegistry({
 
     async removeDevice(device: RelayDevice): Promise<void> {
       await repository.removeRecord(device.id);
+      await database.removeQuarantined(DEVICE_COLLECTION, device.id);
       await secretStorage.removeSecret(getSecretId(device));
       await updateSettings();
     },

@@ -2,6 +2,7 @@ import type { PlatformAdapters } from '../../platform/platformAdapters.types';
 import type { Unsubscribe } from '../../types/subscription.types';
 import { AppError, hasErrorCode } from '../../utils/appError';
 import type { ErrorReporter } from '../errorReporter';
+import type { InboxCache } from '../inbox/inboxCache';
 import type { PairingRegistry } from '../pairing/pairingRegistry';
 import type { SettingsService } from '../settings.service';
 import { createDeletionLoop } from './deviceDeletion';
@@ -48,11 +49,11 @@ interface RelayDependencies {
   settingsService: SettingsService;
   deviceRegistry: DeviceRegistry;
   pairingRegistry: PairingRegistry;
-  removeOrphanedItems: () => Promise<void>;
+  cache: Pick<InboxCache, 'pruneItems' | 'removeQuarantined'>;
 }
 
 export function createRelayService(dependencies: RelayDependencies) {
-  const { adapters, settingsService, deviceRegistry, pairingRegistry } = dependencies;
+  const { adapters, settingsService, deviceRegistry, pairingRegistry, cache } = dependencies;
   const identity = createRelayIdentity(adapters, deviceRegistry);
   const deletionLoop = createDeletionLoop(dependencies, deviceRegistry);
   let tombstoneCount = 0;
@@ -121,7 +122,9 @@ export function createRelayService(dependencies: RelayDependencies) {
       for (const { id } of pairingRegistry.listPairings()) {
         await pairingRegistry.removePairing(id);
       }
-      await dependencies.removeOrphanedItems();
+      await pairingRegistry.removeQuarantined();
+      await cache.pruneItems();
+      await cache.removeQuarantined();
       await deletionLoop.runNow();
       return deviceRegistry.listTombstones().length === 0 ? 'deleted' : 'pending';
     },

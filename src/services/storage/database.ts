@@ -22,6 +22,12 @@ export interface Database {
   quarantineRepository: Repository<QuarantinedRecord>;
   /** Returns the quarantined records of `collection`, or only those that had `recordId`. */
   listQuarantined: (collection: string, recordId?: string) => QuarantinedRecord[];
+  /** Erases what `listQuarantined` returns, with the unreadable values. */
+  removeQuarantined: (collection: string, recordId?: string) => Promise<void>;
+}
+
+function getQuarantineKey(id: string): string {
+  return `quarantine/${id}`;
 }
 
 export function createDatabase(storage: KeyValueStorage): Database {
@@ -41,7 +47,7 @@ export function createDatabase(storage: KeyValueStorage): Database {
 
   async function quarantineEntry([originalKey, value]: StorageEntry): Promise<void> {
     const id = createId();
-    await storage.setItem(`quarantine/${id}`, value);
+    await storage.setItem(getQuarantineKey(id), value);
     await quarantineRepository.saveRecord({
       id,
       originalKey,
@@ -69,5 +75,12 @@ export function createDatabase(storage: KeyValueStorage): Database {
       .filter(({ originalKey }) => originalKey.startsWith(keyPrefix));
   }
 
-  return { openRepository, loadRecords, quarantineRepository, listQuarantined };
+  async function removeQuarantined(collection: string, recordId?: string): Promise<void> {
+    for (const { id } of listQuarantined(collection, recordId)) {
+      await storage.removeItem(getQuarantineKey(id));
+      await quarantineRepository.removeRecord(id);
+    }
+  }
+
+  return { openRepository, loadRecords, quarantineRepository, listQuarantined, removeQuarantined };
 }
