@@ -8,7 +8,8 @@ import type { CoreRuntime } from './createCoreRuntime';
 
 /** Builds the subscription's state, and smart notices, which depend on it. */
 export function createProRuntime(
-  areas: CoreRuntime & Pick<SmartNoticeDependencies, 'connectionService' | 'pairingRegistry'>,
+  areas: CoreRuntime &
+    Pick<SmartNoticeDependencies, 'connectionService' | 'hostService' | 'pairingRegistry'>,
 ) {
   const { credentialService, lifecycle } = areas;
   const entitlementService = createEntitlementService(areas);

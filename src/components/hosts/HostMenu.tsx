@@ -23,8 +23,8 @@ export function HostMenu({ host, isOpen, onClose }: HostMenuProps) {
     hostService.duplicateHost(host, t('common:copyName', { name: host.name })),
   );
   const deletion = useAction(async () => {
-    await hostService.deleteHost(host.id);
     navigation.navigate('Hosts', undefined, { pop: true });
+    await hostService.deleteHost(host.id);
   });
 
   const items: MenuItem[] = [

@@ -1,4 +1,5 @@
 import type { Host } from '../../types/host.types';
+import type { Unsubscribe } from '../../types/subscription.types';
 import { createId } from '../../utils/createId';
 import type { ConnectionService, HostDraft } from '../connections/connection.types';
 import { savePassword } from '../connections/savedPassword';
@@ -6,6 +7,7 @@ import type { CredentialService } from '../credential.service';
 import type { Repository } from '../storage/repository';
 
 type HostSecretKind = 'password' | 'tunnelSecret';
+type DeletionListener = (hostId: string) => Promise<void>;
 
 interface HostServiceDependencies {
   hostRepository: Repository<Host>;
@@ -19,6 +21,8 @@ export interface HostService {
   readSecrets: (hostId: string) => Promise<Pick<HostDraft, HostSecretKind>>;
   duplicateHost: (host: Host, name: string) => Promise<void>;
   deleteHost: (hostId: string) => Promise<void>;
+  /** `deleteHost` waits for `listener`, which can still connect to the host. */
+  onBeforeDelete: (listener: DeletionListener) => Unsubscribe;
   forgetPassword: (hostId: string) => Promise<void>;
 }
 
@@ -27,6 +31,8 @@ export function createHostService({
   credentialService,
   connectionService,
 }: HostServiceDependencies): HostService {
+  const deletionListeners = new Set<DeletionListener>();
+
   async function readSecrets(hostId: string) {
     const host = hostRepository.findById(hostId);
     const tunnelCredential = credentialService.findCredential('tunnelSecret', hostId);
@@ -88,10 +94,15 @@ export function createHostService({
       });
     },
     async deleteHost(hostId) {
+      await Promise.all([...deletionListeners].map((listener) => listener(hostId)));
       await removeSecret(hostId, 'password');
       await removeSecret(hostId, 'tunnelSecret');
       await hostRepository.removeRecord(hostId);
       await connectionService.forgetHost(hostId);
+    },
+    onBeforeDelete(listener) {
+      deletionListeners.add(listener);
+      return () => deletionListeners.delete(listener);
     },
     forgetPassword: (hostId) => removeSecret(hostId, 'password'),
   };

@@ -1,11 +1,13 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { Mutex } from 'es-toolkit';
 import * as z from 'zod';
 import type { SmartNotices } from '../../protocols/envelope/helperApi';
 import type { AppError } from '../../utils/appError';
 import { hasErrorCode, toAppError } from '../../utils/appError';
 import { coalesceRuns } from '../../utils/coalesceRuns';
 import { encodeUtf8 } from '../../utils/encoding';
+import { runExclusive } from '../../utils/runExclusive';
 import { isRetryableConnectError } from '../connections/connectErrors';
 import type { Repository } from '../storage/repository';
 
@@ -25,20 +27,25 @@ interface ComputerSyncOptions {
   /** Resolves with `undefined` if smart notices have to be off on this computer. */
   readConfiguration: () => Promise<SmartNotices | undefined>;
   requireHostId: () => string;
+  /** Changes after the relay lost the pairing, which makes the host helper erase the key. */
+  getRelayDeviceId: () => string | undefined;
   sendConfiguration: (hostId: string, configuration: SmartNotices | undefined) => Promise<void>;
   onChange: () => void;
 }
 
 export type ComputerSync = ReturnType<typeof createComputerSync>;
 
-function getDigest(configuration: SmartNotices | undefined): string {
-  return configuration ? bytesToHex(sha256(encodeUtf8(JSON.stringify(configuration)))) : OFF_DIGEST;
+function getDigest(configuration: SmartNotices | undefined, relayDeviceId?: string): string {
+  const text = JSON.stringify([configuration, relayDeviceId]);
+  return configuration ? bytesToHex(sha256(encodeUtf8(text))) : OFF_DIGEST;
 }
 
 /** Brings one computer to the current configuration, and contacts it only if that has changed. */
 export function createComputerSync(options: ComputerSyncOptions) {
   const { pairingId: id, deliveryRepository, readConfiguration, sendConfiguration } = options;
-  const requestSync = coalesceRuns(syncComputer, handleFailure);
+  const mutex = new Mutex();
+  const runSync = () => runExclusive(mutex, syncComputer);
+  const requestSync = coalesceRuns(runSync, handleFailure);
   let status: ComputerStatus = { state: 'off' };
   /** Set while an attempt is unconfirmed, so that only a retry or a new configuration redials. */
   let attemptedDigest: string | undefined;
@@ -66,6 +73,7 @@ export function createComputerSync(options: ComputerSyncOptions) {
   async function deliverConfiguration(
     hostId: string,
     configuration: SmartNotices | undefined,
+    digest: string,
   ): Promise<void> {
     // The computer may apply a request whose response is lost.
     await deliveryRepository.saveRecord({ id, hostId, digest: UNKNOWN_DIGEST });
@@ -76,13 +84,13 @@ export function createComputerSync(options: ComputerSyncOptions) {
       }
     });
     await (configuration
-      ? deliveryRepository.updateRecord(id, { digest: getDigest(configuration) })
+      ? deliveryRepository.updateRecord(id, { digest })
       : deliveryRepository.removeRecord(id));
   }
 
   async function syncComputer(): Promise<void> {
     const configuration = await readConfiguration();
-    const digest = getDigest(configuration);
+    const digest = getDigest(configuration, options.getRelayDeviceId());
     if (isDisposed || digest === attemptedDigest) {
       return;
     }
@@ -90,7 +98,7 @@ export function createComputerSync(options: ComputerSyncOptions) {
       const hostId = options.requireHostId();
       attemptedDigest = digest;
       setStatus({ state: 'updating' });
-      await deliverConfiguration(hostId, configuration);
+      await deliverConfiguration(hostId, configuration, digest);
     }
     attemptedDigest = undefined;
     setStatus({ state: configuration ? 'on' : 'off' });
@@ -100,6 +108,11 @@ export function createComputerSync(options: ComputerSyncOptions) {
     getStatus: () => status,
     requestSync,
     retrySync,
+    /** Like `retrySync`, and resolves when that attempt has ended. */
+    syncNow: () => {
+      attemptedDigest = undefined;
+      return runSync().catch(handleFailure);
+    },
     /** A refused login is not repeated, because servers ban an address for that. */
     retryIfUnreachable: () => {
       if (status.state === 'failed' && isRetryableConnectError(status.error)) {

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { createNanoEvents } from 'nanoevents';
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 import { buildExpiredEntitlement, buildProEntitlement } from '../../../test/fakes/fakeEntitlements';
@@ -7,8 +8,10 @@ import { createProRuntime } from '../../runtime/createProRuntime';
 import { AppError } from '../../utils/appError';
 import { createId } from '../../utils/createId';
 import { decodeUtf8, encodeUtf8 } from '../../utils/encoding';
+import { createHostService } from '../hosts/host.service';
 import { createPairingRegistry } from '../pairing/pairingRegistry';
 import { RETRY_INTERVAL_MS } from './computerSync';
+import { ERASE_TIMEOUT_MS } from './smartNotice.service';
 
 const PROVIDER = { baseUrl: 'https://models.test/v1', model: 'small', apiKey: 'sk-secret' };
 const HELPER_RESPONSE = encodeUtf8(
@@ -23,6 +26,7 @@ function getRemoteHost(hostId) {
   return {
     async runCommand(_command, { stdin }) {
       computer.attemptCount += 1;
+      await computer.connecting;
       if (computer.errorCode) {
         throw new AppError(computer.errorCode, 'test');
       }
@@ -39,14 +43,17 @@ async function startPhone(adapters = createFakeAdapters()) {
   const statusByHostId = new Map();
   const connectionService = {
     getRemoteHost,
+    forgetHost: (hostId) => computersByHostId.delete(hostId),
     getStatusByHostId: () => new Map(statusByHostId),
     onChange: (listener) => events.on('change', listener),
   };
-  const pro = createProRuntime({ ...core, pairingRegistry, connectionService });
+  const hostService = createHostService({ ...core, connectionService });
+  const pro = createProRuntime({ ...core, hostService, pairingRegistry, connectionService });
   await core.lifecycle.startRuntime();
 
   return {
     ...core,
+    hostService,
     pairingRegistry,
     getState: ({ pairingId }) =>
       pro.smartNoticeStore.getState().statusByPairingId.get(pairingId).state,
@@ -169,6 +176,34 @@ it('erases the key from a computer whose pairing was deleted on the phone', asyn
   await flushPromises();
 
   expect(computer.configuration).toBeUndefined();
+});
+
+it('erases the key from the computer before its host is deleted', async () => {
+  const { phone, computer } = await startEnabledPhone();
+
+  await phone.hostService.deleteHost(computer.hostId);
+
+  expect(computer.configuration).toBeUndefined();
+});
+
+it('deletes a host whose computer does not respond', async () => {
+  const { phone, computer } = await startEnabledPhone();
+  computer.connecting = new Promise(noop);
+
+  const deletion = phone.hostService.deleteHost(computer.hostId);
+  await jest.advanceTimersByTimeAsync(ERASE_TIMEOUT_MS);
+
+  await expect(deletion).resolves.toBeUndefined();
+});
+
+it('sends the key again after the relay lost the pairing', async () => {
+  const { phone, computer } = await startEnabledPhone();
+  computer.configuration = undefined;
+
+  await phone.pairingRegistry.updatePairing(computer.pairingId, { relayDeviceId: createId() });
+  await flushPromises();
+
+  expect(computer.configuration).toMatchObject(PROVIDER);
 });
 
 it('erases a configuration whose confirmation was lost', async () => {

@@ -1,3 +1,4 @@
+import { noop, withTimeout } from 'es-toolkit';
 import type { i18n as I18n } from 'i18next';
 import { createNanoEvents } from 'nanoevents';
 import type { PlatformAdapters } from '../../platform/platformAdapters.types';
@@ -10,6 +11,7 @@ import type { ConnectionService } from '../connections/connection.types';
 import { watchNewConnections } from '../connections/watchNewConnections';
 import type { CredentialService } from '../credential.service';
 import type { EntitlementService } from '../entitlements/entitlement.service';
+import type { HostService } from '../hosts/host.service';
 import { callHelper } from '../pairing/helperClient';
 import type { PairingRegistry } from '../pairing/pairingRegistry';
 import type { ProviderService } from '../provider.service';
@@ -17,6 +19,9 @@ import type { SettingsService } from '../settings.service';
 import type { Database } from '../storage/database';
 import type { ComputerStatus, ComputerSync } from './computerSync';
 import { createComputerSync, deliverySchema } from './computerSync';
+
+/** How long the deletion of a host waits for its computer to erase the key. */
+export const ERASE_TIMEOUT_MS = 4_000;
 
 export interface SmartNoticeService {
   getStatusByPairingId: () => ReadonlyMap<string, ComputerStatus>;
@@ -34,6 +39,7 @@ export interface SmartNoticeDependencies {
   settingsService: SettingsService;
   credentialService: CredentialService;
   connectionService: ConnectionService;
+  hostService: Pick<HostService, 'onBeforeDelete'>;
   pairingRegistry: PairingRegistry;
   entitlementService: EntitlementService;
   noticeProviderService: ProviderService;
@@ -80,12 +86,19 @@ export function createSmartNoticeService(
     return hostId;
   }
 
+  function wasHostDeleted(pairingId: string): boolean {
+    const hasHost = pairingRegistry.findPairing(pairingId)?.hostId !== undefined;
+    return !hasHost && deliveryRepository.findById(pairingId) !== undefined;
+  }
+
   function createSync(pairingId: string): ComputerSync {
     return createComputerSync({
       pairingId,
       deliveryRepository,
-      readConfiguration: () => readConfiguration(dependencies, pairingId),
+      readConfiguration: async () =>
+        wasHostDeleted(pairingId) ? undefined : readConfiguration(dependencies, pairingId),
       requireHostId: () => requireHostId(pairingId),
+      getRelayDeviceId: () => pairingRegistry.findPairing(pairingId)?.relayDeviceId,
       async sendConfiguration(hostId, smartNotices) {
         const { runCommand } = connectionService.getRemoteHost(hostId, { canPrompt: false });
         const request = { method: 'configureSmartNotices', pairingId, smartNotices } as const;
@@ -115,6 +128,16 @@ export function createSmartNoticeService(
     }
   }
 
+  /** Without its host, the app could never again turn a computer's smart notices off. */
+  async function eraseKeyFromHost(hostId: string): Promise<void> {
+    for (const [pairingId, sync] of syncsByPairingId) {
+      if (findHostId(pairingId) === hostId) {
+        await pairingRegistry.updatePairing(pairingId, { hostId: undefined });
+        await withTimeout(sync.syncNow, ERASE_TIMEOUT_MS).catch(noop);
+      }
+    }
+  }
+
   return {
     getStatusByPairingId: () =>
       new Map([...syncsByPairingId].map(([pairingId, sync]) => [pairingId, sync.getStatus()])),
@@ -131,6 +154,7 @@ export function createSmartNoticeService(
         adapters.network.onChange(retryUnreachableComputers),
         adapters.appState.onChange(retryUnreachableComputers),
         watchNewConnections(connectionService, retryHost),
+        dependencies.hostService.onBeforeDelete(eraseKeyFromHost),
         () => syncsByPairingId.forEach((sync) => sync.dispose()),
       ]);
     },
