@@ -2,7 +2,7 @@ import { attempt } from 'es-toolkit';
 import { isKeyAuthorized, removeAuthorizedKey } from '../devices/authorizedKeys';
 import { findConnectionPids } from '../devices/connectionProcesses';
 import type { Device } from '../devices/deviceStore';
-import { listDevices } from '../devices/deviceStore';
+import { listDevices, listSshPublicKeys } from '../devices/deviceStore';
 import { deleteRelayPairing, unpairDevice } from '../devices/pairing';
 import type { AskConfirmation } from './prompt';
 import { runWithPrompt } from './prompt';
@@ -20,22 +20,31 @@ function selectDevice(idOrName: string): Device {
   return device;
 }
 
-async function offerKeyRemoval(
-  { sshPublicKey }: Device,
-  askConfirmation: AskConfirmation,
-): Promise<void> {
-  if (!sshPublicKey || !isKeyAuthorized(sshPublicKey)) {
+async function offerKeyRemoval(device: Device, askConfirmation: AskConfirmation): Promise<void> {
+  const publicKeys = listSshPublicKeys(device).filter(isKeyAuthorized);
+  const keyDescription = publicKeys.length === 1 ? 'key' : `${publicKeys.length} keys`;
+  if (publicKeys.length === 0) {
     console.log(
       'No SSH key of this phone is known. Check ~/.ssh/authorized_keys, and change the password if it had one.',
     );
   } else if (
     await askConfirmation(
-      'Remove its key from ~/.ssh/authorized_keys? Other devices with the same key lose access too.',
+      `Remove its ${keyDescription} from ~/.ssh/authorized_keys? Other devices with the same key lose access too.`,
     )
   ) {
-    removeAuthorizedKey(sshPublicKey);
-    console.log('Removed its key.');
+    publicKeys.forEach(removeAuthorizedKey);
+    console.log(`Removed its ${keyDescription}.`);
   }
+}
+
+/** Returns false if `pid` belongs to another user. A process that has already exited is no error. */
+function endProcess(pid: number): boolean {
+  const [error] = attempt(() => {
+    process.kill(pid, 'SIGTERM');
+    // An interactive shell ignores SIGTERM.
+    process.kill(pid, 'SIGHUP');
+  });
+  return !(error instanceof Error && 'code' in error && error.code === 'EPERM');
 }
 
 async function offerDisconnection(
@@ -45,11 +54,12 @@ async function offerDisconnection(
   if (!clientId || findConnectionPids(clientId).length === 0) {
     console.log('Found no open sessions of this phone.');
   } else if (await askConfirmation('End its open sessions? Multiplexer sessions keep running.')) {
-    // Listed again because the prompt may have been open for long. A process can still exit first.
-    for (const pid of findConnectionPids(clientId)) {
-      attempt(() => process.kill(pid));
-    }
+    // Listed again because the prompt may have been open for long.
+    const remainingPids = findConnectionPids(clientId).filter((pid) => !endProcess(pid));
     console.log('Ended its sessions.');
+    if (remainingPids.length > 0) {
+      console.log(`It is still logged in. To end that, run: sudo kill ${remainingPids.join(' ')}`);
+    }
   }
 }
 

@@ -1,3 +1,4 @@
+import { compact, uniq } from 'es-toolkit';
 import * as z from 'zod';
 import {
   deviceRegistrationSchema,
@@ -16,11 +17,17 @@ const deviceSchema = deviceRegistrationSchema.extend({
   pairingId: z.string(),
   pairedAt: z.iso.datetime(),
   smartNotices: smartNoticesSchema.optional(),
+  /** The values that `sshPublicKey` has had. The phone may still hold those keys. */
+  previousSshPublicKeys: z.array(z.string()).optional(),
 });
 const configSchema = z.object({ devices: z.array(deviceSchema) });
 
 /** A paired phone. */
 export type Device = z.infer<typeof deviceSchema>;
+
+export function listSshPublicKeys({ previousSshPublicKeys = [], sshPublicKey }: Device): string[] {
+  return uniq(compact([...previousSshPublicKeys, sshPublicKey]));
+}
 
 /** Reads the file on every call, so that a revocation by another process applies at once. */
 export function listDevices(): Device[] {

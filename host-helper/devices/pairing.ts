@@ -10,14 +10,25 @@ import { HOME_DIRECTORY } from '../paths';
 import { createRelayClient } from '../relay/relayClient';
 import { buildEvent } from '../requests/buildEvent';
 import type { Device } from './deviceStore';
-import { findDevice, listDevices, requireDevice, updateDevices } from './deviceStore';
+import {
+  findDevice,
+  listDevices,
+  listSshPublicKeys,
+  requireDevice,
+  updateDevices,
+} from './deviceStore';
+
+function applyChanges(device: Device, changes: Partial<Device>): Device {
+  return { ...device, ...changes, previousSshPublicKeys: listSshPublicKeys(device) };
+}
 
 /** Adds the phone, or updates the given fields if its secret is already paired. */
 export async function pairDevice(registration: DeviceRegistration): Promise<void> {
   const { pairingId } = derivePairingKeys(registration.pairingSecret);
+  const newDevice = { pairingId, pairedAt: new Date().toISOString(), ...registration };
   await updateDevices((devices) => [
     ...devices.filter((device) => device.pairingId !== pairingId),
-    { pairingId, pairedAt: new Date().toISOString(), ...findDevice(pairingId), ...registration },
+    applyChanges(findDevice(pairingId) ?? newDevice, registration),
   ]);
   installLauncher();
 }
@@ -38,7 +49,9 @@ export async function deleteRelayPairing(registration: DeviceRegistration): Prom
 export async function updateDevice(pairingId: string, changes: Partial<Device>): Promise<void> {
   requireDevice(pairingId);
   await updateDevices((devices) =>
-    devices.map((device) => (device.pairingId === pairingId ? { ...device, ...changes } : device)),
+    devices.map((device) =>
+      device.pairingId === pairingId ? applyChanges(device, changes) : device,
+    ),
   );
 }
 

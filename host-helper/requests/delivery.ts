@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, once } from 'es-toolkit';
 import { openDecision, sealEvent, sealOutcome } from '../../src/protocols/envelope/envelope';
 import { derivePairingKeys } from '../../src/protocols/envelope/pairingKeys';
 import type { AgentEvent, Answer, Outcome } from '../../src/protocols/envelope/payloads';
@@ -53,14 +53,16 @@ export type Delivery = ReturnType<typeof createDelivery>;
 export function createDelivery(device: Device, itemId: string, event: AgentEvent) {
   const kind = getItemKind(event.content);
   const context = { keys: derivePairingKeys(device.pairingSecret), itemId, kind };
-  const sealedEvent = createSmartNotice(device.smartNotices, event).then((notice) =>
-    sealEvent(context, { ...event, notice }),
-  );
+  // Deferred to the first post, so that the provider is called only for a confirmed pairing.
+  const getSealedEvent = once(async () => {
+    const notice = await createSmartNotice(requireDevice(device.pairingId).smartNotices, event);
+    return sealEvent(context, { ...event, notice });
+  });
   let lastPost: Promise<unknown> = Promise.resolve();
   let wasPosted = false;
 
   async function postEvent(relay: RelayClient, signal?: AbortSignal): Promise<void> {
-    const { envelope } = await sealedEvent;
+    const { envelope } = await getSealedEvent();
     signal?.throwIfAborted();
     const ttlSeconds = clamp(Math.ceil(getRemainingMs(event) / 1_000), 1, MAX_TTL_SECONDS);
     lastPost = relay.putEvent(itemId, { kind, envelope, ttlSeconds });
@@ -76,7 +78,7 @@ export function createDelivery(device: Device, itemId: string, event: AgentEvent
       envelope = await relay.pollDecision(itemId, signal);
       requireDevice(device.pairingId);
     }
-    const answer = openDecision(context, (await sealedEvent).requestHash, envelope);
+    const answer = openDecision(context, (await getSealedEvent()).requestHash, envelope);
     if (!isAnswerValid(event, answer)) {
       throw new Error(`action ${answer.action} is not valid for item ${itemId}`);
     }

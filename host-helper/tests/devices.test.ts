@@ -63,27 +63,51 @@ it('removes the hooks only with the last phone', async () => {
   ]);
 });
 
-it('adds a smart notice beside the command', async () => {
-  const { helper, phone } = fixture;
-  const completion = JSON.stringify({ choices: [{ message: { content: 'Deploys the API' } }] });
-  const endpoint = await startRecordingServer((_request, response) => response.end(completion));
-  const smartNotices = {
-    baseUrl: endpoint.url,
-    model: 'small',
-    apiKey: 'key',
-    language: 'en',
-    expiresAt: '2999-01-01T00:00:00.000Z',
-  };
-  await helper.callApi({
-    method: 'configureSmartNotices',
-    pairingId: phone.pairingId,
-    smartNotices,
+describe('smart notices', () => {
+  const API_KEY = 'sk-provider-key';
+  let endpoint;
+
+  beforeEach(async () => {
+    const completion = JSON.stringify({ choices: [{ message: { content: 'Deploys the API' } }] });
+    endpoint = await startRecordingServer((_request, response) => response.end(completion));
+    await fixture.helper.callApi({
+      method: 'configureSmartNotices',
+      pairingId: fixture.phone.pairingId,
+      smartNotices: {
+        baseUrl: endpoint.url,
+        model: 'small',
+        apiKey: API_KEY,
+        language: 'en',
+        expiresAt: '2999-01-01T00:00:00.000Z',
+      },
+    });
+  });
+  afterEach(() => endpoint.stop());
+
+  it('adds one beside the command', async () => {
+    requestApproval();
+
+    const { event } = await fixture.phone.receiveItem();
+
+    expect(event).toMatchObject({ notice: 'Deploys the API', content: { text: './deploy.sh' } });
   });
 
-  requestApproval();
-  const { event } = await phone.receiveItem().finally(endpoint.stop);
+  it('erases the key without using it once the relay no longer has the pairing', async () => {
+    const { helper, phone } = fixture;
+    const firstResult = requestApproval();
+    const item = await phone.receiveItem();
+    await phone.answerItem(item, { action: 'deny' });
+    await Promise.all([firstResult, phone.waitForOutcome(item)]);
+    endpoint.requests.length = 0;
+    await phone.deleteDevice();
 
-  expect(event).toMatchObject({ notice: 'Deploys the API', content: { text: './deploy.sh' } });
+    requestApproval();
+    await waitUntil(
+      async () => !(await helper.readFile('.holdfast/config.json')).includes(API_KEY),
+    );
+
+    expect(endpoint.requests).toEqual([]);
+  });
 });
 
 describe('revoke-device', () => {
@@ -119,6 +143,24 @@ describe('revoke-device', () => {
     await fixture.helper.runCommand(['revoke-device', 'Tablet'], reply);
 
     expect(await fixture.helper.readFile('.ssh/authorized_keys')).toBe(expectedText);
+  });
+
+  it('removes every key that the phone has reported', async () => {
+    const { helper } = fixture;
+    const keyLines = ['first', 'second', 'third'].map((name) => `ssh-ed25519 AAAA${name}\n`);
+    const { pairingId, pairingSecret } = await pairTablet({ sshPublicKey: keyLines[0] });
+    const device = { pairingSecret, relayUrl: fixture.relay.url, deviceName: 'Tablet' };
+    await helper.callApi({ method: 'pair', device: { ...device, sshPublicKey: keyLines[1] } });
+    await helper.callApi({
+      method: 'recordLogin',
+      pairingId,
+      login: { sshPublicKey: keyLines[2] },
+    });
+    await helper.writeFile('.ssh/authorized_keys', keyLines.join('') + OTHER_KEY_LINE);
+
+    await helper.runCommand(['revoke-device', '--yes', 'Tablet']);
+
+    expect(await helper.readFile('.ssh/authorized_keys')).toBe(OTHER_KEY_LINE);
   });
 
   it('refuses a name that two phones have', async () => {

@@ -2,11 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { createPairingSecret } from '../../src/protocols/envelope/pairingKeys';
 import { createHostHelper, type HostHelper } from '../support/createHostHelper';
 import { describeWithPrograms } from '../support/describeWithPrograms';
+import { describeWithPrivateAccounts } from '../support/ssh/describeSshServers';
+import { startDropbearServer } from '../support/ssh/startDropbearServer';
 import { type RecordingServer, startRecordingServer } from '../support/startRecordingServer';
 import { type SshServer, startSshServer } from '../support/startSshServer';
 import { waitUntil } from '../support/waitUntil';
 
-describeWithPrograms('revoke-device', ['sshd', 'ssh', 'mosh-server', 'tmux'], () => {
+const PROGRAM_NAMES = ['ssh', 'mosh-server', 'tmux'];
+
+function declareTests(startServer: () => Promise<SshServer>) {
   const clientId = randomUUID();
   let server: SshServer;
   let helper: HostHelper;
@@ -37,7 +41,7 @@ describeWithPrograms('revoke-device', ['sshd', 'ssh', 'mosh-server', 'tmux'], ()
 
   beforeAll(async () => {
     [server, helper, relay] = await Promise.all([
-      startSshServer(),
+      startServer(),
       createHostHelper(),
       startRecordingServer((_request, response) => response.writeHead(503).end()),
     ]);
@@ -80,4 +84,12 @@ describeWithPrograms('revoke-device', ['sshd', 'ssh', 'mosh-server', 'tmux'], ()
 
     expect((await otherLogin.result).exitCode).toBe(0);
   });
+}
+
+describeWithPrograms('revoke-device on OpenSSH', ['sshd', ...PROGRAM_NAMES], () => {
+  declareTests(startSshServer);
+});
+
+describeWithPrograms('revoke-device on Dropbear', ['dropbear', ...PROGRAM_NAMES], () => {
+  describeWithPrivateAccounts('on a private account', () => declareTests(startDropbearServer));
 });

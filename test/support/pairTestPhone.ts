@@ -67,6 +67,8 @@ export function createTestPhone(relayUrl: string, pairingSecret = createPairingS
         body: { payload },
       }),
 
+    deleteDevice: () => client.DELETE('/devices/{id}', { headers, params: { path: { id } } }),
+
     async getStoredDevice() {
       return (await client.GET('/devices/{id}', { headers, params: { path: { id } } })).data!;
     },
