@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync, utimesSync } from 'node:fs';
 import path from 'node:path';
+import { subHours } from 'date-fns';
 import { MAX_TEXT_BYTES, readFilePreview } from '../../src/services/files/readFilePreview';
 import { listRemoteDirectory } from '../../src/services/files/remoteFiles';
 import { uploadAttachment } from '../../src/services/files/uploadAttachment';
@@ -38,6 +39,20 @@ describeWithPrograms('uploadAttachment', ['sshd'], () => {
     await uploadAttachment(host, buildLocalFile('/../../a.txt', 'second'));
 
     expect(readdirSync(path.join(host.homeDirectory, ATTACHMENT_DIRECTORY))).toHaveLength(2);
+  });
+
+  it.each([
+    ['keeps', 7 * 24 - 1, true],
+    ['removes', 7 * 24 + 1, false],
+  ])('%s an attachment that is %i hours old', async (_title, ageHours, isExpected) => {
+    const host = createTestHost();
+    const oldPath = await uploadAttachment(host, buildLocalFile('old.txt', 'old'));
+    const modifiedAt = subHours(new Date(), ageHours);
+    utimesSync(oldPath, modifiedAt, modifiedAt);
+
+    await uploadAttachment(host, buildLocalFile('new.txt', 'new'));
+
+    expect(existsSync(oldPath)).toBe(isExpected);
   });
 
   it('leaves no partial file after a cancellation', async () => {

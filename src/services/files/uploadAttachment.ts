@@ -8,8 +8,11 @@ import { runWithSftp } from './remoteFiles';
 import { joinPath, toSafeFileName } from './remotePath';
 
 const NAME_PREFIX_BYTES = 4;
-const CREATE_DIRECTORY_SCRIPT = `umask 077
+const MAX_ATTACHMENT_AGE_MINUTES = 7 * 24 * 60;
+/** A failure to remove old attachments does not fail the upload. */
+const PREPARE_DIRECTORY_SCRIPT = `umask 077
 directory=$HOME/.cache/holdfast/attachments
+find "$directory" -maxdepth 1 -type f -mmin +${MAX_ATTACHMENT_AGE_MINUTES} -delete 2>/dev/null
 mkdir -p "$directory" && chmod 700 "$directory" && printf %s "$directory"`;
 
 /** Copies `file` to a directory that only the login can read, and returns its absolute path. */
@@ -19,7 +22,7 @@ export async function uploadAttachment(
   { onProgress, signal }: Pick<UploadOptions, 'onProgress' | 'signal'> = {},
 ): Promise<string> {
   const directory = requireSuccess(
-    await host.runCommand({ script: CREATE_DIRECTORY_SCRIPT }, { signal }),
+    await host.runCommand({ script: PREPARE_DIRECTORY_SCRIPT }, { signal }),
   );
   const prefix = bytesToHex(randomBytes(NAME_PREFIX_BYTES));
   const path = joinPath(directory, `${prefix}-${toSafeFileName(file.name)}`);
