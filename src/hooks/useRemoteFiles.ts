@@ -1,9 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { ConnectionService } from '../services/connections/connection.types';
 import { listRemoteDirectory } from '../services/files/remoteFiles';
-import type { RemoteLocation } from '../services/files/remotePath';
-import { getActivePaneDirectory } from '../services/multiplexers/paneCommands';
-import { requireSuccess } from '../services/remoteCommand/requireSuccess';
+import { readActivePaneLocation } from '../services/multiplexers/paneCommands';
 import type { SessionTarget } from '../types/session.types';
 import { useAppRuntime } from './useAppRuntime';
 
@@ -19,14 +17,10 @@ export function useRemoteLocation(target: SessionTarget) {
 
   return useQuery({
     queryKey: [...getFilesQueryKey(hostId), 'location', multiplexerKind, multiplexerName],
-    async queryFn({ signal }): Promise<RemoteLocation> {
-      const { runCommand } = connectionService.getRemoteHost(hostId);
-      const [directory, homeResult] = await Promise.all([
-        getActivePaneDirectory(runCommand, target, { signal }),
-        runCommand({ script: 'printf %s "$HOME"' }, { signal }),
-      ]);
-      return { directory, homeDirectory: requireSuccess(homeResult) };
-    },
+    queryFn: ({ signal }) =>
+      readActivePaneLocation(connectionService.getRemoteHost(hostId).runCommand, target, {
+        signal,
+      }),
   });
 }
 

@@ -9,6 +9,8 @@ export interface RunCommandOptions {
   timeoutMs?: number;
   /** Output beyond this size rejects with the code `commandOutputTooLarge`. */
   maxOutputBytes?: number;
+  /** Called once with the start of stdout, if stdout grows past `byteCount`. */
+  outputPrefix?: { byteCount: number; onReceive: (stdout: Uint8Array) => void };
   signal?: AbortSignal;
 }
 

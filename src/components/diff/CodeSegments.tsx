@@ -23,16 +23,17 @@ interface CodeSegmentsProps {
 export function CodeSegments({ segments, changeColor }: CodeSegmentsProps) {
   const colors = useColors();
 
-  return segments.map(({ text, tokenKind, isChanged }, index) => (
-    <Text
-      key={index}
-      style={
-        isChanged
-          ? { backgroundColor: changeColor }
-          : tokenKind && { color: colors[TOKEN_COLORS[tokenKind]] }
-      }
-    >
-      <RevealedText text={text} />
-    </Text>
-  ));
+  return segments.map(({ text, tokenKind, isChanged }, index) => {
+    const style = isChanged
+      ? { backgroundColor: changeColor }
+      : tokenKind && { color: colors[TOKEN_COLORS[tokenKind]] };
+    const content = <RevealedText key={index} text={text} />;
+    return style ? (
+      <Text key={index} style={style}>
+        {content}
+      </Text>
+    ) : (
+      content
+    );
+  });
 }

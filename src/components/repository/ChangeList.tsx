@@ -54,6 +54,7 @@ export function ChangeList({ target, changes, refresh }: ChangeListProps) {
             row={row}
             onToggle={() => setExpandedKeys((keys) => xor(keys, [row.key]))}
             onOpenFile={openFile}
+            canQuote={!changes.isPartial}
             onQuote={quoteFiles}
           />
         )}
@@ -63,6 +64,7 @@ export function ChangeList({ target, changes, refresh }: ChangeListProps) {
           variant="secondary"
           icon="message-square"
           label={t('changes.askAgent')}
+          isDisabled={changes.isPartial}
           onPress={quoteExpandedFiles}
         />
       </ScreenFooter>

@@ -14,6 +14,7 @@ interface ChangeRowViewProps {
   row: ChangeRow;
   onToggle: () => void;
   onOpenFile: (file: DiffFile) => void;
+  canQuote: boolean;
   onQuote: (files: DiffFile[]) => void;
 }
 
@@ -22,7 +23,13 @@ function needsViewer({ hunks, change, path }: DiffFile): boolean {
   return hunks.length === 0 && change !== 'deleted' && !path.endsWith('/');
 }
 
-export function ChangeRowView({ row, onToggle, onOpenFile, onQuote }: ChangeRowViewProps) {
+export function ChangeRowView({
+  row,
+  onToggle,
+  onOpenFile,
+  canQuote,
+  onQuote,
+}: ChangeRowViewProps) {
   const { t } = useTranslation('files');
 
   if (row.type === 'group') {
@@ -53,6 +60,7 @@ export function ChangeRowView({ row, onToggle, onOpenFile, onQuote }: ChangeRowV
           size={16}
           color="primary"
           label={t('changes.quoteHunk')}
+          isDisabled={!canQuote}
           onPress={() => onQuote([{ ...file, hunks: [hunk] }])}
         />
       )}

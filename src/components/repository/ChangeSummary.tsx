@@ -6,6 +6,7 @@ import { listChangedFiles } from '../../services/repository/readChanges';
 import { spacing } from '../../theme/tokens';
 import { DiffStats } from '../diff/DiffStats';
 import { AppText } from '../ui/AppText';
+import { Spinner } from '../ui/Spinner';
 import { StatusPill } from '../ui/StatusPill';
 
 interface ChangeSummaryProps {
@@ -26,10 +27,14 @@ export function ChangeSummary({ changes }: ChangeSummaryProps) {
           </AppText>
         )}
       </View>
-      <DiffStats
-        addedCount={sumBy(files, (file) => file.addedCount)}
-        removedCount={sumBy(files, (file) => file.removedCount)}
-      />
+      {changes.isPartial ? (
+        <Spinner color="textTertiary" />
+      ) : (
+        <DiffStats
+          addedCount={sumBy(files, (file) => file.addedCount)}
+          removedCount={sumBy(files, (file) => file.removedCount)}
+        />
+      )}
     </View>
   );
 }

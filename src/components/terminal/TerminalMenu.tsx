@@ -1,13 +1,12 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useColors } from '../../hooks/useColors';
 import { useHost } from '../../hooks/useHostStore';
+import { useListedDirectory } from '../../hooks/useSessionListingStore';
 import { radius, spacing } from '../../theme/tokens';
-import type { OpenSession } from '../../types/session.types';
 import { SessionStatusPill } from '../sessions/SessionStatusPill';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -21,18 +20,6 @@ import type { MenuTileOptions } from './useMenuTiles';
 import { useMenuTiles } from './useMenuTiles';
 
 interface TerminalMenuProps extends SheetControlProps, MenuTileOptions {}
-
-function useListedDirectory({ hostId, multiplexerKind, multiplexerName }: OpenSession) {
-  return useStore(
-    useAppRuntime().sessionListingStore,
-    ({ listingsByHostId }) =>
-      listingsByHostId
-        .get(hostId)
-        ?.sessions.find(
-          (remote) => remote.multiplexerKind === multiplexerKind && remote.name === multiplexerName,
-        )?.directory,
-  );
-}
 
 export function TerminalMenu({ isOpen, onClose, ...tileOptions }: TerminalMenuProps) {
   const { session } = tileOptions;

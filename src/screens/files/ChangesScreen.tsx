@@ -1,4 +1,3 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,43 +9,21 @@ import { QueryPlaceholder } from '../../components/repository/QueryPlaceholder';
 import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { IconButton } from '../../components/ui/IconButton';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { useAction } from '../../hooks/useAction';
-import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useContentStyle } from '../../hooks/useContentStyle';
-import { getFilesQueryKey, useRemoteLocation } from '../../hooks/useRemoteFiles';
-import { listChangedFiles, readChanges } from '../../services/repository/readChanges';
+import { useRepositoryChanges } from '../../hooks/useRepositoryChanges';
+import { listChangedFiles } from '../../services/repository/readChanges';
 import { spacing } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/navigation.types';
-import type { SessionTarget } from '../../types/session.types';
 import { abbreviatePath } from '../../utils/abbreviatePath';
-
-function useRepository(target: SessionTarget) {
-  const { connectionService } = useAppRuntime();
-  const queryClient = useQueryClient();
-  const filesQueryKey = getFilesQueryKey(target.hostId);
-  const { data: location, error: locationError } = useRemoteLocation(target);
-  const { data: changes, error } = useQuery({
-    queryKey: [...filesQueryKey, 'changes', location?.directory],
-    queryFn: location
-      ? ({ signal }) =>
-          readChanges(
-            connectionService.getRemoteHost(target.hostId).runCommand,
-            location.directory,
-            signal,
-          )
-      : skipToken,
-  });
-  const refresh = useAction(() => queryClient.invalidateQueries({ queryKey: filesQueryKey }));
-  return { location, changes, error: locationError ?? error, refresh };
-}
 
 export function ChangesScreen({ navigation, route }: ScreenProps<'Changes'>) {
   const { target } = route.params;
   const { t } = useTranslation('files');
   const { paddingHorizontal } = useContentStyle();
   const [tab, setTab] = useState<'changes' | 'files'>('changes');
-  const { location, changes, error, refresh } = useRepository(target);
+  const { location, changes, error, refresh } = useRepositoryChanges(target);
   const total = changes ? listChangedFiles(changes).length : 0;
+  const hasTotal = total > 0 && !changes?.isPartial;
   const title = t(tab === 'changes' ? 'changes.title' : 'changes.filesTab');
   const path = location ? abbreviatePath(location.directory, location.homeDirectory) : '…';
 
@@ -72,7 +49,7 @@ export function ChangesScreen({ navigation, route }: ScreenProps<'Changes'>) {
         <FileTree key={directory} hostId={target.hostId} directory={directory} refresh={refresh} />
       );
     }
-    if (changes === undefined) {
+    if (changes === undefined || (changes?.isPartial && total === 0)) {
       return <QueryPlaceholder error={error} retry={refresh} />;
     }
     if (changes === null || total === 0) {
@@ -91,7 +68,7 @@ export function ChangesScreen({ navigation, route }: ScreenProps<'Changes'>) {
           options={[
             {
               value: 'changes',
-              label: total > 0 ? t('changes.tabWithTotal', { total }) : t('changes.title'),
+              label: hasTotal ? t('changes.tabWithTotal', { total }) : t('changes.title'),
             },
             { value: 'files', label: t('changes.filesTab') },
           ]}

@@ -6,10 +6,11 @@ function getMaxLineNumber({ hunks }: DiffFile): number {
   return lines.reduce((maximum, { lineNumber = 0 }) => Math.max(maximum, lineNumber), 0);
 }
 
-function buildFileRows(file: DiffFile, fileIndex: number, isCollapsed: boolean): DiffRow[] {
+/** Returns the header row of `file`, and then its hunks unless it is collapsed. */
+export function buildFileRows(file: DiffFile, fileKey: string, isCollapsed: boolean): DiffRow[] {
   const maxLineNumber = getMaxLineNumber(file);
   const rows: DiffRow[] = [];
-  const getNextKey = () => `${fileIndex}/${rows.length}`;
+  const getNextKey = () => `${rows.length}/${fileKey}`;
 
   rows.push({ type: 'file', key: getNextKey(), file, isCollapsed, isLast: false });
   for (const hunk of isCollapsed ? [] : file.hunks) {
@@ -28,6 +29,6 @@ export function buildDiffRows(
 ): DiffRow[] {
   const collapsedPathSet = new Set(collapsedPaths);
   return files.flatMap((file, index) =>
-    buildFileRows(file, index, collapsedPathSet.has(file.path)),
+    buildFileRows(file, String(index), collapsedPathSet.has(file.path)),
   );
 }

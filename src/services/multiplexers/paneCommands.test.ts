@@ -1,7 +1,7 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createLocalRunCommand } from '../../../test/support/createLocalRunCommand';
 import { waitUntil } from '../../../test/support/waitUntil';
-import { capturePanes, getActivePaneDirectory, listPanes } from './paneCommands';
+import { capturePanes, listPanes, readActivePaneLocation } from './paneCommands';
 import { submitPaneText } from './paneInput';
 
 /** Neither program is packaged in these versions. Both scripts follow their documentation. */
@@ -66,15 +66,17 @@ describe('tmux', () => {
   });
 
   it('resolves the absolute directory of the active pane', async () => {
-    expect(await getActivePaneDirectory(shell.runCommand, target)).toBe(
-      `${shell.homeDirectory}/my $& api`,
-    );
+    const { directory } = await readActivePaneLocation(shell.runCommand, target);
+
+    expect(directory).toBe(`${shell.homeDirectory}/my $& api`);
   });
 
   it('resolves the home directory for a plain shell', async () => {
-    expect(
-      await getActivePaneDirectory(shell.runCommand, { hostId: 'host', multiplexerName: '' }),
-    ).toBe(shell.homeDirectory);
+    const plainShell = { hostId: 'host', multiplexerName: '' };
+
+    const { directory } = await readActivePaneLocation(shell.runCommand, plainShell);
+
+    expect(directory).toBe(shell.homeDirectory);
   });
 });
 

@@ -2,6 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 import type { RunCommand, RunCommandOptions } from '../../protocols/remoteCommand.types';
 import { multiplexerKindSchema } from '../../types/host.types';
 import type { SessionTarget } from '../../types/session.types';
+import type { RemoteLocation } from '../files/remotePath';
 import { requireSuccess } from '../remoteCommand/requireSuccess';
 import { buildListScript, listMultiplexers } from './listMultiplexers';
 import { buildFindScript } from './multiplexerCommands';
@@ -47,18 +48,18 @@ while [ $# -gt 0 ]; do "capture_$1" "$2" "$3" ${historyLineCount}; printf '\\000
   return requireSuccess(await runCommand({ script, args }, options)).split('\0', panes.length);
 }
 
-/** Resolves with an absolute path: the home directory if no multiplexer reports another. */
-export async function getActivePaneDirectory(
+/** `directory` is the home directory if no multiplexer reports another. */
+export async function readActivePaneLocation(
   runCommand: RunCommand,
   { multiplexerKind, multiplexerName }: SessionTarget,
   options?: RunCommandOptions,
-): Promise<string> {
-  const [homeResult, { sessions }] = await Promise.all([
-    runCommand({ script: 'printf %s "$HOME"' }, options),
+): Promise<RemoteLocation> {
+  const [homeDirectory, { sessions }] = await Promise.all([
+    runCommand({ script: 'printf %s "$HOME"' }, options).then(requireSuccess),
     listMultiplexers(runCommand, options),
   ]);
   const directory = sessions.find(
     (session) => session.multiplexerKind === multiplexerKind && session.name === multiplexerName,
   )?.directory;
-  return (directory ?? '~').replace(/^~/, () => requireSuccess(homeResult));
+  return { directory: (directory ?? '~').replace(/^~/, () => homeDirectory), homeDirectory };
 }

@@ -36,6 +36,7 @@ export function createRunCommand(openSession: SshConnection['openSession']): Run
       let channel: SshChannel | undefined;
       let timer: ReturnType<typeof setTimeout> | undefined;
       let isSettled = false;
+      let { outputPrefix } = options;
 
       function releaseResources(): void {
         isSettled = true;
@@ -58,6 +59,9 @@ export function createRunCommand(openSession: SshConnection['openSession']): Run
         if (stdout.hasOverflowed()) {
           const message = `stdout exceeds maxOutputBytes ${maxOutputBytes}`;
           rejectCommand(new AppError('commandOutputTooLarge', message));
+        } else if (outputPrefix && stdout.getByteCount() > outputPrefix.byteCount) {
+          Promise.resolve(stdout.getOutput()).then(outputPrefix.onReceive).catch(rejectCommand);
+          outputPrefix = undefined;
         }
       }
 

@@ -33,6 +33,7 @@ export function createOutputCollector(maxBytes: number) {
 
   return {
     hasSeenMarker,
+    getByteCount: () => byteCount,
     hasOverflowed: () => byteCount > maxBytes,
     /** The end of what the login shell printed before the marker. */
     getPreamble: () => preamble,

@@ -1,4 +1,4 @@
-import { buildDiffRows } from '../diff/buildDiffRows';
+import { buildFileRows } from '../diff/buildDiffRows';
 import type { DiffFile, DiffRow } from '../diff/diff.types';
 import type { ChangeGroup, RepositoryChanges } from './readChanges';
 import { CHANGE_GROUPS } from './readChanges';
@@ -44,10 +44,9 @@ function buildGroupRows(
       const isLast = !isCollapsed(files[index + 1]);
       return [{ type: 'header', key, file, isExpanded: false, isFirst, isLast }];
     }
-    const [, ...codeRows] = buildDiffRows([file]);
     return [
       { type: 'header', key, file, isExpanded: true, isFirst: true, isLast: false },
-      ...codeRows.map((row) => ({ ...row, key: `${row.key}/${key}` })),
+      ...buildFileRows(file, key, false).slice(1),
     ];
   });
 }

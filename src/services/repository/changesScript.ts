@@ -38,7 +38,7 @@ done`;
  * whether a submodule is dirty, git would run that submodule's filters.
  */
 export const CHANGES_SCRIPT = `command -v git >/dev/null || exit ${GIT_MISSING_EXIT_STATUS}
-cd "$1" || exit
+case $1 in '~'*) cd "$HOME\${1#?}" ;; *) cd "$1" ;; esac || exit
 separator=$2
 options='--patch --find-renames --no-ext-diff --no-textconv --no-color --ignore-submodules=dirty
   --diff-filter=u --src-prefix=a/ --dst-prefix=b/'

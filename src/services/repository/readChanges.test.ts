@@ -3,6 +3,7 @@ import {
   FIRST_COMMIT_SCRIPT,
 } from '../../../test/support/files/createTestRepository';
 import { MAX_UNTRACKED_BYTES, MAX_UNTRACKED_FILE_COUNT } from './changesScript';
+import { readChanges } from './readChanges';
 
 function readChangesAfter(script, subdirectory) {
   return createTestRepository(`${FIRST_COMMIT_SCRIPT}; ${script}`).readChanges(subdirectory);
@@ -12,6 +13,31 @@ function listAddedLines(files) {
   const lines = files.flatMap(({ hunks }) => hunks).flatMap((hunk) => hunk.lines);
   return lines.filter(({ kind }) => kind === 'added').map(({ text }) => text);
 }
+
+async function readPartialChangesAfter(script) {
+  const { host, directory } = createTestRepository(`${FIRST_COMMIT_SCRIPT}; ${script}`);
+  const partialChanges = [];
+  await readChanges(host.runCommand, directory, {
+    onPartialChanges: (changes) => partialChanges.push(changes),
+  });
+  return partialChanges;
+}
+
+it('reports the start of a long diff once, before the whole', async () => {
+  const partialChanges = await readPartialChangesAfter('seq 100000 >tracked.txt');
+
+  expect(partialChanges).toMatchObject([{ isPartial: true, unstaged: [{ path: 'tracked.txt' }] }]);
+});
+
+it('reports no partial changes for a short diff', async () => {
+  expect(await readPartialChangesAfter('echo two >tracked.txt')).toEqual([]);
+});
+
+it('reads a directory that starts with ~', async () => {
+  const { host, directory } = createTestRepository(FIRST_COMMIT_SCRIPT);
+
+  expect(await readChanges(host.runCommand, '~/repo')).toMatchObject({ rootDirectory: directory });
+});
 
 it('separates staged, unstaged and untracked changes', async () => {
   const { staged, unstaged, untracked } = await readChangesAfter(

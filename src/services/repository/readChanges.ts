@@ -1,14 +1,18 @@
-import { compact, difference } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import type { RunCommand } from '../../protocols/remoteCommand.types';
 import { AppError } from '../../utils/appError';
 import { createId } from '../../utils/createId';
+import { decodeUtf8 } from '../../utils/encoding';
 import type { DiffFile } from '../diff/diff.types';
 import { parseDiff } from '../diff/parseDiff';
+import { parseDiffPrefix } from '../diff/parseDiffPrefix';
 import { requireSuccess } from '../remoteCommand/requireSuccess';
 import { CHANGES_SCRIPT, GIT_MISSING_EXIT_STATUS } from './changesScript';
 
 const NO_REPOSITORY_PATTERN = /^fatal: (not a git repository|.* must be run in a work tree)/m;
 const UNTRUSTED_PATTERN = /^fatal: (detected dubious ownership|unsafe repository)/m;
+/** Several screens of rows. */
+const PARTIAL_OUTPUT_BYTES = 16_000;
 
 export const CHANGE_GROUPS = ['staged', 'unstaged', 'untracked'] as const;
 
@@ -20,40 +24,55 @@ export interface RepositoryChanges extends Record<ChangeGroup, DiffFile[]> {
   /** The abbreviated commit if HEAD is detached. */
   branch: string;
   hasCommit: boolean;
+  /** Whether these are only the first changes, whose last hunk may be incomplete. */
+  isPartial: boolean;
+}
+
+interface ReadChangesOptions {
+  /** Receives the first changes of a long diff while the rest is still in transit. */
+  onPartialChanges?: (changes: RepositoryChanges) => void;
+  signal?: AbortSignal;
 }
 
 function toFileWithoutContents(path: string): DiffFile {
   return { path, change: 'added', isBinary: false, addedCount: 0, removedCount: 0, hunks: [] };
 }
 
-function parseSections(sections: string[]): RepositoryChanges {
+function parseSections(sections: string[], isPartial: boolean): RepositoryChanges {
+  const parseFiles = isPartial ? parseDiffPrefix : parseDiff;
   const [rootDirectory = '', branch = '', commit = '', ...remainingSections] = sections;
   const [stagedDiff = '', unstagedDiff = '', untrackedDiff = '', pathList = ''] = remainingSections;
-  const untrackedFiles = parseDiff(untrackedDiff);
+  const untrackedFiles = parseFiles(untrackedDiff);
   const unreadPaths = difference(
-    compact(pathList.split('\0')),
+    pathList.split('\0').slice(0, -1),
     untrackedFiles.map(({ path }) => path),
   );
   return {
     rootDirectory,
     branch: branch || commit.slice(0, 7),
     hasCommit: commit !== '',
-    staged: parseDiff(stagedDiff),
-    unstaged: parseDiff(unstagedDiff),
+    isPartial,
+    staged: parseFiles(stagedDiff),
+    unstaged: parseFiles(unstagedDiff),
     untracked: [...untrackedFiles, ...unreadPaths.map(toFileWithoutContents)],
   };
 }
 
-/** Reads the repository that contains `directory`. Resolves with `null` if there is none. */
+/**
+ * Reads the repository that contains `directory`, which is absolute or starts with `~`. Resolves
+ * with `null` if there is none.
+ */
 export async function readChanges(
   runCommand: RunCommand,
   directory: string,
-  signal?: AbortSignal,
+  { onPartialChanges, signal }: ReadChangesOptions = {},
 ): Promise<RepositoryChanges | null> {
   const separator = createId();
+  const onReceive = (stdout: Uint8Array) =>
+    onPartialChanges?.(parseSections(decodeUtf8(stdout).split(separator), true));
   const result = await runCommand(
     { script: CHANGES_SCRIPT, args: [directory, separator] },
-    { signal },
+    { signal, outputPrefix: { byteCount: PARTIAL_OUTPUT_BYTES, onReceive } },
   );
   if (result.exitStatus === GIT_MISSING_EXIT_STATUS) {
     throw new AppError('gitMissing', "git is not on the host's PATH");
@@ -64,7 +83,7 @@ export async function readChanges(
   if (NO_REPOSITORY_PATTERN.test(result.stderr)) {
     return null;
   }
-  return parseSections(requireSuccess(result).split(separator));
+  return parseSections(requireSuccess(result).split(separator), false);
 }
 
 export function listChangedFiles(changes: RepositoryChanges): DiffFile[] {
