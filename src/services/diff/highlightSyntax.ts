@@ -1,12 +1,15 @@
-import { once } from 'es-toolkit';
 import bash from 'refractor/bash';
+import c from 'refractor/c';
 import { refractor } from 'refractor/core';
 import cpp from 'refractor/cpp';
 import css from 'refractor/css';
 import go from 'refractor/go';
 import java from 'refractor/java';
+import javascript from 'refractor/javascript';
 import json from 'refractor/json';
+import jsx from 'refractor/jsx';
 import kotlin from 'refractor/kotlin';
+import markup from 'refractor/markup';
 import python from 'refractor/python';
 import ruby from 'refractor/ruby';
 import rust from 'refractor/rust';
@@ -14,20 +17,24 @@ import sql from 'refractor/sql';
 import swift from 'refractor/swift';
 import toml from 'refractor/toml';
 import tsx from 'refractor/tsx';
+import typescript from 'refractor/typescript';
 import yaml from 'refractor/yaml';
 import type { CodeSegment, TokenKind } from './diff.types';
 
 type SyntaxNode = ReturnType<typeof refractor.highlight>['children'][number];
 
-/** `tsx` brings JavaScript, TypeScript, JSX and markup with it, and `cpp` brings C. */
 const GRAMMARS = [
   bash,
+  c,
   cpp,
   css,
   go,
   java,
+  javascript,
   json,
+  jsx,
   kotlin,
+  markup,
   python,
   ruby,
   rust,
@@ -35,11 +42,12 @@ const GRAMMARS = [
   swift,
   toml,
   tsx,
+  typescript,
   yaml,
 ];
 
 /** The file extensions that are not already a grammar's name or alias. */
-const EXTENSION_ALIASES = {
+const EXTENSION_ALIASES: Partial<Record<string, string[]>> = {
   bash: ['zsh', 'bashrc', 'zshrc'],
   c: ['h'],
   cpp: ['cc', 'hpp'],
@@ -69,11 +77,13 @@ const TOKEN_KINDS = new Map<unknown, TokenKind>([
   ['builtin', 'type'],
 ]);
 
-/** Building the grammars is deferred, to keep it out of the app's launch. */
-const registerGrammars = once(() => {
-  GRAMMARS.forEach((grammar) => refractor.register(grammar));
-  refractor.alias(EXTENSION_ALIASES);
-});
+const GRAMMARS_BY_LANGUAGE = new Map(
+  GRAMMARS.flatMap((grammar) => {
+    const { displayName, aliases } = grammar;
+    const languages = [displayName, ...aliases, ...(EXTENSION_ALIASES[displayName] ?? [])];
+    return languages.map((language) => [language, grammar]);
+  }),
+);
 
 function flattenNode(node: SyntaxNode, parentKind?: TokenKind): CodeSegment[] {
   if (node.type !== 'element') {
@@ -91,13 +101,13 @@ export function getLanguage(filePath: string): string {
 }
 
 /** `language` is a grammar's name or a file extension. An unknown one leaves `text` plain. */
-export function highlightSyntax(text: string, language?: string): CodeSegment[] {
-  if (language === undefined) {
+export function highlightSyntax(text: string, language = ''): CodeSegment[] {
+  const grammar = GRAMMARS_BY_LANGUAGE.get(language);
+  if (!grammar) {
     return [{ text }];
   }
-  registerGrammars();
-  if (!refractor.listLanguages().includes(language)) {
-    return [{ text }];
-  }
-  return refractor.highlight(text, language).children.flatMap((node) => flattenNode(node));
+  // This builds the grammar on its first use only.
+  refractor.register(grammar);
+  const { children } = refractor.highlight(text, grammar.displayName);
+  return children.flatMap((node) => flattenNode(node));
 }
