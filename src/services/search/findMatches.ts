@@ -2,16 +2,6 @@ import type { HostIndex, SearchEntry } from './searchIndex';
 
 const RANKS = { wholeName: 0, namePrefix: 1, insideName: 2, elsewhere: 3 };
 
-/** Returns one empty list for each rank, the best first. */
-function createRankBuckets(): SearchEntry[][] {
-  return Object.values(RANKS).map(() => []);
-}
-
-/** Much faster than `flat`, which copies element by element. */
-function concatenateBuckets(buckets: SearchEntry[][]): SearchEntry[] {
-  return new Array<SearchEntry>().concat(...buckets);
-}
-
 function rankEntry({ foldedName }: SearchEntry, terms: readonly string[]): number {
   let rank = RANKS.elsewhere;
   for (const term of terms) {
@@ -26,22 +16,27 @@ function rankEntry({ foldedName }: SearchEntry, terms: readonly string[]): numbe
   return rank;
 }
 
-function filterEntries(entries: readonly SearchEntry[], terms: readonly string[]) {
-  return terms.reduce(
-    (matches, term) => matches.filter(({ foldedText }) => foldedText.includes(term)),
-    entries,
-  );
+function hasEveryTerm({ foldedText }: SearchEntry, terms: readonly string[]): boolean {
+  return terms.every((term) => foldedText.includes(term));
 }
 
+/** Returns the host's matches as lists indexed by rank. A rank without a match has no list. */
 function matchHost({ hostEntry, sessionEntries }: HostIndex, terms: readonly string[]) {
   const sessionTerms = terms.filter((term) => !hostEntry.foldedName.includes(term));
-  const matches = filterEntries(sessionEntries, sessionTerms);
-  const canListHost = terms.length > 0 || matches.length === 0;
-  const buckets = createRankBuckets();
-  for (const entry of matches.concat(canListHost ? filterEntries([hostEntry], terms) : [])) {
-    buckets[rankEntry(entry, terms)]?.push(entry);
+  const matchesByRank: SearchEntry[][] = [];
+  const addMatch = (entry: SearchEntry) =>
+    (matchesByRank[rankEntry(entry, terms)] ??= []).push(entry);
+
+  for (const entry of sessionEntries) {
+    if (hasEveryTerm(entry, sessionTerms)) {
+      addMatch(entry);
+    }
   }
-  return concatenateBuckets(buckets);
+  const canListHost = terms.length > 0 || sessionEntries.length === 0;
+  if (canListHost && hasEveryTerm(hostEntry, terms)) {
+    addMatch(hostEntry);
+  }
+  return matchesByRank;
 }
 
 /**
@@ -49,12 +44,12 @@ function matchHost({ hostEntry, sessionEntries }: HostIndex, terms: readonly str
  * A host's entries are adjacent. Hosts, and the entries of a host, are ordered by their best match.
  */
 export function findMatches(index: readonly HostIndex[], terms: readonly string[]): SearchEntry[] {
-  const buckets = createRankBuckets();
+  const listsByBestRank = Object.values(RANKS).map((): SearchEntry[][] => []);
   for (const hostIndex of index) {
-    const matches = matchHost(hostIndex, terms);
-    if (matches[0]) {
-      buckets[rankEntry(matches[0], terms)]?.push(...matches);
-    }
+    const matchesByRank = matchHost(hostIndex, terms);
+    const bestRank = matchesByRank.findIndex(Boolean);
+    matchesByRank.forEach((matches) => listsByBestRank[bestRank]?.push(matches));
   }
-  return concatenateBuckets(buckets);
+  // `concat` is much faster than `flat(2)`, which copies element by element.
+  return new Array<SearchEntry>().concat(...listsByBestRank.flat());
 }
