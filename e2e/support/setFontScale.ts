@@ -3,12 +3,32 @@ import type { Page } from '@playwright/test';
 /** The elements that react-native-web renders for `Text` and `TextInput`. */
 const TEXT_SELECTOR = '[dir=auto], input, textarea';
 
+/** react-native-web fixes `fontScale` at 1, so this sets the state of each `useWindowDimensions`. */
+function setWindowFontScale(page: Page, fontScale: number): Promise<void> {
+  return page.locator(TEXT_SELECTOR).evaluateAll(async (elements, requestedScale) => {
+    const ancestors = new Set();
+    for (const element of elements) {
+      let [, fiber] = Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
+      for (; fiber && !ancestors.has(fiber); fiber = fiber.return) {
+        ancestors.add(fiber);
+        for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+          if (hook.memoizedState?.fontScale) {
+            hook.queue?.dispatch({ ...hook.queue.lastRenderedState, fontScale: requestedScale });
+          }
+        }
+      }
+    }
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1_000 }));
+  }, fontScale);
+}
+
 /**
  * Applies the OS's text size to the text that is mounted now. react-native-web drops
  * `allowFontScaling` and `maxFontSizeMultiplier`, so they are read from the React tree.
  */
-export function setFontScale(page: Page, fontScale: number): Promise<void> {
-  return page.locator(TEXT_SELECTOR).evaluateAll((elements, requestedScale) => {
+export async function setFontScale(page: Page, fontScale: number): Promise<void> {
+  await setWindowFontScale(page, fontScale);
+  await page.locator(TEXT_SELECTOR).evaluateAll((elements, requestedScale) => {
     for (const element of elements) {
       let [, fiber] = Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
       let scale = requestedScale;

@@ -11,9 +11,7 @@ export function FieldError({ message }: FieldErrorProps) {
   useAnnouncement(message);
   return (
     <View role="alert" style={styles.row}>
-      <View style={styles.icon}>
-        <Icon name="alert-circle" size={14} color="danger" />
-      </View>
+      <Icon name="alert-circle" size={14} color="danger" />
       <AppText variant="footnote" color="danger" style={styles.message}>
         {message}
       </AppText>
@@ -22,7 +20,6 @@ export function FieldError({ message }: FieldErrorProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
-  icon: { paddingTop: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   message: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -18,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
 
   return (
     <View
@@ -36,7 +38,11 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, options.length === 2 && styles.half]}
+            style={[
+              styles.segment,
+              isLargeText && styles.third,
+              options.length === 2 && styles.half,
+            ]}
           >
             <View style={[styles.fill, isSelected && { backgroundColor: colors.surfaceRaised }]}>
               <AppText
@@ -57,6 +63,7 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1, borderRadius: radius.button },
   segment: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  third: { minWidth: '30%' },
   half: { minWidth: '50%' },
   fill: {
     flexGrow: 1,

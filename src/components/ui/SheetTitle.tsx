@@ -7,10 +7,11 @@ export interface SheetTitleProps {
   title: string;
   isMono?: boolean;
   subtitle?: string;
+  isSubtitleMono?: boolean;
   trailing?: ReactNode;
 }
 
-export function SheetTitle({ title, isMono, subtitle, trailing }: SheetTitleProps) {
+export function SheetTitle({ title, isMono, subtitle, isSubtitleMono, trailing }: SheetTitleProps) {
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
@@ -18,7 +19,7 @@ export function SheetTitle({ title, isMono, subtitle, trailing }: SheetTitleProp
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="footnote" color="textSecondary">
+          <AppText variant="footnote" color="textSecondary" isMono={isSubtitleMono}>
             {subtitle}
           </AppText>
         )}
