@@ -2,8 +2,12 @@ import { describe, expect, it } from 'vitest';
 import { parseConfig } from '../src/config';
 
 describe('parseConfig', () => {
-  it('listens on loopback and trusts no proxy by default', () => {
-    expect(parseConfig({})).toMatchObject({ HOST: '127.0.0.1', TRUSTED_PROXY_COUNT: 0 });
+  it('listens on loopback by default', () => {
+    expect(parseConfig({})).toMatchObject({ HOST: '127.0.0.1' });
+  });
+
+  it('trusts no proxy by default', () => {
+    expect(parseConfig({})).toMatchObject({ TRUSTED_PROXY_COUNT: 0 });
   });
 
   it('treats an empty variable as unset', () => {

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { PlatformAdapters } from '../../src/platform/platformAdapters.types';
 import { AppError } from '../../src/utils/appError';
 import { nodeCryptoProvider } from '../support/nodeCryptoProvider';
@@ -13,7 +14,6 @@ import { createFakeMicrophone, createFakeTranscriber } from './fakeDictation';
 import { createFakeEntitlements } from './fakeEntitlements';
 import { createFakeFilePicker, createFakeFileStore } from './fakeFiles';
 import { createFakeForegroundService } from './fakeForegroundService';
-import { createFakeHardwareKeyboard } from './fakeHardwareKeyboard';
 import { fakeImagePicker } from './fakeImagePicker';
 import {
   createFakeDeviceLock,
@@ -63,7 +63,7 @@ export function createFakeAdapters() {
     telemetry: createFakeTelemetry(),
     entitlements: createFakeEntitlements(),
     haptics: createFakeHaptics(),
-    hardwareKeyboard: createFakeHardwareKeyboard(),
+    hardwareKeyboard: { onKeyCommand: () => noop },
     clipboard: createFakeClipboard(),
     microphone: createFakeMicrophone(),
     deviceTranscriber: createFakeTranscriber(),

@@ -1,6 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import type { KeyboardInteractiveChallenge } from '../../src/protocols/ssh/ssh.types';
-import { CIPHER_ALGORITHMS, MAC_ALGORITHMS } from '../../src/protocols/ssh/transport/packetCiphers';
+import {
+  CIPHER_ALGORITHMS,
+  MAC_ALGORITHMS,
+} from '../../src/protocols/ssh/transport/cipherAlgorithms';
 import { connectToSshServer } from '../support/connectToSshServer';
 import { describeWithPrograms } from '../support/describeWithPrograms';
 import { findProgramPaths } from '../support/findProgram';

@@ -33,8 +33,13 @@ function recordUntilFirstLevel(onLevel = jest.fn()) {
   return nativeMicrophone.recordAudio({ stopSignal: controller.signal, onLevel });
 }
 
-it('resolves with the recording and deletes its file', async () => {
+it('resolves with the recording', async () => {
   expect(await recordUntilFirstLevel()).toBe(AUDIO_BYTES);
+});
+
+it('deletes the file of a finished recording', async () => {
+  await recordUntilFirstLevel();
+
   expect(file.delete).toHaveBeenCalled();
 });
 

@@ -84,7 +84,14 @@ it('resumes after one reply if the previous client crashed with input in flight'
 });
 
 it('never forks the input under loss, duplication, reordering and crashes', () => {
-  const actions = fc.constantFrom('type', 'send', 'deliver', 'reply', 'roundTrip', 'crash');
+  const actions = fc.constantFrom(
+    'typeKey',
+    'sendUpdates',
+    'deliverUpdate',
+    'sendReply',
+    'runRoundTrip',
+    'crashClient',
+  );
   const schedules = fc.array(fc.tuple(actions, fc.nat(7)), { minLength: 100, maxLength: 200 });
 
   fc.assert(
@@ -94,15 +101,16 @@ it('never forks the input under loss, duplication, reordering and crashes', () =
       let client = launchClient(launchIndex, '[');
       let updates: StateUpdate[] = [];
       const steps = {
-        type: (value: number) => client.queueKeystrokes(encodeUtf8(String(value))),
-        send: () => updates.unshift(...client.createStateUpdates()),
-        deliver: (index: number) => updates.slice(index, index + 1).forEach(server.receiveUpdate),
-        roundTrip: () => completeRoundTrip(client),
-        reply() {
+        typeKey: (value: number) => client.queueKeystrokes(encodeUtf8(String(value))),
+        sendUpdates: () => updates.unshift(...client.createStateUpdates()),
+        deliverUpdate: (index: number) =>
+          updates.slice(index, index + 1).forEach(server.receiveUpdate),
+        runRoundTrip: () => completeRoundTrip(client),
+        sendReply() {
           client.acknowledgeState(server.getLatestNumber());
           updates.unshift(client.createAcknowledgementUpdate());
         },
-        crash() {
+        crashClient() {
           client = launchClient(++launchIndex, `[${launchIndex}`);
           updates = [];
         },

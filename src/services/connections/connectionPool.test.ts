@@ -132,13 +132,21 @@ describe('closing', () => {
     await expect(connection.openSubsystem('sftp')).rejects.toMatchObject({ code: 'hostNotFound' });
   });
 
-  it('closes the connection and removes the pin of a forgotten host', async () => {
+  it('closes the connection when the state of its host is removed', async () => {
     const { getConnection, runtime, host, peers } = await startConnectionHarness();
     await getConnection();
 
     await runtime.connectionService.forgetHost(host.id);
 
     expect(peers[0]?.isClosedByClient()).toBe(true);
+  });
+
+  it('removes the pinned key with the state of its host', async () => {
+    const { getConnection, runtime, host } = await startConnectionHarness();
+    await getConnection();
+
+    await runtime.connectionService.forgetHost(host.id);
+
     expect(runtime.knownHostRepository.getAll()).toEqual([]);
   });
 });

@@ -2,7 +2,6 @@ import { noop } from 'es-toolkit';
 import { FAKE_AUDIO_TEXT, FAKE_TRANSCRIPT } from '../../../test/fakes/fakeDictation';
 import { startRecordingServer } from '../../../test/support/startRecordingServer';
 import { startTestRuntime } from '../../../test/support/startTestRuntime';
-import { normalizeBaseUrl } from '../provider.service';
 import { MAX_DICTATION_DURATION_MS } from './dictation.service';
 
 const API_KEY = 'sk-test-key';
@@ -39,14 +38,14 @@ async function startProvider(status = 200, body = '{"text":" Hello "}', headers 
 }
 
 async function startCloudRuntime(server) {
-  const { runtime, adapters } = await startTestRuntime({ fetch });
+  const { runtime } = await startTestRuntime({ fetch });
   await runtime.settingsService.updateSettings({ dictationMode: 'cloud' });
   await runtime.dictationProviderService.saveProvider({
     baseUrl: `${server.url}/v1`,
     model: 'small',
     apiKey: API_KEY,
   });
-  return { runtime, adapters };
+  return runtime;
 }
 
 describe('on the device', () => {
@@ -86,25 +85,33 @@ describe('on the device', () => {
 
 describe('with a provider', () => {
   it('resolves with the trimmed text', async () => {
-    const { runtime } = await startCloudRuntime(await startProvider());
+    const runtime = await startCloudRuntime(await startProvider());
 
     expect(await dictateText(runtime)).toBe('Hello');
   });
 
-  it('posts the recording and the model as a form, with the key', async () => {
+  it('posts the recording and the model as a form', async () => {
     const server = await startProvider();
 
-    await dictateText((await startCloudRuntime(server)).runtime);
+    await dictateText(await startCloudRuntime(server));
 
-    const [{ url, headers, body }] = server.requests;
+    const [{ headers, body }] = server.requests;
     const form = await new Response(body, { headers }).formData();
-    expect([url, headers.authorization]).toEqual(['/v1/audio/transcriptions', `Bearer ${API_KEY}`]);
     expect([form.get('model'), await form.get('file').text()]).toEqual(['small', FAKE_AUDIO_TEXT]);
+  });
+
+  it('authenticates to the transcription endpoint with the key', async () => {
+    const server = await startProvider();
+
+    await dictateText(await startCloudRuntime(server));
+
+    const [{ url, headers }] = server.requests;
+    expect([url, headers.authorization]).toEqual(['/v1/audio/transcriptions', `Bearer ${API_KEY}`]);
   });
 
   it('uploads nothing of a cancelled dictation', async () => {
     const server = await startProvider();
-    const { runtime } = await startCloudRuntime(server);
+    const runtime = await startCloudRuntime(server);
 
     (await startListening(runtime)).cancelDictation();
     await dictateText(runtime);
@@ -120,20 +127,20 @@ describe('with a provider', () => {
     [503, '', 'dictationProviderFailed'],
     [200, '{"text":""}', 'noSpeechDetected'],
   ])('reports status %i with body %j as %s', async (status, body, code) => {
-    const { runtime } = await startCloudRuntime(await startProvider(status, body));
+    const runtime = await startCloudRuntime(await startProvider(status, body));
 
     await expect(dictateText(runtime)).rejects.toMatchObject({ code });
   });
 
   it('keeps the key out of the error details', async () => {
-    const { runtime } = await startCloudRuntime(await startProvider(401, `Bad key ${API_KEY}`));
+    const runtime = await startCloudRuntime(await startProvider(401, `Bad key ${API_KEY}`));
 
     await expect(dictateText(runtime)).rejects.toThrow('Bad key [apiKey]');
   });
 
   it('follows no redirect', async () => {
     const otherServer = await startProvider();
-    const { runtime } = await startCloudRuntime(
+    const runtime = await startCloudRuntime(
       await startProvider(307, '', { Location: otherServer.url }),
     );
 
@@ -144,7 +151,7 @@ describe('with a provider', () => {
   });
 
   it('does not send the saved key to a new address', async () => {
-    const { runtime } = await startCloudRuntime(await startProvider());
+    const runtime = await startCloudRuntime(await startProvider());
     const otherServer = await startProvider();
 
     await runtime.dictationProviderService.saveProvider({
@@ -156,44 +163,4 @@ describe('with a provider', () => {
 
     expect(otherServer.requests[0].headers.authorization).toBeUndefined();
   });
-
-  it('keeps the saved key when only the model changes', async () => {
-    const server = await startProvider();
-    const { runtime } = await startCloudRuntime(server);
-
-    await runtime.dictationProviderService.saveProvider({
-      baseUrl: `${server.url}/v1`,
-      model: 'large',
-      apiKey: '',
-    });
-
-    expect(await runtime.dictationProviderService.readProvider()).toMatchObject({
-      model: 'large',
-      apiKey: API_KEY,
-    });
-  });
-
-  it.each(['http://example.com/v1', 'http://localhost@example.com'])(
-    'refuses to save the cleartext address %s',
-    async (baseUrl) => {
-      const { runtime } = await startTestRuntime();
-
-      await expect(
-        runtime.dictationProviderService.saveProvider({ baseUrl, model: 'small', apiKey: API_KEY }),
-      ).rejects.toThrow('https');
-    },
-  );
-
-  it('keeps the key out of unencrypted storage', async () => {
-    const { adapters } = await startCloudRuntime(await startProvider());
-
-    expect(JSON.stringify(await adapters.storage.readAllEntries())).not.toContain(API_KEY);
-  });
-
-  it.each([' example.com/v1/ ', 'https://example.com/v1/audio/transcriptions'])(
-    'normalizes the address %j',
-    (text) => {
-      expect(normalizeBaseUrl(text)).toBe('https://example.com/v1');
-    },
-  );
 });

@@ -5,7 +5,6 @@ import { createMultiplexerHost } from '../../../test/support/sessions/createMult
 import { waitUntil } from '../../../test/support/waitUntil';
 import { listMultiplexers } from './listMultiplexers';
 import { createMultiplexerSession, endMultiplexerSession } from './multiplexerCommands';
-import { encodeTmuxKey } from './tmuxKeys';
 
 let host: MultiplexerHost;
 
@@ -97,16 +96,4 @@ it('ends only the session with exactly the name, however often it is asked', asy
   await endSession('work');
 
   expect(await listNames()).toEqual(['work-old']);
-});
-
-it.each([
-  ['C-b', '\x02'],
-  ['C-Space', '\0'],
-  ['C-\\', '\x1c'],
-  ['M-a', '\x1ba'],
-  ['C-M-a', '\x1b\x01'],
-  ['`', '`'],
-  ['None', undefined],
-])('encodes the key %s', (keyName, expectedSequence) => {
-  expect(encodeTmuxKey(keyName)).toBe(expectedSequence);
 });

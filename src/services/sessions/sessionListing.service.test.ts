@@ -45,12 +45,21 @@ describe('the cached listing', () => {
     expect(runCommand).toHaveBeenCalledTimes(1);
   });
 
-  it('follows created and ended sessions without a refresh', async () => {
+  it('gains a created session without a refresh', async () => {
     const { service, hostId, getCachedNames } = await startListing();
     await service.refreshListing(hostId);
 
+    await service.createRemoteSession(hostId, 'tmux', 'web');
+
+    expect(getCachedNames()).toEqual(['web']);
+  });
+
+  it('loses an ended session without a refresh', async () => {
+    const { service, hostId, getCachedNames } = await startListing();
+    await service.refreshListing(hostId);
     const target = await service.createRemoteSession(hostId, 'tmux', 'api');
     await service.createRemoteSession(hostId, 'tmux', 'web');
+
     await service.endRemoteSession(target);
 
     expect(getCachedNames()).toEqual(['web']);

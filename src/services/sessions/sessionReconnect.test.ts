@@ -189,13 +189,21 @@ it('tries a refused login again when the user asks', async () => {
   expect(app.getSession().state).toBe('live');
 });
 
-it('attaches through the startup command, and replays no key typed during the outage', async () => {
+it('reattaches through the startup command', async () => {
+  const app = await startOutage('pending');
+
+  app.completeDial();
+  await flushPromises();
+
+  expect(app.getTerminal(1).options.commandLine).toContain('tmux -u attach');
+});
+
+it('replays no key typed during the outage', async () => {
   const app = await startOutage('pending');
 
   app.sessionService.writeInput(app.getSession().id, encodeUtf8('make deploy\r'));
   app.completeDial();
   await flushPromises();
 
-  expect(app.getTerminal(1).options.commandLine).toContain('tmux -u attach');
   expect(app.terminals.map((terminal) => terminal.getInput())).toEqual(['', '']);
 });

@@ -24,13 +24,21 @@ it('reconnects every session in tab order', async () => {
   );
 });
 
-it('puts the last visible session in front, and dials it first', async () => {
+it('restores the active session', async () => {
   const firstLaunch = await startWithSessions('web', 'api', 'deploy');
   firstLaunch.sessionService.setActiveSession(firstLaunch.getSession(1).id);
 
   const app = await relaunchRuntime(firstLaunch);
 
   expect(app.sessionStore.getState().activeSessionId).toBe(firstLaunch.getSession(1).id);
+});
+
+it('dials the active session first', async () => {
+  const firstLaunch = await startWithSessions('web', 'api', 'deploy');
+  firstLaunch.sessionService.setActiveSession(firstLaunch.getSession(1).id);
+
+  const app = await relaunchRuntime(firstLaunch);
+
   expect(app.getTerminal(0).options).toEqual(firstLaunch.getTerminal(1).options);
 });
 

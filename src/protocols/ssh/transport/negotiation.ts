@@ -3,8 +3,8 @@ import { mapValues } from 'es-toolkit';
 import { AppError } from '../../../utils/appError';
 import { MessageType } from '../messageType';
 import { encodeFields, WireReader } from '../wire';
-import type { CipherSuite } from './packetCiphers';
-import { CIPHER_ALGORITHMS, MAC_ALGORITHMS } from './packetCiphers';
+import type { CipherSuite } from './cipherAlgorithms';
+import { CIPHER_ALGORITHMS, MAC_ALGORITHMS } from './cipherAlgorithms';
 
 const COOKIE_BYTES = 16;
 const STRICT_KEX_CLIENT = 'kex-strict-c-v00@openssh.com';

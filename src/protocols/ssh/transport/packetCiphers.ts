@@ -5,12 +5,13 @@ import { concatBytes, createView } from '@noble/hashes/utils.js';
 import type { CryptoProvider, HashAlgorithm } from '../../cryptoProvider.types';
 import { createProtocolError } from '../sshErrors';
 import { encodeFields, UINT32_BYTES } from '../wire';
+import type { CipherSuite, MacAlgorithm } from './cipherAlgorithms';
+import { CHACHA_KEY_BYTES } from './cipherAlgorithms';
 
 const MIN_BLOCK_BYTES = 8;
 const AES_BLOCK_BYTES = 16;
 const AEAD_TAG_BYTES = 16;
 const GCM_NONCE_BYTES = 12;
-const CHACHA_KEY_BYTES = 32;
 
 /** One direction's encryption. A packet is a 4-byte length `header` and a padded `body`. */
 export interface PacketCipher {
@@ -25,25 +26,12 @@ export interface PacketCipher {
   openBody: (sequenceNumber: number, header: Uint8Array, sealed: Uint8Array) => Uint8Array;
 }
 
-interface MacAlgorithm {
-  name: string;
-  hash: HashAlgorithm;
-  digestBytes: number;
-  isEncryptThenMac: boolean;
-}
-
 export type KeyPurpose = 'iv' | 'encryption' | 'integrity';
 
 interface CipherContext {
   crypto: CryptoProvider;
   deriveKey: (purpose: KeyPurpose, byteCount: number) => Uint8Array;
 }
-
-type AeadAlgorithm = { mode: 'gcm' | 'chacha'; name: string; keyBytes: number };
-type CtrAlgorithm = { mode: 'ctr'; name: string; keyBytes: number };
-
-/** An AEAD cipher needs no MAC, so it works with a server that has none in common. */
-export type CipherSuite = AeadAlgorithm | (CtrAlgorithm & { mac: MacAlgorithm });
 
 export const PLAINTEXT_CIPHER: PacketCipher = {
   blockBytes: MIN_BLOCK_BYTES,
@@ -177,29 +165,3 @@ export function createPacketCipher(suite: CipherSuite, context: CipherContext): 
       return createChachaCipher(context, suite.keyBytes);
   }
 }
-
-/** In order of preference: AES runs natively on the phone, and ChaCha20 in JavaScript. */
-export const CIPHER_ALGORITHMS: readonly (AeadAlgorithm | CtrAlgorithm)[] = [
-  { name: 'aes256-gcm@openssh.com', mode: 'gcm', keyBytes: 32 },
-  { name: 'aes128-gcm@openssh.com', mode: 'gcm', keyBytes: 16 },
-  { name: 'aes256-ctr', mode: 'ctr', keyBytes: 32 },
-  { name: 'aes128-ctr', mode: 'ctr', keyBytes: 16 },
-  { name: 'chacha20-poly1305@openssh.com', mode: 'chacha', keyBytes: 2 * CHACHA_KEY_BYTES },
-];
-
-export const MAC_ALGORITHMS: readonly MacAlgorithm[] = [
-  {
-    name: 'hmac-sha2-256-etm@openssh.com',
-    hash: 'sha256',
-    digestBytes: 32,
-    isEncryptThenMac: true,
-  },
-  {
-    name: 'hmac-sha2-512-etm@openssh.com',
-    hash: 'sha512',
-    digestBytes: 64,
-    isEncryptThenMac: true,
-  },
-  { name: 'hmac-sha2-256', hash: 'sha256', digestBytes: 32, isEncryptThenMac: false },
-  { name: 'hmac-sha2-512', hash: 'sha512', digestBytes: 64, isEncryptThenMac: false },
-];

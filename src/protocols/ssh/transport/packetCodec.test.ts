@@ -4,8 +4,9 @@ import fc from 'fast-check';
 import { nodeCryptoProvider } from '../../../../test/support/nodeCryptoProvider';
 import { splitBytes } from '../../../utils/splitBytes';
 import { encodeFields } from '../wire';
+import { CIPHER_ALGORITHMS, MAC_ALGORITHMS } from './cipherAlgorithms';
 import { selectCipherSuite } from './negotiation';
-import { CIPHER_ALGORITHMS, createPacketCipher, MAC_ALGORITHMS } from './packetCiphers';
+import { createPacketCipher } from './packetCiphers';
 import { MAX_BUFFERED_BYTES, MAX_PACKET_BYTES, PacketDecoder, PacketEncoder } from './packetCodec';
 
 const payloadArbitrary = fc.uint8Array({ minLength: 1, maxLength: 100 });
