@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
-    rowGap: 2,
+    rowGap: spacing.xs,
   },
   texts: { flexGrow: 1, maxWidth: '100%' },
   value: { maxWidth: '100%' },

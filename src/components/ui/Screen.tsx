@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useColors } from '../../hooks/useColors';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { spacing } from '../../theme/tokens';
 
@@ -40,12 +41,14 @@ export function Screen({ children, footer }: ScreenProps) {
 }
 
 export function ScreenFooter({ children }: ScreenFooterProps) {
-  return <View style={[styles.footer, useContentStyle()]}>{children}</View>;
+  // Fades the content that scrolls under the footer's top edge.
+  const boxShadow = `0 -4px 8px 4px ${useColors().background}`;
+  return <View style={[styles.footer, useContentStyle(), { boxShadow }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md },
-  aboveFooter: { paddingBottom: spacing.sm },
+  aboveFooter: { paddingBottom: spacing.md },
   footer: { gap: spacing.sm },
 });
