@@ -74,6 +74,29 @@ it.each(['inboxItems', 'inboxCursor', 'pairings', 'relayDevices'])(
   },
 );
 
+it('fetches an item again if its stored envelope is corrupt', async () => {
+  const { phone, itemId } = await receiveRequest();
+  await phone.refreshInbox();
+  phone.lifecycle.disposeRuntime();
+  const { entries } = phone.adapters.storage;
+  const key = `record/inboxItems/${itemId}`;
+  entries.set(key, entries.get(key).replace('"payloadEncrypted":"', '$&AAAA'));
+
+  const { readItem } = await startPhone(phone.adapters);
+
+  expect(await waitUntil(() => readItem(itemId))).toMatchObject({ status: 'pending' });
+});
+
+it('asks to pair again if a stored pairing secret is corrupt', async () => {
+  const { phone, computer } = await receiveRequest();
+  phone.lifecycle.disposeRuntime();
+  await phone.secretStorage.writeSecret(`pairing-${computer.pairingId}`, 'AAAA');
+
+  const { pairingRegistry } = await startPhone(phone.adapters);
+
+  expect(pairingRegistry.listPairings()).toMatchObject([{ state: 'stale' }]);
+});
+
 it('unlinks a pairing from its quarantined host', async () => {
   const { phone, itemId } = await receiveRequest();
 

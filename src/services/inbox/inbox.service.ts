@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { Answer } from '../../protocols/envelope/payloads';
 import type {
   DecisionSource,
@@ -6,7 +7,7 @@ import type {
   OpenedItem,
 } from '../../types/inbox.types';
 import type { Unsubscribe } from '../../types/subscription.types';
-import { AppError } from '../../utils/appError';
+import { AppError, hasErrorCode } from '../../utils/appError';
 import { combineUnsubscribes } from '../../utils/combineUnsubscribes';
 import { createClosedItemError, requireValidAnswer } from './answerRules';
 import { createDecisionSender } from './decisionSender';
@@ -20,7 +21,7 @@ import { applyDecision, canUndoAnswer } from './itemTransitions';
 export interface InboxService {
   /** Newest first. An unchanged item keeps its object identity. */
   listItems: () => readonly InboxItem[];
-  /** Decrypts the item, so call it only for what is shown. */
+  /** Decrypts the item, so call it only for what is shown. A corrupt item is fetched again. */
   readItem: (itemId: string) => OpenedItem | undefined;
   getSyncState: () => InboxSyncState;
   onChange: (listener: () => void) => Unsubscribe;
@@ -40,13 +41,13 @@ export interface InboxService {
 }
 
 export function createInboxService(dependencies: InboxFeedDependencies & InboxPollerDependencies) {
-  const { pairingRegistry, cache, cipher } = dependencies;
+  const { errorReporter, pairingRegistry, cache, cipher } = dependencies;
   const feed = createInboxFeed(dependencies);
   const poller = createInboxPoller(dependencies, feed);
   const sender = createDecisionSender(dependencies);
   const expiry = createItemExpiry(dependencies);
 
-  function readItem(itemId: string): OpenedItem | undefined {
+  function decryptItem(itemId: string): OpenedItem | undefined {
     const item = cache.findItem(itemId);
     const pairing = item && pairingRegistry.findPairing(item.pairingId);
     if (!item || !pairing) {
@@ -62,6 +63,24 @@ export function createInboxService(dependencies: InboxFeedDependencies & InboxPo
       answer: item.decision && cipher.readAnswer(item, item.decision.envelope),
       outcome: item.outcomeEnvelope ? cipher.readOutcome(item, item.outcomeEnvelope) : undefined,
     };
+  }
+
+  async function refetchItem(itemId: string): Promise<void> {
+    await cache.discardItem(itemId);
+    // The sync state reports a failure, and the poller tries again.
+    await poller.fetchAllPages().catch(noop);
+  }
+
+  function readItem(itemId: string): OpenedItem | undefined {
+    try {
+      return decryptItem(itemId);
+    } catch (error) {
+      if (!hasErrorCode(error, 'envelopeInvalid')) {
+        throw error;
+      }
+      refetchItem(itemId).catch(errorReporter.reportError);
+      return undefined;
+    }
   }
 
   /** A notification can be answered before its item has been polled. */

@@ -30,6 +30,8 @@ export interface InboxCache {
   /** Makes the next poll start over if an item was quarantined, since the relay may still have it. */
   rewindAfterQuarantine: () => Promise<void>;
   removeQuarantined: () => Promise<void>;
+  /** Removes the item, and makes the next poll start over. */
+  discardItem: (itemId: string) => Promise<void>;
   /** Removes what exceeds the cache's limits, and what removed pairings have left behind. */
   pruneItems: () => Promise<void>;
   /** Call it after a change of the pairings or their keys. */
@@ -120,6 +122,11 @@ export function createInboxCache(database: Database, pairingRegistry: PairingReg
         if (item) {
           await saveItem(transition(item));
         }
+      }),
+    discardItem: (itemId) =>
+      runBatch(async () => {
+        await cursorRepository.removeRecord(CURSOR_RECORD_ID);
+        await repository.removeRecord(itemId);
       }),
     pruneItems: () =>
       runBatch(async () => {

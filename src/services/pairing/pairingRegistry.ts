@@ -19,7 +19,7 @@ export interface PairingRegistry {
   hasKeys: (pairingId: string) => boolean;
   requireKeys: (pairingId: string) => PairingKeys;
   readSecret: (pairingId: string) => Promise<string | undefined>;
-  /** Marks a pairing as `stale` if an OS restore brought it without its secret. */
+  /** Marks a pairing as `stale` if its secret is corrupt, or missing as after an OS restore. */
   loadKeys: () => Promise<void>;
   addPairing: (pairingSecret: string, computer: PairedComputer) => Promise<Pairing>;
   updatePairing: (pairingId: string, changes: Partial<Pairing>) => Promise<void>;
@@ -73,10 +73,11 @@ export function createPairingRegistry(
     async loadKeys() {
       for (const { id } of repository.getAll().filter(({ state }) => state !== 'stale')) {
         const pairingSecret = await readSecret(id);
-        if (pairingSecret === undefined) {
-          await repository.updateRecord(id, { state: 'stale' });
+        const keys = pairingSecret === undefined ? undefined : derivePairingKeys(pairingSecret);
+        if (keys?.pairingId === id) {
+          keysByPairingId.set(id, keys);
         } else {
-          keysByPairingId.set(id, derivePairingKeys(pairingSecret));
+          await repository.updateRecord(id, { state: 'stale' });
         }
       }
     },
