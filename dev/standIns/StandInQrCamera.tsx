@@ -1,4 +1,5 @@
-import { Button, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Button } from '../../src/components/ui/Button';
 import type { QrCameraProps } from '../../src/platform/qrCamera.types';
 
 /** Text entered in the field is reported as a scanned code. */
@@ -11,12 +12,12 @@ export function StandInQrCamera({ onScan, onUnavailable }: QrCameraProps) {
         style={styles.input}
         onChangeText={onScan}
       />
-      <Button title="Refuse permission" color="dimgray" onPress={onUnavailable} />
+      <Button isCompact variant="secondary" label="Refuse permission" onPress={onUnavailable} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   camera: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: 'black' },
-  input: { alignSelf: 'stretch', padding: 16, color: 'white', textAlign: 'center' },
+  input: { alignSelf: 'stretch', padding: 16, fontSize: 12, color: 'white', textAlign: 'center' },
 });

@@ -43,7 +43,7 @@ export function ConfirmationCode({ code }: ConfirmationCodeProps) {
       </CodeBox>
       <View style={styles.progress}>
         <Spinner color="textSecondary" />
-        <AppText variant="footnote" color="textSecondary">
+        <AppText variant="footnote" color="textSecondary" style={styles.progressText}>
           {t('qr.waiting')}
         </AppText>
       </View>
@@ -61,4 +61,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.sm,
   },
+  progressText: { flexShrink: 1 },
 });

@@ -81,7 +81,7 @@ function HostChoiceRow({ host, onChoose }: HostChoiceRowProps) {
       titleProps={{ numberOfLines: 2 }}
       subtitle={formatHostAddress(host)}
       subtitleProps={{ isMono: true, variant: 'caption', numberOfLines: 1 }}
-      trailing={isPaired && <StatusPill tone="success" label={t('computers.paired')} />}
+      status={isPaired && <StatusPill tone="success" label={t('computers.paired')} />}
       hasChevron
       onPress={() => onChoose(host)}
     />

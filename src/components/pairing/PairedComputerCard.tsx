@@ -101,7 +101,7 @@ function ComputerHeading({ pairing: { id, computerName, state } }: ComputerHeadi
       title={computerName}
       titleProps={{ variant: 'headline', role: 'heading' }}
       subtitle={hasEnded ? t(`computers.${state}`) : activity}
-      trailing={
+      status={
         <StatusPill
           tone={hasEnded ? 'warning' : 'success'}
           label={t(hasEnded ? 'computers.notPaired' : 'computers.paired')}

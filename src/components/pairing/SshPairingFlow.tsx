@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSshPairing } from '../../hooks/useSshPairing';
 import type { Host } from '../../types/host.types';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
+import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { AgentSwitches } from './AgentSwitches';
 import { PairingComplete } from './PairingComplete';
@@ -15,7 +17,8 @@ interface SshPairingFlowProps {
 }
 
 export function SshPairingFlow({ host }: SshPairingFlowProps) {
-  const { t } = useTranslation(['pairing', 'common']);
+  const { t } = useTranslation(['pairing', 'common', 'errors']);
+  const isOnline = useIsOnline();
   const { currentStep, pairing, hookSetup, selectedAgents, selectAgents } = useSshPairing(host.id);
   const error = pairing.error ?? hookSetup.error;
 
@@ -43,7 +46,15 @@ export function SshPairingFlow({ host }: SshPairingFlowProps) {
   return (
     <Screen footer={footer}>
       <PairingHero title={t('heading', { name: host.name })} message={t('privacy')} />
-      {error && <ErrorNotice error={error} />}
+      {isOnline ? (
+        error && <ErrorNotice error={error} />
+      ) : (
+        <Notice
+          icon="wifi-off"
+          title={t('errors:noNetwork.title')}
+          message={t('errors:noNetwork.message')}
+        />
+      )}
       <PairingSteps hostName={host.name} currentStep={currentStep} status={pairing.status} />
       {pairing.isSuccess && (
         <AgentSwitches
