@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { getChatParams } from '../navigation/itemNavigation';
 import { useAppNavigation } from './useAppNavigation';
 import { useAppRuntime } from './useAppRuntime';
@@ -7,17 +8,20 @@ import { useSheetSubject } from './useSheetSubject';
 export function useItemReply() {
   const { inboxService } = useAppRuntime();
   const navigation = useAppNavigation();
-  const sheet = useSheetSubject<string>();
+  const { onOpen: openSheet, ...sheet } = useSheetSubject<string>();
 
-  function openReply(itemId: string): void {
-    const item = inboxService.readItem(itemId);
-    const chatParams = getChatParams(item);
-    if (chatParams && item?.kind === 'question') {
-      navigation.navigate('Chat', chatParams, { pop: true });
-    } else {
-      sheet.onOpen(itemId);
-    }
-  }
+  const openReply = useCallback(
+    (itemId: string) => {
+      const item = inboxService.readItem(itemId);
+      const chatParams = getChatParams(item);
+      if (chatParams && item?.kind === 'question') {
+        navigation.navigate('Chat', chatParams, { pop: true });
+      } else {
+        openSheet(itemId);
+      }
+    },
+    [inboxService, navigation, openSheet],
+  );
 
   return { ...sheet, onOpen: openReply };
 }

@@ -1,11 +1,12 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 /** Holds the item that a sheet is about, and keeps it while the sheet animates out. */
 export function useSheetSubject<Subject>() {
   const [state, setState] = useState<{ subject?: Subject; isOpen: boolean }>({ isOpen: false });
+  const onOpen = useCallback((subject: Subject) => setState({ subject, isOpen: true }), []);
   return {
     ...state,
-    onOpen: (subject: Subject) => setState({ subject, isOpen: true }),
+    onOpen,
     onClose: () => setState((previousState) => ({ ...previousState, isOpen: false })),
   };
 }

@@ -15,6 +15,9 @@ import { EmptyInbox } from './EmptyInbox';
 import { InboxNotices } from './InboxNotices';
 import { InboxRowView } from './InboxRowView';
 
+/** FlatList's default of 21 screens keeps about 90 cards mounted. */
+const MOUNTED_SCREEN_COUNT = 9;
+
 interface InboxListProps {
   tab: InboxTab;
   onReply: (itemId: string) => void;
@@ -41,6 +44,7 @@ export function InboxList({ tab, onReply }: InboxListProps) {
   return (
     <FlatList
       data={rows}
+      windowSize={MOUNTED_SCREEN_COUNT}
       keyExtractor={({ type, item }) => `${type}/${item.id}`}
       contentContainerStyle={{ ...contentStyle, flexGrow: 1, paddingTop: 0 }}
       ListHeaderComponentStyle={rows.length === 0 && styles.fill}

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { i18n as I18n } from 'i18next';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,9 @@ import { SectionTitle } from '../ui/Section';
 import type { InboxRow } from './buildInboxRows';
 import { RequestCard } from './RequestCard';
 import { ResolvedItemRow } from './ResolvedItemRow';
+
+/** One answer changes the list several times, as it is queued, sent and confirmed. */
+const MemoizedRequestCard = memo(RequestCard);
 
 interface InboxRowViewProps {
   row: InboxRow;
@@ -39,7 +43,7 @@ export function InboxRowView({ row, now, sectionTitle, cardStyle, onReply }: Inb
   if (row.type === 'waiting') {
     return (
       <View style={[styles.groupEnd, cardStyle]}>
-        <RequestCard item={item} now={now} onReply={onReply} />
+        <MemoizedRequestCard item={item} now={now} onReply={onReply} />
       </View>
     );
   }
