@@ -3,6 +3,7 @@ import { useContentStyle } from '../../hooks/useContentStyle';
 import { useHostStore } from '../../hooks/useHostStore';
 import { useNow } from '../../hooks/useNow';
 import { useOpenHost } from '../../hooks/useOpenHost';
+import { useScrollToAddedItem } from '../../hooks/useScrollToAddedItem';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
 import { spacing } from '../../theme/tokens';
 import type { Host } from '../../types/host.types';
@@ -14,6 +15,7 @@ import { HostsSummary } from './HostsSummary';
 export function HostList() {
   const openHost = useOpenHost();
   const hosts = useHostStore((state) => state.hosts);
+  const listRef = useScrollToAddedItem(hosts);
   const now = useNow();
   const menu = useSheetSubject<Host>();
   const contentStyle = useContentStyle();
@@ -22,6 +24,7 @@ export function HostList() {
   return (
     <>
       <FlashList
+        ref={listRef}
         data={hosts}
         keyExtractor={(host) => host.id}
         ListHeaderComponent={HostsSummary}
