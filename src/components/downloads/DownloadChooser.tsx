@@ -3,6 +3,7 @@ import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useDownloadTotals } from '../../hooks/useDownloadStore';
 import { useHost } from '../../hooks/useHostStore';
+import { useOfflineError } from '../../hooks/useOfflineError';
 import { useRemoteLocation } from '../../hooks/useRemoteFiles';
 import type { SessionTarget } from '../../types/session.types';
 import { Button } from '../ui/Button';
@@ -23,7 +24,8 @@ export function DownloadChooser({ target, onStarted, onOpenList }: DownloadChoos
   const { hostId } = target;
   const hostName = useHost(hostId)?.name ?? '';
   const totals = useDownloadTotals();
-  const { data: location, error, isPending, refetch } = useRemoteLocation(target);
+  const { data: location, error: locationError, isPending, refetch } = useRemoteLocation(target);
+  const error = useOfflineError() ?? locationError;
   const retryAction = useAction(() => refetch());
   const startAction = useAction((remotePath: string) =>
     downloadService.startDownload({ hostId, hostName, remotePath }).then(onStarted),
@@ -32,8 +34,8 @@ export function DownloadChooser({ target, onStarted, onOpenList }: DownloadChoos
   return (
     <>
       <SheetTitle title={t('download.title')} subtitle={t('download.source', { hostName })} />
-      {isPending && <SkeletonRows rowCount={6} />}
-      {error && (
+      {isPending && !error && <SkeletonRows rowCount={6} />}
+      {error && !location && (
         <ErrorNotice
           error={error}
           action={{ label: t('common:retry'), onPress: retryAction.runAction }}

@@ -3,13 +3,16 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useOfflineError } from '../../hooks/useOfflineError';
 import { createDirectoryQuery } from '../../hooks/useRemoteFiles';
 import { getErrorText } from '../../i18n/getErrorText';
 import { getParentPath } from '../../services/files/remotePath';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { DirectoryEntryRow } from '../repository/DirectoryEntryRow';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Spinner } from '../ui/Spinner';
 
@@ -31,13 +34,16 @@ export function RemoteBrowser({
   onOpenDirectory,
   onChooseFile,
 }: RemoteBrowserProps) {
-  const { t, i18n } = useTranslation('files');
+  const { t, i18n } = useTranslation(['files', 'common']);
   const { connectionService } = useAppRuntime();
   const {
     data: entries = [],
-    error,
+    error: listingError,
     isPending,
+    refetch,
   } = useQuery(createDirectoryQuery(connectionService, hostId, directory));
+  const error = useOfflineError() ?? listingError;
+  const retry = useAction(() => refetch());
   const parentPath = getParentPath(directory);
   const emptyText = t(nameFilter === '' ? 'emptyDirectory' : 'download.noMatches');
 
@@ -64,12 +70,20 @@ export function RemoteBrowser({
         }
         ListEmptyComponent={
           <View style={styles.placeholder}>
-            {isPending ? (
+            {isPending && !error ? (
               <Spinner />
             ) : (
               <AppText color="textSecondary" align="center">
                 {error ? getErrorText(i18n, error).title : emptyText}
               </AppText>
+            )}
+            {error && (
+              <Button
+                variant="plain"
+                isCompact
+                label={t('common:retry')}
+                onPress={retry.runAction}
+              />
             )}
           </View>
         }
@@ -88,5 +102,5 @@ export function RemoteBrowser({
 
 const styles = StyleSheet.create({
   card: { height: MIN_TOUCH_SIZE * VISIBLE_ROW_COUNT, overflow: 'hidden' },
-  placeholder: { padding: spacing.xxl * 2 },
+  placeholder: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl * 2 },
 });

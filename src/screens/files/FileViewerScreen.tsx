@@ -9,6 +9,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useHost } from '../../hooks/useHostStore';
+import { useOfflineError } from '../../hooks/useOfflineError';
 import { getFilesQueryKey } from '../../hooks/useRemoteFiles';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
 import { readFilePreview } from '../../services/files/readFilePreview';
@@ -29,6 +30,7 @@ export function FileViewerScreen({ navigation, route }: ScreenProps<'FileViewer'
     queryKey: [...getFilesQueryKey(hostId), 'preview', path],
     queryFn: ({ signal }) => readFilePreview(connectionService.getRemoteHost(hostId), path, signal),
   });
+  const offlineError = useOfflineError();
   const retryAction = useAction(() => refetch());
   const { runAction: startDownload } = useAction(() =>
     downloadService
@@ -52,7 +54,7 @@ export function FileViewerScreen({ navigation, route }: ScreenProps<'FileViewer'
       {preview ? (
         <FilePreviewView path={path} preview={preview} onDownload={startDownload} />
       ) : (
-        <QueryPlaceholder error={error} retry={retryAction} />
+        <QueryPlaceholder error={offlineError ?? error} retry={retryAction} />
       )}
       <DownloadSheet {...downloadSheet} />
     </>

@@ -10,6 +10,7 @@ import { Section } from '../../components/ui/Section';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { useAction } from '../../hooks/useAction';
 import { useHost } from '../../hooks/useHostStore';
+import { useOfflineError } from '../../hooks/useOfflineError';
 import { usePolledListing } from '../../hooks/usePolledListing';
 import { listDevices } from '../../services/mirroring/listDevices';
 import { listPorts } from '../../services/preview/listPorts';
@@ -24,7 +25,7 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>) {
   const { runAction: refreshLists, isPending: isRefreshing } = useAction(() =>
     Promise.all([ports.refetch(), devices.refetch()]),
   );
-  const error = ports.error ?? devices.error;
+  const error = useOfflineError() ?? ports.error ?? devices.error;
   const openPort = (port: number) => navigation.navigate('Browser', { hostId, port, path: '/' });
 
   useLayoutEffect(() => {
