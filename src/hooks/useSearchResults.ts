@@ -18,6 +18,5 @@ export function useSearchResults(query: string) {
     [buildSearchIndex, hosts, listingsByHostId, openSessions],
   );
   const terms = useMemo(() => parseQuery(query), [query]);
-  const entries = useMemo(() => findMatches(index, terms), [index, terms]);
-  return { terms, entries };
+  return useMemo(() => ({ terms, entries: findMatches(index, terms) }), [index, terms]);
 }

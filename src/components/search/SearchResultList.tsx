@@ -1,12 +1,13 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import type { ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useColors } from '../../hooks/useColors';
 import { useHostStore } from '../../hooks/useHostStore';
 import { useNow } from '../../hooks/useNow';
+import { useOpenSearchEntry } from '../../hooks/useOpenSearchEntry';
 import type { SearchEntry } from '../../services/search/searchIndex';
 import { spacing } from '../../theme/tokens';
 import { ListGroupItem } from '../ui/ListGroup';
@@ -19,21 +20,20 @@ interface SearchResultListProps {
   selectedIndex: number;
   isSelectionVisible: boolean;
   contentStyle: ViewStyle;
-  onOpen: (entry: SearchEntry) => void;
 }
 
-export function SearchResultList({
+export const SearchResultList = memo(function SearchResultList({
   entries,
   terms,
   selectedIndex,
   isSelectionVisible,
   contentStyle,
-  onOpen,
 }: SearchResultListProps) {
   const { surfaceRaised } = useColors();
   const { errorReporter } = useAppRuntime();
   const hostsById = useHostStore((state) => state.hostsById);
   const now = useNow();
+  const openEntry = useOpenSearchEntry();
   const listRef = useRef<FlashListRef<SearchEntry>>(null);
 
   useEffect(() => {
@@ -65,7 +65,7 @@ export function SearchResultList({
               host={host}
               terms={terms}
               now={now}
-              onPress={() => onOpen(entry)}
+              onPress={() => openEntry(entry)}
             />
           </View>
         </ListGroupItem>
@@ -84,7 +84,7 @@ export function SearchResultList({
       contentContainerStyle={contentStyle}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   groupEnd: { paddingBottom: spacing.md },
