@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 interface Disclosure {
   isOpen: boolean;
@@ -9,5 +9,7 @@ interface Disclosure {
 /** Holds whether a sheet is open. Spread the result on the sheet. */
 export function useDisclosure(): Disclosure {
   const [isOpen, setIsOpen] = useState(false);
-  return { isOpen, onOpen: () => setIsOpen(true), onClose: () => setIsOpen(false) };
+  const onOpen = useCallback(() => setIsOpen(true), []);
+  const onClose = useCallback(() => setIsOpen(false), []);
+  return { isOpen, onOpen, onClose };
 }

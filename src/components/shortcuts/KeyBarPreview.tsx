@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { radius, spacing } from '../../theme/tokens';
+import { FlatList, StyleSheet } from 'react-native';
+import { radius } from '../../theme/tokens';
 import type { Shortcut } from '../../types/shortcut.types';
 import { KeyCap } from '../terminal/KeyCap';
 import { getSpokenLabel } from '../terminal/keyLabels';
 import { CodeBox } from '../ui/CodeBox';
+
+/** Fills the preview at its widest. */
+const INITIAL_KEY_COUNT = 14;
 
 interface KeyBarPreviewProps {
   shortcuts: readonly Shortcut[];
@@ -16,25 +19,25 @@ export function KeyBarPreview({ shortcuts, onEdit }: KeyBarPreviewProps) {
 
   return (
     <CodeBox role="toolbar" aria-label={t('preview')} style={styles.bar}>
-      <ScrollView
+      <FlatList
         horizontal
+        data={shortcuts}
+        initialNumToRender={INITIAL_KEY_COUNT}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.keys}
-      >
-        {shortcuts.map((shortcut) => (
+        renderItem={({ item: shortcut }) => (
           <KeyCap
-            key={shortcut.id}
             legend={shortcut.label}
             label={t('edit', { name: getSpokenLabel(shortcut) })}
             onPress={() => onEdit(shortcut)}
           />
-        ))}
-      </ScrollView>
+        )}
+      />
     </CodeBox>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { padding: 0, borderRadius: radius.card, overflow: 'hidden' },
-  keys: { gap: 5, paddingHorizontal: spacing.sm, paddingVertical: 6 },
+  keys: { padding: 6 },
 });

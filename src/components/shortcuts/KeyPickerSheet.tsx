@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import type { KeyPress } from '../../types/shortcut.types';
 import { namedKeySchema } from '../../types/shortcut.types';
 import { KeyCap } from '../terminal/KeyCap';
@@ -48,6 +49,7 @@ export function KeyPickerSheet({
 
 function KeyPicker({ initialKeyPress, onPick }: KeyPickerProps) {
   const { t } = useTranslation('shortcuts');
+  const specialCellStyle = useIsLargeText() ? styles.largeTextCell : styles.wideCell;
   const [modifiers, setModifiers] = useState<Omit<KeyPress, 'key'>>(initialKeyPress ?? {});
   const [groupName, setGroupName] = useState(
     GROUP_NAMES.find((name) => KEYS_BY_GROUP[name].includes(initialKeyPress?.key ?? '')) ??
@@ -76,7 +78,7 @@ function KeyPicker({ initialKeyPress, onPick }: KeyPickerProps) {
       />
       <View style={[styles.grid, styles.keys]}>
         {KEYS_BY_GROUP[groupName].map((key) => (
-          <View key={key} style={[styles.cell, groupName === 'special' && styles.wideCell]}>
+          <View key={key} style={[styles.cell, groupName === 'special' && specialCellStyle]}>
             <KeyCap
               legend={formatLegend({ key })}
               label={describeStep({ key })}
@@ -93,7 +95,8 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', marginHorizontal: -2 },
   keys: { flexWrap: 'wrap' },
   // Every group then has six rows, so the sheet keeps its height.
-  cell: { width: '16.66%', paddingHorizontal: 2 },
+  cell: { width: '16.66%' },
   wideCell: { width: '19.99%' },
+  largeTextCell: { width: '24.99%' },
   modifierCell: { flexGrow: 1 },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { revertSmartPunctuation } from '../../services/terminal/smartPunctuation';
 import { spacing } from '../../theme/tokens';
 import type { KeyPress, TerminalInput } from '../../types/shortcut.types';
@@ -20,6 +21,7 @@ interface ShortcutStepsProps {
 
 export function ShortcutSteps({ steps, onChange }: ShortcutStepsProps) {
   const { t } = useTranslation('shortcuts');
+  const isStacked = useIsLargeText();
   const keyPicker = useSheetSubject<{ index: number; keyPress?: KeyPress }>();
 
   /** An `index` past the end appends, and no `replacements` removes. */
@@ -71,20 +73,20 @@ export function ShortcutSteps({ steps, onChange }: ShortcutStepsProps) {
   return (
     <>
       {steps.length > 0 && <ListGroup>{steps.map(renderStep)}</ListGroup>}
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, !isStacked && styles.buttonRow]}>
         <Button
           variant="secondary"
           icon="command"
           label={t('editor.addKey')}
           onPress={() => keyPicker.onOpen({ index: steps.length })}
-          style={styles.button}
+          style={!isStacked && styles.button}
         />
         <Button
           variant="secondary"
           icon="type"
           label={t('editor.addText')}
           onPress={() => replaceStep(steps.length, { text: '' })}
-          style={styles.button}
+          style={!isStacked && styles.button}
         />
       </View>
       <KeyPickerSheet
@@ -104,6 +106,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   textField: { flex: 1, marginLeft: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
+  buttons: { gap: spacing.sm },
+  buttonRow: { flexDirection: 'row' },
   button: { flex: 1 },
 });

@@ -16,6 +16,8 @@ interface BannerProps {
   isLoading?: boolean;
   title: string;
   message: string;
+  /** Beside the text, or under it where both do not fit. */
+  inlineAction?: ButtonProps;
   trailing?: ReactNode;
   /** A row of buttons under the text. */
   actions?: readonly ButtonProps[];
@@ -23,7 +25,15 @@ interface BannerProps {
 }
 
 /** A card that floats over the terminal. */
-export function Banner({ title, message, trailing, actions, children, ...iconProps }: BannerProps) {
+export function Banner({
+  title,
+  message,
+  inlineAction,
+  trailing,
+  actions,
+  children,
+  ...iconProps
+}: BannerProps) {
   const { surfaceRaised: backgroundColor, border: borderColor, scrim } = useColors();
   const boxShadow = `0 8px 20px ${applyOpacity(scrim, 0.45)}`;
   useAnnouncement(title);
@@ -32,15 +42,20 @@ export function Banner({ title, message, trailing, actions, children, ...iconPro
     <View style={[styles.banner, { backgroundColor, borderColor, boxShadow }]}>
       <View style={styles.row}>
         <IconTile {...iconProps} />
-        <View style={styles.texts}>
-          <AppText role="alert" weight="semibold">
-            {title}
-          </AppText>
-          <AppText variant="footnote" color="textSecondary">
-            {message}
-          </AppText>
+        <View style={styles.body}>
+          <View style={styles.texts}>
+            <AppText role="alert" weight="semibold">
+              {title}
+            </AppText>
+            <AppText variant="footnote" color="textSecondary">
+              {message}
+            </AppText>
+          </View>
+          {inlineAction && (
+            <Button variant="inset" isCompact {...inlineAction} style={styles.inlineAction} />
+          )}
         </View>
-        {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+        {trailing}
       </View>
       {actions && (
         <View style={styles.actions}>
@@ -57,15 +72,17 @@ export function Banner({ title, message, trailing, actions, children, ...iconPro
 const styles = StyleSheet.create({
   banner: {
     gap: spacing.md,
-    margin: 10,
+    // Less than the terminal's padding, so that no partial column shows beside the banner.
+    margin: 3,
     marginBottom: spacing.xxl,
     padding: 10,
     borderWidth: 1,
     borderRadius: radius.card,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: 2 },
-  texts: { flex: 1 },
-  trailing: { maxWidth: '40%' },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  texts: { flexGrow: 1, maxWidth: '100%' },
+  inlineAction: { maxWidth: '100%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
   footer: { marginVertical: -10 },

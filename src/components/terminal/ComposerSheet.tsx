@@ -96,6 +96,6 @@ function ComposerForm({ session, onSend, onClose }: ComposerSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

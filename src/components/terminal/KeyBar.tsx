@@ -1,42 +1,55 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useColors } from '../../hooks/useColors';
-import { applyOpacity, spacing } from '../../theme/tokens';
+import { applyOpacity, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { KeyBarKeys } from './KeyBarKeys';
 
+/** Omits the button that hides the keyboard, so that the keys keep their positions when it opens. */
+const PINNED_WIDTH = MIN_TOUCH_SIZE + spacing.sm;
+
 interface KeyBarProps {
   sessionId: string;
+  /** Disables the keys that send input. */
+  isDisabled: boolean;
   onCompose: () => void;
   onDictate: () => void;
   onHideKeyboard: () => void;
 }
 
 /** The sliding row of keys, and the buttons pinned beside it. */
-export function KeyBar({ sessionId, onCompose, onDictate, onHideKeyboard }: KeyBarProps) {
+export function KeyBar({
+  sessionId,
+  isDisabled,
+  onCompose,
+  onDictate,
+  onHideKeyboard,
+}: KeyBarProps) {
   const { t } = useTranslation(['terminal', 'dictation']);
   const { background } = useColors();
   const { sessionService } = useAppRuntime();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [barWidth, setBarWidth] = useState(useWindowDimensions().width);
 
   return (
-    <View role="toolbar" aria-label={t('keyBar.label')} style={styles.bar}>
+    <View
+      role="toolbar"
+      aria-label={t('keyBar.label')}
+      onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)}
+      style={styles.bar}
+    >
       <View style={styles.keys}>
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="always"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.keysContent}
-        >
-          <KeyBarKeys
-            sessionId={sessionId}
-            prefixSequence={sessionService.getPrefixSequence(sessionId)}
-          />
-        </ScrollView>
+        <KeyBarKeys
+          sessionId={sessionId}
+          prefixSequence={sessionService.getPrefixSequence(sessionId)}
+          visibleWidth={barWidth - PINNED_WIDTH}
+          isDisabled={isDisabled}
+          onCompose={onCompose}
+        />
         <LinearGradient
           colors={[applyOpacity(background, 0), background]}
           start={[0, 0]}
@@ -44,13 +57,6 @@ export function KeyBar({ sessionId, onCompose, onDictate, onHideKeyboard }: KeyB
           style={styles.fade}
         />
       </View>
-      <IconButton
-        icon="edit-3"
-        size={20}
-        color="primary"
-        label={t('composer.title')}
-        onPress={onCompose}
-      />
       <IconButton
         icon="mic"
         size={20}
@@ -73,13 +79,12 @@ export function KeyBar({ sessionId, onCompose, onDictate, onHideKeyboard }: KeyB
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
   keys: { flex: 1 },
-  keysContent: { gap: 5, paddingLeft: spacing.sm, paddingRight: spacing.xxl },
   fade: {
     position: 'absolute',
     top: 0,
     right: 0,
     bottom: 0,
-    width: spacing.xxl,
+    width: spacing.xl,
     pointerEvents: 'none',
   },
 });

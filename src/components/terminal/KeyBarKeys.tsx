@@ -1,12 +1,21 @@
+import { compact } from 'es-toolkit';
 import { memo, useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FlatList } from 'react-native-gesture-handler';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import type { ModifierName } from '../../services/terminal/modifiers';
+import { spacing } from '../../theme/tokens';
 import type { TerminalInput } from '../../types/shortcut.types';
+import { getKeyWidth } from './getKeyWidth';
+import type { KeyCapProps } from './KeyCap';
 import { KeyCap } from './KeyCap';
 import { formatSequence, getSpokenLabel } from './keyLabels';
 
+const LEADING_PADDING = 6;
+/** Fills the widest tablet. */
+const INITIAL_KEY_COUNT = 32;
 const ARROW_KEYS = [
   { key: 'ArrowLeft', direction: 'left' },
   { key: 'ArrowDown', direction: 'down' },
@@ -17,10 +26,19 @@ const ARROW_KEYS = [
 interface KeyBarKeysProps {
   sessionId: string;
   prefixSequence: string | undefined;
+  visibleWidth: number;
+  isDisabled: boolean;
+  onCompose: () => void;
 }
 
 /** The fixed keys, the multiplexer's prefix, then the user's shortcuts. */
-export const KeyBarKeys = memo(function KeyBarKeys({ sessionId, prefixSequence }: KeyBarKeysProps) {
+export const KeyBarKeys = memo(function KeyBarKeys({
+  sessionId,
+  prefixSequence,
+  visibleWidth,
+  isDisabled,
+  onCompose,
+}: KeyBarKeysProps) {
   const { t } = useTranslation('terminal');
   const { terminalInputService: inputService } = useAppRuntime();
   const modifiers = useSyncExternalStore(inputService.onChange, inputService.getModifiers);
@@ -28,57 +46,57 @@ export const KeyBarKeys = memo(function KeyBarKeys({ sessionId, prefixSequence }
 
   useEffect(() => inputService.clearModifiers, [inputService, sessionId]);
 
-  function sendKeys(...inputs: TerminalInput[]): void {
-    inputService.sendKeys(sessionId, inputs);
+  function buildKey(label: string, ...inputs: TerminalInput[]): KeyCapProps {
+    return { label, isDisabled, onPress: () => inputService.sendKeys(sessionId, inputs) };
   }
 
-  function renderModifier(name: ModifierName) {
+  function buildModifierKey(name: ModifierName): KeyCapProps {
     const keyName = t(`keyBar.${name}`);
-    return (
-      <KeyCap
-        legend={name}
-        label={modifiers[name] === 'locked' ? t('keyBar.locked', { keyName }) : keyName}
-        modifierState={modifiers[name]}
-        onPress={() => inputService.tapModifier(name)}
-      />
-    );
+    return {
+      legend: name,
+      label: modifiers[name] === 'locked' ? t('keyBar.locked', { keyName }) : keyName,
+      modifierState: modifiers[name],
+      isDisabled,
+      onPress: () => inputService.tapModifier(name),
+    };
   }
+
+  const keyWidth = getKeyWidth(visibleWidth - LEADING_PADDING);
+  const keys = compact<KeyCapProps | false>([
+    { legend: 'esc', ...buildKey(t('keyBar.escape'), { key: 'Escape' }) },
+    buildModifierKey('ctrl'),
+    { legend: 'tab', ...buildKey(t('keyBar.tab'), { key: 'Tab' }) },
+    ...ARROW_KEYS.map(({ key, direction }): KeyCapProps => ({
+      icon: `arrow-${direction}`,
+      canRepeat: true,
+      ...buildKey(t(`keyBar.${direction}`), { key }),
+    })),
+    { icon: 'corner-down-left', ...buildKey(t('keyBar.enter'), { key: 'Enter' }) },
+    { icon: 'edit-3', label: t('composer.title'), onPress: onCompose },
+    buildModifierKey('alt'),
+    prefixSequence !== undefined && {
+      legend: formatSequence(prefixSequence),
+      ...buildKey(t('keyBar.prefix'), { text: prefixSequence }),
+    },
+    ...shortcuts.map((shortcut) => ({
+      legend: shortcut.label,
+      ...buildKey(getSpokenLabel(shortcut), ...shortcut.steps),
+    })),
+  ]);
 
   return (
-    <>
-      <KeyCap legend="esc" label={t('keyBar.escape')} onPress={() => sendKeys({ key: 'Escape' })} />
-      {renderModifier('ctrl')}
-      <KeyCap legend="tab" label={t('keyBar.tab')} onPress={() => sendKeys({ key: 'Tab' })} />
-      {ARROW_KEYS.map(({ key, direction }) => (
-        <KeyCap
-          key={key}
-          icon={`arrow-${direction}`}
-          label={t(`keyBar.${direction}`)}
-          canRepeat
-          onPress={() => sendKeys({ key })}
-        />
-      ))}
-      <KeyCap
-        icon="corner-down-left"
-        label={t('keyBar.enter')}
-        onPress={() => sendKeys({ key: 'Enter' })}
-      />
-      {renderModifier('alt')}
-      {prefixSequence !== undefined && (
-        <KeyCap
-          legend={formatSequence(prefixSequence)}
-          label={t('keyBar.prefix')}
-          onPress={() => sendKeys({ text: prefixSequence })}
-        />
-      )}
-      {shortcuts.map((shortcut) => (
-        <KeyCap
-          key={shortcut.id}
-          legend={shortcut.label}
-          label={getSpokenLabel(shortcut)}
-          onPress={() => sendKeys(...shortcut.steps)}
-        />
-      ))}
-    </>
+    <FlatList
+      horizontal
+      data={keys}
+      initialNumToRender={INITIAL_KEY_COUNT}
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+      renderItem={({ item }) => <KeyCap {...item} minWidth={keyWidth} />}
+    />
   );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingLeft: LEADING_PADDING, paddingRight: spacing.xl },
 });

@@ -1,35 +1,37 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
+import { StyleSheet } from 'react-native';
 import { useHaptics } from '../../hooks/useHaptics';
-import type { ModifierState } from '../../services/terminal/modifiers';
-import { MIN_TOUCH_SIZE, radius } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
-import type { IconName } from '../ui/Icon';
-import { Icon } from '../ui/Icon';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { Touchable } from '../ui/Touchable';
+import type { KeyFaceProps } from './KeyFace';
+import { KeyFace } from './KeyFace';
 
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 60;
-const MAX_FONT_SCALE = 1.4;
+/** The gap is inside the touch targets, so no tap lands between two keys. */
+const KEY_GAP = 5;
 
-interface KeyCapProps {
-  legend?: string;
-  icon?: IconName;
+export interface KeyCapProps extends KeyFaceProps {
   label: string;
-  /** Present for Ctrl and Alt. */
-  modifierState?: ModifierState;
+  /** Of the touch target. */
+  minWidth?: number;
   canRepeat?: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
-export function KeyCap({ legend, icon, label, modifierState, canRepeat, onPress }: KeyCapProps) {
-  const colors = useColors();
+export function KeyCap({
+  label,
+  minWidth = MIN_TOUCH_SIZE + KEY_GAP,
+  canRepeat,
+  isDisabled,
+  onPress,
+  ...faceProps
+}: KeyCapProps) {
+  const { modifierState } = faceProps;
   const playHaptic = useHaptics();
   const [isRepeating, setIsRepeating] = useState(false);
   const repeatPress = useEffectEvent(onPress);
-  const isActive = modifierState && modifierState !== 'off';
-  const contentColor = isActive ? 'onPrimaryFill' : 'text';
 
   useEffect(() => {
     if (!isRepeating) {
@@ -44,7 +46,8 @@ export function KeyCap({ legend, icon, label, modifierState, canRepeat, onPress 
     <Touchable
       role={modifierState ? 'switch' : 'button'}
       aria-label={label}
-      aria-checked={isActive}
+      aria-checked={modifierState && modifierState !== 'off'}
+      disabled={isDisabled}
       delayLongPress={REPEAT_DELAY_MS}
       onPress={() => {
         playHaptic('key');
@@ -52,45 +55,17 @@ export function KeyCap({ legend, icon, label, modifierState, canRepeat, onPress 
       }}
       onLongPress={canRepeat ? () => setIsRepeating(true) : undefined}
       onPressOut={() => setIsRepeating(false)}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, { minWidth }]}
     >
-      <View
-        style={[
-          styles.cap,
-          { backgroundColor: colors[isActive ? 'primaryFill' : 'surfaceRaised'] },
-        ]}
-      >
-        {icon ? (
-          <Icon name={icon} color={contentColor} />
-        ) : (
-          <AppText
-            isMono
-            variant="footnote"
-            color={contentColor}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {legend}
-          </AppText>
-        )}
-        {modifierState === 'locked' && (
-          <View style={[styles.lockIndicator, { backgroundColor: colors.onPrimaryFill }]} />
-        )}
-      </View>
+      <KeyFace {...faceProps} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  cap: {
-    minWidth: MIN_TOUCH_SIZE,
-    maxWidth: 160,
-    height: 40,
-    alignItems: 'center',
+  touchTarget: {
+    minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: 6,
-    borderRadius: radius.input,
+    paddingHorizontal: KEY_GAP / 2,
   },
-  lockIndicator: { position: 'absolute', bottom: 5, width: 18, height: 2, borderRadius: 1 },
 });

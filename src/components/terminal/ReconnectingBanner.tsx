@@ -7,7 +7,6 @@ import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import type { OpenSession } from '../../types/session.types';
-import { Button } from '../ui/Button';
 import { Banner } from './Banner';
 
 const CLOCK_INTERVAL_MS = 1_000;
@@ -40,14 +39,10 @@ export function ReconnectingBanner({ session }: ReconnectingBannerProps) {
       tone="warning"
       title={t('banner.reconnecting')}
       message={isOnline ? lastContact : `${t('banner.noNetwork')}\n${lastContact}`}
-      trailing={
-        <Button
-          variant="inset"
-          isCompact
-          label={t('banner.retryNow')}
-          onPress={() => sessionService.retrySession(session.id)}
-        />
-      }
+      inlineAction={{
+        label: t('banner.retryNow'),
+        onPress: () => sessionService.retrySession(session.id),
+      }}
     />
   );
 }

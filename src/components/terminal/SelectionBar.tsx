@@ -26,13 +26,18 @@ export function SelectionBar({ runCommand, onPaste }: SelectionBarProps) {
         <Button
           {...buttonProps}
           variant="primary"
-          icon="copy"
           label={t('common:copy')}
           onPress={() => runCommand('copySelection')}
         />
         <Button {...buttonProps} label={t('selectAll')} onPress={() => runCommand('selectAll')} />
-        <Button {...buttonProps} label={t('menu.paste')} onPress={onPaste} />
       </ScrollView>
+      <IconButton
+        icon="clipboard"
+        size={20}
+        color="primary"
+        label={t('menu.paste')}
+        onPress={onPaste}
+      />
       <IconButton
         icon="x"
         color="textSecondary"

@@ -3,6 +3,7 @@ import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useHost } from '../../hooks/useHostStore';
 import type { Host } from '../../types/host.types';
 import type { OpenSession } from '../../types/session.types';
+import { formatHostAddress } from '../hosts/hostAppearance';
 import { Banner } from './Banner';
 import { DetachedBanner } from './DetachedBanner';
 import { FailedBanner } from './FailedBanner';
@@ -44,7 +45,7 @@ function ConnectingBanner({ host }: { host: Host }) {
         tone="primary"
         isLoading
         title={t('banner.connecting', { hostName: host.name })}
-        message={`${host.username}@${host.hostname}`}
+        message={formatHostAddress(host)}
       />
     )
   );

@@ -9,6 +9,7 @@ import { usePlatformComponents } from '../../hooks/usePlatformComponents';
 import { useSearchStore } from '../../hooks/useSearchStore';
 import { useTerminalPaste } from '../../hooks/useTerminalPaste';
 import { useTerminalView } from '../../hooks/useTerminalView';
+import { isSessionStopped } from '../../services/sessions/isSessionStopped';
 import { spacing } from '../../theme/tokens';
 import type { OpenSession } from '../../types/session.types';
 import { AttachmentSheet } from '../attachments/AttachmentSheet';
@@ -75,6 +76,7 @@ export function SessionTerminal({ session }: SessionTerminalProps) {
   ) : (
     <KeyBar
       sessionId={session.id}
+      isDisabled={isSessionStopped(session)}
       onCompose={composer.onOpen}
       onDictate={dictation.startDictation}
       onHideKeyboard={() => runCommand('focusWithoutKeyboard')}

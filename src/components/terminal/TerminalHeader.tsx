@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useHost } from '../../hooks/useHostStore';
-import { useIsTabletWindow } from '../../hooks/useWindowLayout';
+import { useIsLargeText, useIsTabletWindow } from '../../hooks/useWindowLayout';
 import { pickSessionTarget } from '../../services/sessions/sessionTarget';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import type { OpenSession } from '../../types/session.types';
@@ -29,6 +29,7 @@ export function TerminalHeader({ session, onOpenMenu, children }: TerminalHeader
   const navigation = useAppNavigation();
   const host = useHost(session.hostId);
   const isTablet = useIsTabletWindow();
+  const isLargeText = useIsLargeText();
   const route = session.isViaTunnel ? t('viaTunnel') : (session.activeProtocol ?? host?.protocol);
 
   return (
@@ -44,7 +45,7 @@ export function TerminalHeader({ session, onOpenMenu, children }: TerminalHeader
       </View>
       {Boolean(children) && <View style={styles.fill}>{children}</View>}
       <View style={styles.status}>
-        <SessionStatusPill session={session} />
+        <SessionStatusPill session={session} isLatencyHidden={isLargeText} />
       </View>
       <IconButton
         icon="message-square"

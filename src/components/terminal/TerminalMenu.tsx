@@ -6,6 +6,8 @@ import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useColors } from '../../hooks/useColors';
 import { useHost } from '../../hooks/useHostStore';
 import { useListedDirectory } from '../../hooks/useSessionListingStore';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
+import { isSessionStopped } from '../../services/sessions/isSessionStopped';
 import { radius, spacing } from '../../theme/tokens';
 import { SessionStatusPill } from '../sessions/SessionStatusPill';
 import { AppText } from '../ui/AppText';
@@ -30,7 +32,8 @@ export function TerminalMenu({ isOpen, onClose, ...tileOptions }: TerminalMenuPr
   const directory = useListedDirectory(session);
   const tiles = useMenuTiles(tileOptions);
   const disconnectAction = useAction(() => sessionService.disconnectSession(session.id));
-  const isStopped = session.state === 'detached' || session.state === 'failed';
+  const isStopped = isSessionStopped(session);
+  const flexBasis = useIsLargeText() ? '45%' : '30%';
 
   function closeAndRun(action: () => void): void {
     onClose();
@@ -50,7 +53,7 @@ export function TerminalMenu({ isOpen, onClose, ...tileOptions }: TerminalMenuPr
           <Touchable
             key={label}
             onPress={() => closeAndRun(onPress)}
-            style={[styles.tile, { backgroundColor: colors.surfaceRaised }]}
+            style={[styles.tile, { flexBasis, backgroundColor: colors.surfaceRaised }]}
           >
             <Icon name={icon} size={22} color="primary" />
             <AppText variant="footnote" weight="medium" align="center">
@@ -85,7 +88,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: '30%',
     minHeight: 74,
     alignItems: 'center',
     justifyContent: 'center',
@@ -93,5 +95,5 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.button,
   },
-  badge: { position: 'absolute', top: 6, right: 6 },
+  badge: { position: 'absolute', top: 4, right: 4 },
 });

@@ -63,5 +63,6 @@ export function useMenuTiles({
     { label: t('themes:theme'), icon: 'droplet', onPress: onChooseTheme },
     { label: t('menu.paste'), icon: 'clipboard', onPress: onPaste },
     { label: t('composer.title'), icon: 'edit-3', onPress: onCompose },
+    { label: t('keyBar.label'), icon: 'command', onPress: () => navigation.navigate('Shortcuts') },
   ];
 }

@@ -6,7 +6,7 @@ import { AppText } from '../../components/ui/AppText';
 import type { ButtonProps } from '../../components/ui/Button';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Screen } from '../../components/ui/Screen';
+import { Screen, ScreenFooter } from '../../components/ui/Screen';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useShortcutOrder } from '../../hooks/useShortcutOrder';
 import { spacing } from '../../theme/tokens';
@@ -44,17 +44,24 @@ export function ShortcutsScreen({ navigation }: ScreenProps<'Shortcuts'>) {
       <View style={[styles.preview, { paddingHorizontal }]}>
         <KeyBarPreview shortcuts={shortcuts} onEdit={editShortcut} />
       </View>
-      <Screen footer={<Button {...addAction} />}>
-        <AppText variant="caption" color="textTertiary" style={styles.hint}>
-          {t('listHint')}
-        </AppText>
-        <ShortcutList shortcuts={shortcuts} onEdit={editShortcut} onMove={moveShortcut} />
-      </Screen>
+      <ShortcutList
+        shortcuts={shortcuts}
+        header={
+          <AppText variant="caption" color="textTertiary" style={styles.hint}>
+            {t('listHint')}
+          </AppText>
+        }
+        onEdit={editShortcut}
+        onMove={moveShortcut}
+      />
+      <ScreenFooter>
+        <Button {...addAction} />
+      </ScreenFooter>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   preview: { paddingBottom: spacing.xs },
-  hint: { paddingHorizontal: spacing.xs },
+  hint: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
 });
