@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatHostAddress } from '../hosts/hostAppearance';
 import { Button } from '../ui/Button';
 import { CopyableText } from '../ui/CopyableText';
-import { Hero } from '../ui/Hero';
 import { TextField } from '../ui/TextField';
 import type { PromptProps } from './prompt.types';
+import { SignInHeading } from './SignInHeading';
 
 export function ChallengePrompt({ prompt }: PromptProps<'challenge'>) {
   const { t } = useTranslation(['hosts', 'common']);
@@ -20,11 +19,7 @@ export function ChallengePrompt({ prompt }: PromptProps<'challenge'>) {
 
   return (
     <>
-      <Hero
-        icon="lock"
-        title={t('prompt.signInTitle', { name: prompt.host.name })}
-        message={formatHostAddress(prompt.host)}
-      />
+      <SignInHeading host={prompt.host} />
       {serverText !== '' && <CopyableText text={serverText} />}
       {questions.map((question, index) => (
         <TextField

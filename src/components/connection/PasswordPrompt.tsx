@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatHostAddress } from '../hosts/hostAppearance';
 import { Button } from '../ui/Button';
-import { Hero } from '../ui/Hero';
 import { ListGroup } from '../ui/ListGroup';
 import { SwitchRow } from '../ui/SwitchRow';
 import { TextField } from '../ui/TextField';
 import type { PromptProps } from './prompt.types';
+import { SignInHeading } from './SignInHeading';
 
 export function PasswordPrompt({ prompt }: PromptProps<'password'>) {
   const { t } = useTranslation(['hosts', 'common']);
@@ -16,11 +15,7 @@ export function PasswordPrompt({ prompt }: PromptProps<'password'>) {
 
   return (
     <>
-      <Hero
-        icon="lock"
-        title={t('prompt.signInTitle', { name: prompt.host.name })}
-        message={formatHostAddress(prompt.host)}
-      />
+      <SignInHeading host={prompt.host} />
       <TextField
         label={t('editor.password')}
         errorMessage={

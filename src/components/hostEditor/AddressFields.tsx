@@ -2,6 +2,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { HostFormProps } from '../../hooks/useHostForm';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { parseSshDestination } from '../../services/hosts/parseSshDestination';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -16,6 +17,7 @@ export function AddressFields({ form }: HostFormProps) {
   const { t } = useTranslation('hosts');
   const { control } = form;
   const { errors, isSubmitted } = useFormState({ control });
+  const isStacked = useIsLargeText();
 
   function setField(field: DestinationField, value: string): void {
     form.setValue(field, value, { shouldDirty: true, shouldValidate: isSubmitted });
@@ -53,7 +55,7 @@ export function AddressFields({ form }: HostFormProps) {
         {...getNextFieldProps('hostname')}
       />
       <View style={styles.address}>
-        <View style={styles.row}>
+        <View style={[styles.fields, !isStacked && styles.row]}>
           <FormTextField
             name="hostname"
             label={t('editor.hostname')}
@@ -61,7 +63,7 @@ export function AddressFields({ form }: HostFormProps) {
             isMono
             inputMode="url"
             errorMessage={undefined}
-            containerStyle={styles.hostname}
+            containerStyle={!isStacked && styles.hostname}
             onChangeText={changeHostname}
             onBlur={() => fillFromDestination(form.getValues('hostname'))}
             {...getNextFieldProps('port')}
@@ -73,13 +75,13 @@ export function AddressFields({ form }: HostFormProps) {
             inputMode="numeric"
             selectTextOnFocus
             errorMessage={undefined}
-            containerStyle={styles.port}
+            containerStyle={!isStacked && styles.port}
             {...getNextFieldProps('username')}
           />
         </View>
         {errors.hostname?.message && <FieldError message={errors.hostname.message} />}
         {errors.port?.message && (
-          <View style={styles.portError}>
+          <View style={!isStacked && styles.portError}>
             <FieldError message={errors.port.message} />
           </View>
         )}
@@ -102,7 +104,8 @@ export function AddressFields({ form }: HostFormProps) {
 
 const styles = StyleSheet.create({
   address: { gap: 6 },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: 10 },
+  fields: { gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
   hostname: { flex: 7 },
   port: { flex: 3 },
   portError: { alignItems: 'flex-end' },

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import type {
@@ -10,6 +11,7 @@ import type {
   HostDraft,
 } from '../../services/connections/connection.types';
 import type { Tone } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { formatHostAddress } from '../hosts/hostAppearance';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
@@ -72,6 +74,7 @@ function ConnectionTest({ draft, onClose }: ConnectionTestSheetProps) {
       <SheetTitle
         title={t('test.title')}
         subtitle={formatHostAddress(draft.host)}
+        isSubtitleMono
         trailing={<StatusPill label={t(`test.${state}`)} tone={STATE_ICONS[state].tone} />}
       />
       <ListGroup>
@@ -79,17 +82,22 @@ function ConnectionTest({ draft, onClose }: ConnectionTestSheetProps) {
           <StepRow key={step} step={step} result={report?.[step]} />
         ))}
       </ListGroup>
-      {state === 'failed' && (
-        <>
-          <ErrorNotice error={error} />
-          <Button label={t('common:retry')} onPress={() => setAttemptIndex(attemptIndex + 1)} />
-        </>
-      )}
-      <Button
-        variant={state === 'passed' ? 'primary' : 'secondary'}
-        label={t(state === 'running' ? 'common:cancel' : 'common:done')}
-        onPress={onClose}
-      />
+      {state === 'failed' && <ErrorNotice error={error} />}
+      <View style={styles.buttons}>
+        <Button
+          variant={state === 'passed' ? 'primary' : 'secondary'}
+          label={t(state === 'running' ? 'common:cancel' : 'common:done')}
+          onPress={onClose}
+          style={styles.button}
+        />
+        {state === 'failed' && (
+          <Button
+            label={t('common:retry')}
+            onPress={() => setAttemptIndex(attemptIndex + 1)}
+            style={styles.button}
+          />
+        )}
+      </View>
     </>
   );
 }
@@ -111,3 +119,8 @@ function StepRow({ step, result = { state: 'pending' } }: StepRowProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+});

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSessionStore } from '../../hooks/useSessionStore';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { formatRelativeTime } from '../../i18n/formatters';
 import { spacing } from '../../theme/tokens';
 import type { Host } from '../../types/host.types';
@@ -21,6 +22,8 @@ interface HostCardProps {
 
 export function HostCard({ host, now, onPress, onLongPress }: HostCardProps) {
   const { t, i18n } = useTranslation('hosts');
+  const isLargeText = useIsLargeText();
+  const lineStyle = [styles.line, isLargeText && styles.wrappingLine];
   const liveCount = useSessionStore(
     ({ sessions }) =>
       sessions.filter(({ hostId, state }) => hostId === host.id && state === 'live').length,
@@ -31,9 +34,9 @@ export function HostCard({ host, now, onPress, onLongPress }: HostCardProps) {
       <Card style={styles.card}>
         <HostAvatar host={host} />
         <View style={styles.lines}>
-          <View style={styles.line}>
+          <View style={lineStyle}>
             <View style={styles.nameAndBadge}>
-              <AppText variant="headline" numberOfLines={1} style={styles.name}>
+              <AppText variant="headline" numberOfLines={2} style={styles.name}>
                 {host.name}
               </AppText>
               <ProtocolBadge protocol={host.protocol} />
@@ -42,7 +45,7 @@ export function HostCard({ host, now, onPress, onLongPress }: HostCardProps) {
               <StatusPill tone="success" label={t('liveCount', { count: liveCount })} />
             )}
           </View>
-          <View style={styles.line}>
+          <View style={lineStyle}>
             <AppText
               isMono
               variant="caption"
@@ -68,14 +71,20 @@ const styles = StyleSheet.create({
   touchable: { marginBottom: spacing.md },
   card: { flexDirection: 'row', alignItems: 'center' },
   lines: { flex: 1, gap: spacing.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  wrappingLine: { flexWrap: 'wrap' },
   nameAndBadge: {
-    flex: 1,
+    flexShrink: 1,
     minHeight: 24,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
   },
   name: { flexShrink: 1 },
-  address: { flex: 1 },
+  address: { flexShrink: 1 },
 });

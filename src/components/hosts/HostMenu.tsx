@@ -54,6 +54,7 @@ export function HostMenu({ host, isOpen, onClose }: HostMenuProps) {
         onClose={onClose}
         title={host.name}
         subtitle={formatHostAddress(host)}
+        isSubtitleMono
         items={items}
       />
       <ConfirmSheet

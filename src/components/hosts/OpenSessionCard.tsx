@@ -5,6 +5,7 @@ import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useHost } from '../../hooks/useHostStore';
 import { useHasWaitingRequest } from '../../hooks/useInboxStore';
 import { useOpenSession } from '../../hooks/useOpenSession';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { darkColors, spacing } from '../../theme/tokens';
 import type { OpenSession } from '../../types/session.types';
 import { getSessionTone } from '../sessions/sessionTone';
@@ -21,6 +22,7 @@ interface OpenSessionCardProps {
 export function OpenSessionCard({ session }: OpenSessionCardProps) {
   const { t } = useTranslation(['sessions', 'inbox']);
   const openSession = useOpenSession();
+  const width = useIsLargeText() ? 280 : 164;
   const hostName = useHost(session.hostId)?.name ?? '';
   const previewLines = useStore(useAppRuntime().terminalPreviewStore, (state) =>
     state.linesBySessionId.get(session.id),
@@ -38,7 +40,7 @@ export function OpenSessionCard({ session }: OpenSessionCardProps) {
       accessibilityHint={hostName}
       onPress={() => openSession(session)}
     >
-      <Card isPadded={false} style={styles.card}>
+      <Card isPadded={false} style={{ width }}>
         <View style={styles.preview}>
           {!previewLines?.length && <Icon name="terminal" size={14} color="textTertiary" />}
           <View style={styles.previewLines}>
@@ -56,7 +58,7 @@ export function OpenSessionCard({ session }: OpenSessionCardProps) {
               {session.title}
             </AppText>
           </View>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
             {hostName} · {detail}
           </AppText>
         </View>
@@ -66,7 +68,6 @@ export function OpenSessionCard({ session }: OpenSessionCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { width: 164 },
   preview: {
     height: 70,
     paddingHorizontal: 10,

@@ -24,13 +24,15 @@ export function Welcome() {
     <Screen
       footer={
         <>
-          <SharingDisclosure />
           <Button
             icon="plus"
             label={t('welcome.addFirstHost')}
             onPress={() => navigation.navigate('HostEditor')}
           />
-          <RestoreButton />
+          <View>
+            <RestoreButton />
+            <SharingDisclosure />
+          </View>
         </>
       }
     >

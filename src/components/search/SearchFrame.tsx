@@ -54,7 +54,7 @@ export function SearchFrame({ isPalette, onClose, children }: SearchFrameProps) 
       <View style={[styles.panel, { backgroundColor }, panelStyle]}>
         {children}
         {isPalette && (
-          <View aria-hidden style={styles.hints}>
+          <View aria-hidden style={[styles.hints, { borderColor }]}>
             {KEY_HINTS.map(({ legend, action }) => (
               <AppText key={action} variant="caption" color="textTertiary">
                 {legend} {t(`hints.${action}`)}
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
+    borderTopWidth: 1,
   },
 });

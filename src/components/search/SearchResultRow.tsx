@@ -54,7 +54,7 @@ export function SearchResultRow({ entry, host, terms, now, onPress }: SearchResu
           title={highlightText(entry.session.title)}
           titleProps={{ isMono: true, weight: 'bold', numberOfLines: 1 }}
           subtitle={entry.session.multiplexerKind ?? t('plainShell')}
-          trailing={<SessionStatusPill session={entry.session} isLatencyHidden />}
+          status={<SessionStatusPill session={entry.session} isLatencyHidden />}
           onPress={onPress}
         />
       );
@@ -66,7 +66,7 @@ export function SearchResultRow({ entry, host, terms, now, onPress }: SearchResu
           title={highlightText(host.name)}
           titleProps={{ weight: 'semibold', numberOfLines: 1 }}
           subtitle={highlightText(formatHostAddress(host))}
-          subtitleProps={{ numberOfLines: 1 }}
+          subtitleProps={{ isMono: true, variant: 'caption', numberOfLines: 1 }}
           hasChevron
           onPress={onPress}
         />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConnectionStore } from '../../hooks/useConnectionStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme/tokens';
 import type { Host } from '../../types/host.types';
 import { formatHostAddress } from '../hosts/hostAppearance';
@@ -15,21 +16,25 @@ interface HostHeadingProps {
 }
 
 export function HostHeading({ host }: HostHeadingProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.heading}>
-      <HostAvatar host={host} size={56} />
-      <View style={styles.texts}>
-        <View style={styles.nameLine}>
-          <AppText role="heading" variant="title" numberOfLines={2} style={styles.name}>
-            {host.name}
+      {!isLargeText && <HostAvatar host={host} size={56} />}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <View style={styles.nameLine}>
+            <AppText role="heading" variant="title" numberOfLines={3} style={styles.name}>
+              {host.name}
+            </AppText>
+            <ProtocolBadge protocol={host.protocol} />
+          </View>
+          <AppText isMono variant="caption" color="textSecondary" numberOfLines={1}>
+            {formatHostAddress(host)}
           </AppText>
-          <ProtocolBadge protocol={host.protocol} />
         </View>
-        <AppText isMono variant="caption" color="textSecondary" numberOfLines={1}>
-          {formatHostAddress(host)}
-        </AppText>
+        <HostStatusPill host={host} />
       </View>
-      <HostStatusPill host={host} />
     </View>
   );
 }
@@ -62,7 +67,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  texts: { flex: 1, gap: 2 },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  texts: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useOpenSession } from '../../hooks/useOpenSession';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme/tokens';
 import type { MultiplexerKind } from '../../types/host.types';
 import type { SessionListing } from '../../types/session.types';
@@ -29,6 +30,7 @@ export function NewSessionField({ listing, multiplexerKind }: NewSessionFieldPro
   const { t } = useTranslation('sessions');
   const { sessionListingService } = useAppRuntime();
   const openSession = useOpenSession();
+  const isStacked = useIsLargeText();
   const [name, setName] = useState('');
   const creation = useMutation({
     mutationFn: () =>
@@ -45,7 +47,7 @@ export function NewSessionField({ listing, multiplexerKind }: NewSessionFieldPro
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={[styles.controls, !isStacked && styles.row]}>
         <TextField
           label={t('newSession')}
           placeholder={t('newSession')}
@@ -60,7 +62,7 @@ export function NewSessionField({ listing, multiplexerKind }: NewSessionFieldPro
             creation.reset();
           }}
           onSubmitEditing={() => creation.mutate()}
-          containerStyle={styles.field}
+          containerStyle={!isStacked && styles.field}
         />
         <Button
           isCompact
@@ -75,6 +77,7 @@ export function NewSessionField({ listing, multiplexerKind }: NewSessionFieldPro
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  controls: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   field: { flex: 1 },
 });

@@ -14,7 +14,7 @@ import { getSessionTone } from './sessionTone';
 const WAITING_ROW_PROPS: Partial<ListRowProps> = {
   tone: 'warning',
   value: undefined,
-  trailing: <WaitingRequestPill />,
+  status: <WaitingRequestPill />,
 };
 
 interface RemoteSessionRowProps extends Partial<ListRowProps> {
@@ -56,7 +56,8 @@ export function RemoteSessionRow({ hostId, session, now, ...rowProps }: RemoteSe
       value={
         !openSession && lastActivityAt ? formatRelativeTime(i18n, lastActivityAt, now) : undefined
       }
-      trailing={openSession && <SessionStatusPill session={openSession} isLatencyHidden />}
+      status={openSession && <SessionStatusPill session={openSession} isLatencyHidden />}
+      hasChevron={!openSession && !lastActivityAt && !hasWaitingRequest}
       {...(hasWaitingRequest && WAITING_ROW_PROPS)}
       {...rowProps}
     />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import { useHasWaitingRequest } from '../../hooks/useInboxStore';
 import { useOpenSession } from '../../hooks/useOpenSession';
@@ -39,7 +39,9 @@ export function SidebarSession({ target }: SidebarSessionProps) {
       onPress={() => openSession(target)}
       style={[styles.row, isActive && { backgroundColor: surfaceRaised }]}
     >
-      <StatusDot tone={tone} />
+      <View style={tone === 'textSecondary' && styles.inactiveDot}>
+        <StatusDot tone={tone} />
+      </View>
       <AppText
         isMono
         variant="footnote"
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     paddingRight: 10,
     borderRadius: radius.input,
   },
+  inactiveDot: { opacity: 0.45 },
   name: { flex: 1 },
   status: { maxWidth: '45%' },
 });

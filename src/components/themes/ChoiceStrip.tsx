@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { SectionTitle } from '../ui/Section';
 import { ChoiceCard } from './ChoiceCard';
 
 const CARD_WIDTH = 124;
-const CARD_STRIDE = CARD_WIDTH + spacing.sm;
+const LARGE_TEXT_CARD_WIDTH = 224;
 
 interface ChoiceStripProps<Value> {
   title: string;
@@ -24,6 +25,9 @@ export function ChoiceStrip<Value extends string | undefined>({
   value,
   onChange,
 }: ChoiceStripProps<Value>) {
+  const isLargeText = useIsLargeText();
+  const cardWidth = isLargeText ? LARGE_TEXT_CARD_WIDTH : CARD_WIDTH;
+  const cardStride = cardWidth + spacing.sm;
   const selectedIndex = Math.max(
     0,
     options.findIndex((option) => option.value === value),
@@ -38,10 +42,10 @@ export function ChoiceStrip<Value extends string | undefined>({
         keyExtractor={(option) => option.value ?? ''}
         getItemLayout={(_options, index) => ({
           index,
-          length: CARD_STRIDE,
-          offset: index * CARD_STRIDE,
+          length: cardStride,
+          offset: index * cardStride,
         })}
-        initialScrollIndex={Math.max(0, selectedIndex - 1)}
+        initialScrollIndex={isLargeText ? selectedIndex : Math.max(0, selectedIndex - 1)}
         showsHorizontalScrollIndicator={false}
         style={styles.list}
         contentContainerStyle={styles.listContent}
@@ -50,7 +54,7 @@ export function ChoiceStrip<Value extends string | undefined>({
             label={option.label}
             isSelected={index === selectedIndex}
             onSelect={() => onChange(option.value)}
-            style={styles.card}
+            style={[styles.card, { width: cardWidth }]}
           >
             {option.preview}
             <AppText variant="footnote" weight="medium" numberOfLines={1} style={styles.label}>
@@ -66,6 +70,6 @@ export function ChoiceStrip<Value extends string | undefined>({
 const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.screen },
   listContent: { paddingLeft: spacing.screen, paddingRight: spacing.sm },
-  card: { width: CARD_WIDTH, marginRight: spacing.sm },
+  card: { marginRight: spacing.sm },
   label: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

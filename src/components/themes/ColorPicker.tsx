@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import type { HslColor } from '../../services/themes/colorConversion';
 import { convertHexToHsl, convertHslToHex } from '../../services/themes/colorConversion';
 import { parseHexColor } from '../../services/themes/parseHexColor';
@@ -27,6 +28,7 @@ interface ColorPickerProps {
 /** Holds its own HSL value, because a grey has no hue to read back from its hex value. */
 export function ColorPicker({ title, initialColor, onChange }: ColorPickerProps) {
   const { t } = useTranslation('themes');
+  const isStacked = useIsLargeText();
   const [hslColor, setHslColor] = useState(() => convertHexToHsl(initialColor));
   const [hexText, setHexText] = useState(initialColor);
 
@@ -50,8 +52,8 @@ export function ColorPicker({ title, initialColor, onChange }: ColorPickerProps)
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <AppText role="heading" variant="headline" style={styles.title}>
+      <View style={[styles.header, !isStacked && styles.headerRow]}>
+        <AppText role="heading" variant="headline" style={!isStacked && styles.title}>
           {title}
         </AppText>
         <TextField
@@ -64,7 +66,7 @@ export function ColorPicker({ title, initialColor, onChange }: ColorPickerProps)
           keyboardType="ascii-capable"
           returnKeyType="done"
           selectTextOnFocus
-          containerStyle={styles.hexField}
+          containerStyle={!isStacked && styles.hexField}
         />
       </View>
       {isInvalid && <FieldError message={t('editor.hexInvalid')} />}
@@ -83,7 +85,8 @@ export function ColorPicker({ title, initialColor, onChange }: ColorPickerProps)
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { gap: spacing.sm },
+  headerRow: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
   hexField: { flex: 1, maxWidth: 170 },
 });

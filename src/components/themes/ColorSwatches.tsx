@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { applyOpacity, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import type { ThemeDraft } from '../../types/theme.types';
 import { AppText } from '../ui/AppText';
@@ -54,6 +55,7 @@ function Swatch({ control, selectedSlot, onSelect, slot, hasCaption = false }: S
   const backgroundColor = useWatch({ control, name: slot.fieldPath });
   const borderColor = applyOpacity(colors.textTertiary, 0.35);
   const isSelected = slot.name === selectedSlot.name;
+  const shouldFitCaption = useIsLargeText() && hasCaption;
   const label = t(`colors.${slot.name}`);
 
   return (
@@ -62,7 +64,7 @@ function Swatch({ control, selectedSlot, onSelect, slot, hasCaption = false }: S
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onSelect(slot)}
-      style={styles.swatch}
+      style={shouldFitCaption ? styles.contentSizedSwatch : styles.swatch}
     >
       <View style={[styles.ring, isSelected && { borderColor: colors.primary }]}>
         <View style={[styles.fill, { backgroundColor, borderColor }]} />
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
   palette: { flexDirection: 'row', flexWrap: 'wrap' },
   group: { flexDirection: 'row', flexGrow: 1, flexBasis: '50%', minWidth: 4 * MIN_TOUCH_SIZE },
   swatch: { flex: 1 },
+  contentSizedSwatch: { flexGrow: 1, flexShrink: 1 },
   ring: {
     height: MIN_TOUCH_SIZE,
     padding: 2,

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useHost } from '../../hooks/useHostStore';
+import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import type { SheetControlProps } from '../ui/Sheet';
 import { Sheet } from '../ui/Sheet';
@@ -22,11 +24,12 @@ export function HostAppearanceSheet({ isOpen, onClose, hostId }: HostAppearanceS
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={t('host.title')}>
-      <SheetTitle
-        title={t('host.title')}
-        subtitle={t('host.description')}
-        trailing={<Button isCompact label={t('common:done')} onPress={onClose} />}
-      />
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <SheetTitle title={t('host.title')} subtitle={t('host.description')} />
+        </View>
+        <Button isCompact label={t('common:done')} onPress={onClose} />
+      </View>
       {host && (
         <HostAppearanceFields
           appearance={host}
@@ -44,3 +47,8 @@ export function HostAppearanceSheet({ isOpen, onClose, hostId }: HostAppearanceS
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  title: { flex: 1 },
+});

@@ -10,6 +10,7 @@ import { useScrollToAddedItem } from '../../hooks/useScrollToAddedItem';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
 import { useThemeStore } from '../../hooks/useThemeStore';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme/tokens';
 import type { Theme } from '../../types/theme.types';
 import { IconButton } from '../ui/IconButton';
@@ -28,7 +29,8 @@ export function ThemeGallery() {
   const { themes, defaultTheme } = useThemeStore((state) => state);
   const { fontFamily } = useFontFamily(useFont());
   const { paddingHorizontal } = useContentStyle();
-  const columnCount = useBreakpoint() === 'expanded' ? 3 : 2;
+  const maxColumnCount = useBreakpoint() === 'expanded' ? 3 : 2;
+  const columnCount = useIsLargeText() ? maxColumnCount - 1 : maxColumnCount;
   const updateSettings = useUpdateSettings();
   const listRef = useScrollToAddedItem(themes);
   const menu = useSheetSubject<Theme>();

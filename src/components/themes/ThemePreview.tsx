@@ -11,7 +11,7 @@ type SampleSpan = readonly [text: string, color?: keyof typeof PALETTE_INDEXES];
 const SAMPLE_LINES: readonly (readonly SampleSpan[])[] = [
   [['~/api', 'blue'], [' '], ['main', 'magenta']],
   [['$ npm test']],
-  [['14 passed', 'green']],
+  [['✓ 14 passed', 'green']],
   [['1 failed', 'red'], [', '], ['2 skipped', 'yellow'], [' (1.8s)', 'gray']],
   [['$ vim '], ['src/limit.ts', 'cyan']],
 ];
@@ -35,7 +35,11 @@ export function ThemePreview({
   const textStyle = { color: foreground, fontFamily, fontSize, lineHeight };
 
   return (
-    <View aria-hidden style={[styles.preview, { backgroundColor: background }]}>
+    <View
+      aria-hidden
+      testID="theme-preview"
+      style={[styles.preview, { backgroundColor: background }]}
+    >
       {SAMPLE_LINES.slice(0, thumbnailLineCount).map((spans, lineIndex) => (
         <Text key={lineIndex} allowFontScaling={false} numberOfLines={1} style={textStyle}>
           {spans.map(([text, color]) => (
