@@ -1,13 +1,12 @@
-import { createServer } from 'node:net';
 import { subDays } from 'date-fns';
 import { range } from 'es-toolkit';
 import { BUILD_BOX, STUDIO } from '../../dev/demo/demoHostDefinitions';
-import { listenOnLoopback } from '../../dev/loopback';
 import { buildHost } from '../../test/builders/buildHost';
 import { buildSessionListing } from '../../test/builders/buildSessionListing';
 import { getButton } from '../support/hostSteps';
 import { getSearchResult, searchFromHosts } from '../support/searchSteps';
 import { expect, test } from '../support/terminalFixtures';
+import { withSilentServer } from '../support/withSilentServer';
 
 const unreachableHost = buildHost({ name: 'Garage', createdAt: '2100-01-01T00:00:00Z' });
 const staleSessions = [
@@ -48,15 +47,23 @@ test('search without hosts, then with one that is slow', async ({
   await page.keyboard.press('Meta+k');
   await captureScreen('search-no-hosts');
   await page.keyboard.press('Escape');
-  const silentServer = createServer((socket) => socket.on('error', () => socket.destroy()));
-  const host = buildHost({ hostname: '127.0.0.1', port: await listenOnLoopback(silentServer) });
-  try {
+  await withSilentServer(async (port) => {
+    const host = buildHost({ hostname: '127.0.0.1', port });
     await app.runInPage(({ runtime }, record) => runtime.hostRepository.saveRecord(record), host);
     await searchFromHosts(page, t, 'api');
     await captureScreen('search-loading');
-  } finally {
-    silentServer.close();
-  }
+  });
+});
+
+test('search with long names', async ({ app, captureScreen, page, t }) => {
+  const host = buildHost({ name: 'Production database replica in the Frankfurt data centre' });
+  const names = range(500).map(
+    (index) => `api-${index}-migration-of-the-customer-billing-records-to-the-schema`,
+  );
+  const sessionListings = [buildSessionListing(host.id, names)];
+  await app.openFresh({ records: { hosts: [host], sessionListings } });
+  await searchFromHosts(page, t, 'api');
+  await captureScreen('search-long');
 });
 
 test.describe('on a tablet', () => {
@@ -67,7 +74,7 @@ test.describe('on a tablet', () => {
     await terminal.openSession(BUILD_BOX.id, 'api-deploy');
     await terminal.openSession(STUDIO.id, 'web');
     await terminal.openSession(STUDIO.id, 'api');
-    await captureScreen('sidebar', { appearance: 'light' });
+    await captureScreen('sidebar', { appearance: 'light' }, { textSize: 'large-text' });
     await searchFromHosts(page, t, 'api');
     await captureScreen('search-palette');
     await page.keyboard.press('Escape');

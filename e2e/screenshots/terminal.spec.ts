@@ -1,8 +1,7 @@
-import { createServer } from 'node:net';
 import { BUILD_BOX, HOME_LAB, STUDIO } from '../../dev/demo/demoHostDefinitions';
-import { listenOnLoopback } from '../../dev/loopback';
 import { getButton } from '../support/hostSteps';
 import { expect, test } from '../support/terminalFixtures';
+import { withSilentServer } from '../support/withSilentServer';
 
 test.beforeEach(({ app }) => app.openDemo());
 
@@ -26,7 +25,7 @@ test('terminal with three tabs', async ({
     .getByRole('button', { name: t('terminal:composer.title') })
     .click();
   await page.getByLabel(t('terminal:composer.fieldLabel')).fill('npm test -- login');
-  await captureScreen('terminal-composer');
+  await captureScreen('terminal-composer', { textSize: 'large-text' });
   await getButton(page, t('terminal:composer.insert')).click();
 
   await app.setOnline(false);
@@ -34,10 +33,25 @@ test('terminal with three tabs', async ({
   await captureVariants('terminal-reconnecting');
 });
 
+test('terminal with long names', async ({ app, backend, captureScreen, page, terminal, t }) => {
+  const sessionName = 'migration-of-the-customer-billing-records-to-the-new-schema';
+  await backend.hosts.studio.runCommand(`tmux rename-session -t api ${sessionName}`);
+  await app.runInPage(
+    ({ runtime }, { id, name }) => runtime.hostRepository.updateRecord(id, { name }),
+    { id: STUDIO.id, name: 'Production database replica in the Frankfurt data centre' },
+  );
+  for (const name of ['web', 'work', sessionName]) {
+    await terminal.openSession(STUDIO.id, name);
+  }
+  await captureScreen('terminal-long', { viewportName: 'tablet' });
+  await getButton(page, t('terminal:menu.label')).click();
+  await captureScreen('terminal-menu-long');
+});
+
 test('terminal selection', async ({ captureScreen, terminal }) => {
   await terminal.openSession(STUDIO.id, 'api');
   await terminal.selectWord(await terminal.findRowStart(/git status/));
-  await captureScreen('terminal-selection');
+  await captureScreen('terminal-selection', { language: 'de' }, { textSize: 'large-text' });
 });
 
 test('terminal paste confirmation', async ({ app, captureScreen, terminal, t }) => {
@@ -102,23 +116,19 @@ test('terminal after a fallback to SSH', async ({ app, captureScreen, terminal }
 test('terminal failed', async ({ captureScreen, page, terminal, t }) => {
   await terminal.startSession(STUDIO.id, 'agents', 'herdr');
   await page.getByRole('button', { name: t('details') }).click();
-  await captureScreen('terminal-failed');
+  await captureScreen('terminal-failed', { textSize: 'large-text' });
 });
 
-test('terminal connecting', async ({ app, captureScreen, page, terminal }) => {
-  const silentServer = createServer((socket) =>
-    socket.on('error', () => socket.destroy()).resume(),
-  );
-  const target = { id: STUDIO.id, port: await listenOnLoopback(silentServer) };
-  await app.runInPage(
-    ({ runtime }, { id, port }) => runtime.hostRepository.updateRecord(id, { port }),
-    target,
-  );
-  await terminal.startSession(STUDIO.id, 'work');
-  await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen('terminal-connecting');
-  silentServer.close();
-});
+test('terminal connecting', ({ app, captureScreen, page, terminal }) =>
+  withSilentServer(async (silentPort) => {
+    await app.runInPage(
+      ({ runtime }, { id, port }) => runtime.hostRepository.updateRecord(id, { port }),
+      { id: STUDIO.id, port: silentPort },
+    );
+    await terminal.startSession(STUDIO.id, 'work');
+    await expect(page.getByRole('alert')).toBeVisible();
+    await captureScreen('terminal-connecting');
+  }));
 
 test('terminal with no network', async ({ app, captureScreen, page, terminal, t }) => {
   await app.setOnline(false);

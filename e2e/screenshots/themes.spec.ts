@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit';
 import { STUDIO } from '../../dev/demo/demoHostDefinitions';
+import { BUILT_IN_THEMES } from '../../src/services/themes/builtInThemes';
 import { buildGhosttyTheme } from '../../test/builders/buildThemeFile';
 import { getButton, getField } from '../support/hostSteps';
 import { getRow, openSettings } from '../support/settingsSteps';
@@ -43,7 +46,24 @@ test.describe('from Settings', () => {
     await importFont(page, t, 'IBM Plex Mono Italic');
     await importFont(page, t, 'Inter');
     await captureScreen('fonts-imported');
+    await getButton(page, t('themes:deleteFont', { name: 'Inter' })).tap();
+    await captureScreen('fonts-delete');
   });
+});
+
+test('themes with long names', async ({ app, captureScreen, page, t }) => {
+  const themes = range(500).map((index) => ({
+    ...BUILT_IN_THEMES[index % BUILT_IN_THEMES.length],
+    id: randomUUID(),
+    name: `Dusk ${index} over the northern harbour, with the lighthouse lamp lit`,
+    source: 'imported',
+    createdAt: new Date(index).toISOString(),
+  }));
+  await app.openFresh({ records: { themes } });
+  await openSettings(page, t, t('themes:title'));
+  await getRadio(page, 'Kelp').hover();
+  await page.mouse.wheel(0, 20_000);
+  await captureScreen('themes-long');
 });
 
 test('font and theme in the host editor', async ({ app, captureScreen, page, t }) => {
@@ -53,7 +73,14 @@ test('font and theme in the host editor', async ({ app, captureScreen, page, t }
   await captureScreen('host-editor-appearance');
 });
 
-test('font and theme in the terminal', async ({ app, captureScreen, page, terminal, t }) => {
+test('font and theme in the terminal', async ({
+  app,
+  captureScreen,
+  captureVariants,
+  page,
+  terminal,
+  t,
+}) => {
   await app.openDemo();
   await terminal.openSession(STUDIO.id, 'api');
   await terminal.runCommand(String.raw`printf '\e[44m \ue0a0 main \e[0;34m\ue0b0\e[0m \uf07b\n'`);
@@ -61,7 +88,7 @@ test('font and theme in the terminal', async ({ app, captureScreen, page, termin
   await getRadio(page, 'Ember').tap();
   await getRadio(page, 'IBM Plex Mono').tap();
   await expect(terminal.screen).toHaveCSS('font-family', /^Custom/);
-  await captureScreen('terminal-appearance');
+  await captureVariants('terminal-appearance');
   await getButton(page, t('done')).tap();
   await captureScreen('terminal-themed');
 });

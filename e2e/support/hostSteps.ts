@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { Translate } from './fixtures';
 
 export function getButton(page: Page, name: string) {
@@ -17,11 +17,16 @@ export function getHostCard(page: Page, hostName: string) {
   return page.getByRole('button', { name: new RegExp(`^${hostName} (SSH|MOSH|ET)`) });
 }
 
-export async function chooseHostMenuItem(page: Page, hostName: string, itemLabel: string) {
-  await getHostCard(page, hostName).hover();
+export async function openLongPressMenu(target: Locator) {
+  const page = target.page();
+  await target.hover();
   await page.mouse.down();
   await page.getByRole('dialog').waitFor();
   await page.mouse.up();
+}
+
+export async function chooseHostMenuItem(page: Page, hostName: string, itemLabel: string) {
+  await openLongPressMenu(getHostCard(page, hostName));
   await getButton(page, itemLabel).tap();
 }
 

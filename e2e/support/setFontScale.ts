@@ -37,7 +37,7 @@ export async function setFontScale(page: Page, fontScale: number): Promise<void>
           fiber.memoizedProps ?? {};
         scale = Math.min(scale, allowFontScaling ? maxFontSizeMultiplier : 1);
       }
-      element.style.setProperty('text-size-adjust', `${scale * 100}%`);
+      element.style.setProperty('text-size-adjust', scale === 1 ? '' : `${scale * 100}%`);
     }
   }, fontScale);
 }
