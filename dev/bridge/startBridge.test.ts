@@ -88,7 +88,7 @@ describe('streams', () => {
     expect(readBytes().equals(payload)).toBe(true);
   });
 
-  it('passes on the code of a failed connect', async () => {
+  it('forwards the code of a failed connect', async () => {
     const { connectTcp } = await startClient();
     const closedPort = await reserveClosedPort();
     resources.push(closedPort);
@@ -98,7 +98,7 @@ describe('streams', () => {
     await expect(connecting).rejects.toMatchObject({ code: 'connectionRefused' });
   });
 
-  it('passes on the status of a refused WebSocket upgrade', async () => {
+  it('forwards the status of a refused WebSocket upgrade', async () => {
     const client = await startClient();
     const tunnel = await startTunnelStandIn({ targetPort: await startTcpEchoServer() });
     resources.push(tunnel);

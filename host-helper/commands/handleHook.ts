@@ -5,7 +5,7 @@ import { logError } from '../errors';
 
 const PARENT_CHECK_INTERVAL_MS = 500;
 
-/** Resolves with false if the reader of stdout has gone. */
+/** Resolves with false if the reader has closed stdout. */
 export function printLine(line: string): Promise<boolean> {
   return new Promise((resolve) => {
     process.stdout.on('error', logError).write(`${line}\n`, (error) => resolve(!error));

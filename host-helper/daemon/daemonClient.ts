@@ -57,7 +57,7 @@ function sendCall(socket: Socket, call: DaemonCall): Promise<string | undefined>
   return createLineReader(socket)();
 }
 
-/** Hands `input` to the daemon, and resolves with whether a phone's answer was applied. */
+/** Sends `input` to the daemon, and resolves with whether a phone's answer was applied. */
 export async function submitHook(
   agent: string,
   input: string,

@@ -8,14 +8,14 @@ const ROAMING_SERVER_PATTERN = /^(\S*\/)?(mosh-server|etterminal) /;
 const DROPBEAR_PATTERN = /^(\S*\/)?dropbear( |$)/;
 const INIT_PID = 1;
 
-interface ProcessRow {
+interface ProcessEntry {
   pid: number;
   parentPid: number;
   /** The command line, followed by the environment. */
   description: string;
 }
 
-function listProcesses(): ProcessRow[] {
+function listProcesses(): ProcessEntry[] {
   const output = execFileSync('ps', ['axeww', '-o', 'pid=', '-o', 'ppid=', '-o', 'command='], {
     encoding: 'utf8',
     maxBuffer: MAX_PROCESS_LIST_BYTES,
@@ -28,7 +28,7 @@ function listProcesses(): ProcessRow[] {
 }
 
 /** Returns each login with its command, because only root can signal a login of root's Dropbear. */
-function findDropbearPids(rows: ProcessRow[], markedRows: ProcessRow[]): number[] {
+function findDropbearPids(rows: ProcessEntry[], markedRows: ProcessEntry[]): number[] {
   const dropbearPids = new Set(
     rows.filter((row) => DROPBEAR_PATTERN.test(row.description)).map((row) => row.pid),
   );

@@ -46,9 +46,11 @@ export function requireDevice(pairingId: string): Device {
   return device;
 }
 
-export async function updateDevices(getUpdated: (devices: Device[]) => Device[]): Promise<void> {
+export async function updateDevices(
+  transformDevices: (devices: Device[]) => Device[],
+): Promise<void> {
   createPrivateDirectory(STATE_DIRECTORY);
   await runWithStateLock(() => {
-    writePrivateJsonFile(CONFIG_PATH, { devices: getUpdated(listDevices()) });
+    writePrivateJsonFile(CONFIG_PATH, { devices: transformDevices(listDevices()) });
   });
 }

@@ -29,7 +29,7 @@ function recordOutcome(request: OpenRequest, status: Outcome['status'], device?:
   return outcome;
 }
 
-/** Sends each request to every paired phone, and hands the first valid answer to the agent. */
+/** Sends each request to every paired phone, and passes the first valid answer to the agent. */
 export function createRequestBroker(runWithRetry: RunWithRetry) {
   const openRequests = new Set<OpenRequest>();
 

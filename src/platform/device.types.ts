@@ -34,7 +34,7 @@ export interface Clipboard {
   writeText: (text: string) => Promise<void>;
 }
 
-/** Hands something over to the OS or to another app. */
+/** Opens a URL, the system settings or the share sheet outside the app. */
 export interface ExternalApps {
   openUrl: (url: string) => Promise<void>;
   openAppSettings: () => Promise<void>;

@@ -79,7 +79,7 @@ it.each([
   },
 );
 
-it('turns itself off, and says so, when the passcode has been removed', async () => {
+it('turns itself off with an error when the passcode has been removed', async () => {
   const { appLockService, device } = await launchWithAppLock(false);
   device.hasPasscode = false;
 

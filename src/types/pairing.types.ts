@@ -11,7 +11,7 @@ export const pairingSchema = z.object({
   hasHostnameInName: z.boolean().optional(),
   /**
    * `pending`: the computer has not confirmed. `revoked`: the computer removed this phone.
-   * `stale`: the secret is gone, after an OS restore or a change of relay.
+   * `stale`: the secret is missing, after an OS restore or a change of relay.
    */
   state: z.enum(['pending', 'active', 'revoked', 'stale']),
   /** The device under which the relay last accepted the pairing. */

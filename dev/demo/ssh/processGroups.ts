@@ -1,6 +1,6 @@
 import { attempt } from 'es-toolkit';
 
-/** An ended group is forgotten long before the system can reuse its id. */
+/** An ended group is untracked long before the system can reuse its id. */
 const PRUNE_INTERVAL_MS = 500;
 
 export type ProcessGroups = ReturnType<typeof trackProcessGroups>;

@@ -21,7 +21,7 @@ export async function createChangeFeedService(database: Database, longPolls: Lon
   const deviceMutex = createKeyedMutex();
   /** An upper bound on each device's cursors. A poll that starts from it needs no query. */
   const maxCursorByDeviceId = new LRUCache<string, number>({ max: MAX_CACHED_CURSORS });
-  /** Each device's new item while its polls wake up, with the bound on the cursors before it. */
+  /** Each device's new item while its polls resume, with the bound on the cursors before it. */
   const insertionByDeviceId = new Map<string, { item: InboxItem; previousCursor: number }>();
   let lastCursor = (await database.InboxItem.max<number | null, InboxItem>('cursor')) ?? 0;
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppLockStatus } from '../../hooks/useAppLock';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useSettingsStore } from '../../hooks/useSettingsStore';
-import { LockScreen } from './LockScreen';
+import { LockOverlay } from './LockOverlay';
 
 interface AppLockGateProps {
   children: ReactNode;
@@ -33,7 +33,7 @@ export function AppLockGate({ children }: AppLockGateProps) {
       <View collapsable={false} aria-hidden={isHidden} style={styles.content}>
         {children}
       </View>
-      {isHidden && <LockScreen isLocked={status === 'locked'} />}
+      {isHidden && <LockOverlay isLocked={status === 'locked'} />}
     </>
   );
 }

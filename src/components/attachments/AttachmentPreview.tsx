@@ -19,14 +19,16 @@ interface AttachmentPreviewProps {
 export function AttachmentPreview({ file, attachment }: AttachmentPreviewProps) {
   const { t, i18n } = useTranslation(['files', 'common']);
   const { error, isUploading, sentBytes, startUpload, cancelUpload, showSources } = attachment;
-  const total = formatByteSize(i18n, file.sizeBytes);
-  const sent = formatByteSize(i18n, sentBytes);
+  const totalSize = formatByteSize(i18n, file.sizeBytes);
+  const sentSize = formatByteSize(i18n, sentBytes);
 
   return (
     <>
       <FileHeading
         name={file.name}
-        subtitle={isUploading ? t('attachment.progress', { sent, total }) : total}
+        subtitle={
+          isUploading ? t('attachment.progress', { sent: sentSize, total: totalSize }) : totalSize
+        }
       />
       {getImageMimeType(file.name) !== undefined && (
         <CodeBox>

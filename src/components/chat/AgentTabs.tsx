@@ -7,7 +7,7 @@ import type { ChatPane } from '../../services/chat/chatPanes';
 import { getBaseName } from '../../services/files/remotePath';
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { StatusDot } from '../ui/StatusPill';
+import { ToneIndicator } from '../ui/StatusPill';
 import { Touchable } from '../ui/Touchable';
 import { STATE_TONES } from './stateTones';
 
@@ -17,13 +17,13 @@ interface AgentTabsProps {
   onSelect: (paneKey: string) => void;
 }
 
-/** Panes that run the same agent are told apart by their directory. */
+/** Panes that run the same agent are distinguished by their directory. */
 function getTabName(pane: ChatPane, panes: ChatPane[]): string {
   const { agent, directory, multiplexerName } = pane;
   if (!agent) {
     return multiplexerName;
   }
-  const isAmbiguous = panes.some((other) => other !== pane && other.agent === agent);
+  const isAmbiguous = panes.some((otherPane) => otherPane !== pane && otherPane.agent === agent);
   return compact([
     AGENT_NAMES[agent],
     isAmbiguous && getBaseName(directory ?? multiplexerName),
@@ -47,7 +47,7 @@ export function AgentTabs({ panes, selectedPane, onSelect }: AgentTabsProps) {
         style={styles.touchTarget}
       >
         <View style={[styles.tab, isSelected && { backgroundColor }]}>
-          {pane.state && <StatusDot tone={STATE_TONES[pane.state]} />}
+          {pane.state && <ToneIndicator tone={STATE_TONES[pane.state]} />}
           <AppText
             variant="footnote"
             weight="medium"

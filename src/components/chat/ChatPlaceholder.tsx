@@ -11,7 +11,7 @@ interface ChatPlaceholderProps {
   onOpenTerminal: () => void;
 }
 
-/** Takes the place of a conversation that has no rows. */
+/** Replaces a conversation that has no rows. */
 export function ChatPlaceholder({ chat, onOpenTerminal }: ChatPlaceholderProps) {
   const { t } = useTranslation(['chat', 'common', 'inbox']);
   const { error, refresh, agentName } = chat;

@@ -9,7 +9,7 @@ import type { PromptProps } from './prompt.types';
 export function BannerPrompt({ prompt }: PromptProps<'banner'>) {
   const { t } = useTranslation(['hosts', 'common']);
   const { externalApps } = useAppRuntime().adapters;
-  const opening = useAction(() => externalApps.openUrl(prompt.url));
+  const openAction = useAction(() => externalApps.openUrl(prompt.url));
 
   return (
     <>
@@ -19,7 +19,7 @@ export function BannerPrompt({ prompt }: PromptProps<'banner'>) {
         message={t('prompt.bannerMessage')}
       />
       <CopyableText text={prompt.text.trim()} />
-      <Button icon="external-link" label={t('prompt.openLink')} onPress={opening.runAction} />
+      <Button icon="external-link" label={t('prompt.openLink')} onPress={openAction.runAction} />
       <Button variant="plain" label={t('common:cancel')} onPress={prompt.cancel} />
     </>
   );

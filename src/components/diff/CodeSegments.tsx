@@ -4,7 +4,7 @@ import type { CodeSegment, TokenKind } from '../../services/diff/diff.types';
 import type { ColorName } from '../../theme/tokens';
 import { RevealedText } from '../ui/RevealedText';
 
-const TOKEN_COLORS: Record<TokenKind, ColorName> = {
+const COLORS_BY_TOKEN_KIND: Record<TokenKind, ColorName> = {
   keyword: 'violet',
   string: 'success',
   number: 'warning',
@@ -26,7 +26,7 @@ export function CodeSegments({ segments, changeColor }: CodeSegmentsProps) {
   return segments.map(({ text, tokenKind, isChanged }, index) => {
     const style = isChanged
       ? { backgroundColor: changeColor }
-      : tokenKind && { color: colors[TOKEN_COLORS[tokenKind]] };
+      : tokenKind && { color: colors[COLORS_BY_TOKEN_KIND[tokenKind]] };
     const content = <RevealedText key={index} text={text} />;
     return style ? (
       <Text key={index} style={style}>

@@ -19,7 +19,7 @@ export function PasswordFields({ form }: HostFormProps) {
     ),
   );
   const confirmation = useDisclosure();
-  const removal = useAction(() => hostService.forgetPassword(hostId));
+  const removal = useAction(() => hostService.removePassword(hostId));
 
   return (
     <Card>

@@ -12,7 +12,7 @@ import { getSessionTone } from '../sessions/sessionTone';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { StatusDot } from '../ui/StatusPill';
+import { ToneIndicator } from '../ui/StatusPill';
 import { Touchable } from '../ui/Touchable';
 
 interface OpenSessionCardProps {
@@ -53,7 +53,7 @@ export function OpenSessionCard({ session }: OpenSessionCardProps) {
         </View>
         <View style={styles.caption}>
           <View style={styles.titleLine}>
-            <StatusDot tone={hasWaitingRequest ? 'warning' : getSessionTone(session)} />
+            <ToneIndicator tone={hasWaitingRequest ? 'warning' : getSessionTone(session)} />
             <AppText isMono variant="footnote" weight="bold" numberOfLines={1} style={styles.title}>
               {session.title}
             </AppText>

@@ -10,15 +10,15 @@ interface UndoButtonProps {
 export function UndoButton({ itemId }: UndoButtonProps) {
   const { t } = useTranslation('inbox');
   const { inboxService } = useAppRuntime();
-  const undo = useAction(() => inboxService.undoAnswer(itemId));
+  const undoAction = useAction(() => inboxService.undoAnswer(itemId));
 
   return (
     <Button
       isCompact
       variant="plain"
       label={t('actions.undo')}
-      isDisabled={undo.isPending}
-      onPress={undo.runAction}
+      isDisabled={undoAction.isPending}
+      onPress={undoAction.runAction}
     />
   );
 }

@@ -14,7 +14,7 @@ export function PublicKeyActions({ publicKeyLine }: PublicKeyActionsProps) {
   const { t } = useTranslation(['keys', 'common']);
   const { externalApps } = useAppRuntime().adapters;
   const copyText = useCopyText();
-  const sharing = useAction(() => externalApps.shareText(publicKeyLine));
+  const shareAction = useAction(() => externalApps.shareText(publicKeyLine));
 
   return (
     <View style={styles.row}>
@@ -29,7 +29,7 @@ export function PublicKeyActions({ publicKeyLine }: PublicKeyActionsProps) {
         variant="secondary"
         icon="share"
         label={t('common:share')}
-        onPress={sharing.runAction}
+        onPress={shareAction.runAction}
         style={styles.button}
       />
     </View>

@@ -43,7 +43,7 @@ export function ProviderForm({ savedProvider, modelPlaceholder, onSave }: Provid
   });
   const baseUrl = normalizeBaseUrl(useWatch({ control, name: 'baseUrl' }));
   const hasSavedKey = savedProvider?.baseUrl === baseUrl && savedProvider.apiKey !== '';
-  const save = useAction(() =>
+  const saveAction = useAction(() =>
     handleSubmit(async (provider) => {
       await onSave(provider);
       reset({ ...provider, apiKey: '' });
@@ -80,13 +80,13 @@ export function ProviderForm({ savedProvider, modelPlaceholder, onSave }: Provid
         isMono
         isSecret
         returnKeyType="done"
-        onSubmitEditing={() => save.runAction()}
+        onSubmitEditing={() => saveAction.runAction()}
       />
       <Button
         label={translateCommon('save')}
         isDisabled={!formState.isDirty}
-        isLoading={save.isPending}
-        onPress={save.runAction}
+        isLoading={saveAction.isPending}
+        onPress={saveAction.runAction}
       />
       <DiscardChangesGuard hasUnsavedChanges={formState.isDirty} />
     </Card>

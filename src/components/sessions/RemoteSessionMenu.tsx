@@ -17,7 +17,7 @@ export function RemoteSessionMenu({ target, isOpen, onClose }: RemoteSessionMenu
   const { sessionListingService } = useAppRuntime();
   const openSession = useOpenSession();
   const endConfirmation = useDisclosure();
-  const ending = useAction(() => sessionListingService.endRemoteSession(target));
+  const endAction = useAction(() => sessionListingService.endRemoteSession(target));
 
   return (
     <>
@@ -38,7 +38,7 @@ export function RemoteSessionMenu({ target, isOpen, onClose }: RemoteSessionMenu
         title={t('endTitle', { name: target.multiplexerName })}
         message={t('endMessage')}
         confirmLabel={t('end')}
-        onConfirm={ending.runAction}
+        onConfirm={endAction.runAction}
       />
     </>
   );

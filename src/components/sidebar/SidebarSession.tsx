@@ -9,7 +9,7 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import type { SessionTarget } from '../../types/session.types';
 import { getSessionTone } from '../sessions/sessionTone';
 import { AppText } from '../ui/AppText';
-import { StatusDot } from '../ui/StatusPill';
+import { ToneIndicator } from '../ui/StatusPill';
 import { Touchable } from '../ui/Touchable';
 
 interface SidebarSessionProps {
@@ -40,7 +40,7 @@ export function SidebarSession({ target }: SidebarSessionProps) {
       style={[styles.row, isActive && { backgroundColor: surfaceRaised }]}
     >
       <View style={tone === 'textSecondary' && styles.inactiveDot}>
-        <StatusDot tone={tone} />
+        <ToneIndicator tone={tone} />
       </View>
       <AppText
         isMono

@@ -10,7 +10,7 @@ interface DetachedBannerProps {
   hostName: string;
 }
 
-/** A session of that name may have been started on the computer in the meantime. */
+/** A session of that name may have been started on the computer since it ended. */
 function ignoreNameTaken(error: unknown): void {
   if (!hasErrorCode(error, 'sessionNameTaken')) {
     throw error;

@@ -58,13 +58,13 @@ export function RouteBanner({ session, hostName }: RouteBannerProps) {
       />
     );
   }
-  const { title: reason, message: advice } = getErrorText(i18n, fallbackReason);
+  const { title: reason, message: errorMessage } = getErrorText(i18n, fallbackReason);
   return (
     <Banner
       icon="shuffle"
       tone="warning"
       title={t('banner.fallback')}
-      message={t('banner.fallbackMessage', { reason, advice })}
+      message={t('banner.fallbackMessage', { reason, advice: errorMessage })}
       trailing={closeButton}
     >
       <ErrorDetails error={fallbackReason} isCentered />

@@ -12,7 +12,7 @@ import type { OpenSession } from '../../types/session.types';
 import { getSessionTone } from '../sessions/sessionTone';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
-import { StatusDot } from '../ui/StatusPill';
+import { ToneIndicator } from '../ui/StatusPill';
 import { Touchable } from '../ui/Touchable';
 
 /** Keeps part of the previous tab in view beside the active one. */
@@ -56,7 +56,7 @@ export function SessionTabs({ activeSession }: SessionTabsProps) {
         style={styles.touchTarget}
       >
         <View style={[styles.tab, isActive && { backgroundColor: colors.surfaceRaised }]}>
-          <StatusDot tone={hasWaitingRequest ? 'warning' : getSessionTone(session)} />
+          <ToneIndicator tone={hasWaitingRequest ? 'warning' : getSessionTone(session)} />
           <AppText
             isMono
             variant="footnote"

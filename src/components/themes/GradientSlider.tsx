@@ -25,9 +25,9 @@ interface GradientSliderProps {
 
 export function GradientSlider({ label, value, getColor, onChange }: GradientSliderProps) {
   const colors = useColors();
-  const [travel, setTravel] = useState(1);
+  const [maxThumbOffset, setMaxThumbOffset] = useState(1);
   const changeValue = (newValue: number) => onChange(clamp(newValue, 0, 1));
-  const moveThumb = ({ x }: { x: number }) => changeValue((x - THUMB_SIZE / 2) / travel);
+  const moveThumb = ({ x }: { x: number }) => changeValue((x - THUMB_SIZE / 2) / maxThumbOffset);
   const gesture = Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
@@ -36,7 +36,7 @@ export function GradientSlider({ label, value, getColor, onChange }: GradientSli
     Gesture.Tap().runOnJS(true).onEnd(moveThumb),
   );
   const thumbStyle = {
-    left: value * travel,
+    left: value * maxThumbOffset,
     backgroundColor: getColor(value),
     borderColor: colors.onPrimaryFill,
     boxShadow: `0 1px 4px ${applyOpacity(colors.scrim, 0.5)}`,
@@ -55,7 +55,7 @@ export function GradientSlider({ label, value, getColor, onChange }: GradientSli
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>
           changeValue(value + (actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP)
         }
-        onLayout={({ nativeEvent }) => setTravel(nativeEvent.layout.width - THUMB_SIZE)}
+        onLayout={({ nativeEvent }) => setMaxThumbOffset(nativeEvent.layout.width - THUMB_SIZE)}
         style={styles.slider}
       >
         <AppText variant="caption" color="textSecondary">

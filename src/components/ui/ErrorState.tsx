@@ -14,7 +14,7 @@ interface ErrorStateProps {
   secondaryAction?: ButtonProps;
 }
 
-/** Takes the place of content that could not be loaded. */
+/** Replaces content that could not be loaded. */
 export function ErrorState({ error, onRetry, isRetrying, secondaryAction }: ErrorStateProps) {
   const { t } = useTranslation();
   const { title, message } = useErrorText(error);

@@ -6,7 +6,7 @@ import { useContentStyle } from '../../hooks/useContentStyle';
 import { spacing } from '../../theme/tokens';
 
 /** Keeps a field's error message above the keyboard too. */
-const KEYBOARD_CLEARANCE = 56;
+const KEYBOARD_OFFSET = 56;
 
 interface ScreenFooterProps {
   children: ReactNode;
@@ -24,7 +24,7 @@ export function Screen({ children, footer }: ScreenProps) {
   return (
     <View style={styles.screen}>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={[

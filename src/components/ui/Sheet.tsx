@@ -34,11 +34,11 @@ interface SheetProps extends SheetControlProps {
 /** A bottom sheet that fits its content, and scrolls when that is taller than the screen. */
 export function Sheet(props: SheetProps) {
   // Each opening gets its own modal, so a dismissal that is still animating cannot close the next.
-  const [opening, setOpening] = useState({ count: 0, isOpen: false });
-  if (props.isOpen !== opening.isOpen) {
-    setOpening({ count: opening.count + (props.isOpen ? 1 : 0), isOpen: props.isOpen });
+  const [openState, setOpenState] = useState({ count: 0, isOpen: false });
+  if (props.isOpen !== openState.isOpen) {
+    setOpenState({ count: openState.count + (props.isOpen ? 1 : 0), isOpen: props.isOpen });
   }
-  return opening.count > 0 && <SheetModal key={opening.count} {...props} />;
+  return openState.count > 0 && <SheetModal key={openState.count} {...props} />;
 }
 
 function SheetModal({ isOpen, onClose, label, children }: SheetProps) {

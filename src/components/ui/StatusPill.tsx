@@ -6,24 +6,24 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
 
-interface StatusDotProps {
+interface ToneIndicatorProps {
   tone: Tone;
 }
 
-interface StatusPillProps extends StatusDotProps {
+interface StatusPillProps extends ToneIndicatorProps {
   label: string;
   /** Replaces the dot. */
   icon?: IconName;
 }
 
-export function StatusDot({ tone }: StatusDotProps) {
+export function ToneIndicator({ tone }: ToneIndicatorProps) {
   return <View style={[styles.dot, { backgroundColor: useColors()[tone] }]} />;
 }
 
 export function StatusPill({ label, tone, icon }: StatusPillProps) {
   return (
     <View style={[styles.pill, { backgroundColor: getTintedFill(useColors()[tone]) }]}>
-      {icon ? <Icon name={icon} size={13} color={tone} /> : <StatusDot tone={tone} />}
+      {icon ? <Icon name={icon} size={13} color={tone} /> : <ToneIndicator tone={tone} />}
       <AppText
         variant="caption"
         weight="semibold"

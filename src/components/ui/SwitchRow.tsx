@@ -6,7 +6,7 @@ import { applyOpacity, MOTION_DURATION_MS, radius } from '../../theme/tokens';
 import type { ListRowProps } from './ListRow';
 import { ListRow } from './ListRow';
 
-const THUMB_TRAVEL = 20;
+const MAX_THUMB_OFFSET = 20;
 
 interface SwitchRowProps extends Omit<ListRowProps, 'onPress' | 'trailing'> {
   isOn: boolean;
@@ -19,7 +19,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   const playHaptic = useHaptics();
   const trackColor = isOn ? colors.primaryFill : applyOpacity(colors.textTertiary, 0.4);
   const thumbStyle = useAnimatedStyle(() => {
-    const translateX = withTiming(isOn ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS });
+    const translateX = withTiming(isOn ? MAX_THUMB_OFFSET : 0, { duration: MOTION_DURATION_MS });
     return { transform: [{ translateX }] };
   });
 

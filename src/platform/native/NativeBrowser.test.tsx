@@ -9,7 +9,7 @@ function renderBrowser() {
   return { ...handlers, webView: screen.getByLabelText('Page') };
 }
 
-it('gives the page no message bridge', () => {
+it('injects no message bridge', () => {
   expect(renderBrowser().webView.props.onMessage).toBeUndefined();
 });
 

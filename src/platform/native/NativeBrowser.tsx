@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { WebView } from 'react-native-webview';
 import type { BrowserProps } from '../browser.types';
 
-/** The library hands an address outside this list to the OS, before any handler can refuse it. */
+/** The library passes a URL outside this list to the OS, before any handler can refuse it. */
 const ORIGIN_WHITELIST = ['*'];
 /** Excludes local files, and the schemes that open other apps. */
 const WEB_SCHEME = /^(https?|about|blob|data):/i;

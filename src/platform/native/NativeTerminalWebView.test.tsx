@@ -27,7 +27,7 @@ function renderWebView() {
   return { ref, onMessage, webView: screen.getByLabelText('Terminal') };
 }
 
-it('passes on the text of a message from the page', () => {
+it('forwards the text of a message from the page', () => {
   const { webView, onMessage } = renderWebView();
   fireEvent(webView, 'message', { nativeEvent: { data: 'text' } });
   expect(onMessage).toHaveBeenCalledWith('text');

@@ -4,7 +4,7 @@ import { WebView } from 'react-native-webview';
 import type { TerminalWebViewProps } from '../terminalWebView.types';
 
 const PAGE_URL = 'about:blank';
-/** The library hands an address outside this list to the OS, before any handler can refuse it. */
+/** The library passes a URL outside this list to the OS, before any handler can refuse it. */
 const ORIGIN_WHITELIST = ['*'];
 
 export function NativeTerminalWebView({ html, label, onMessage, ref }: TerminalWebViewProps) {

@@ -4,7 +4,7 @@ import UdpSockets from 'react-native-udp';
 import type { OpenDatagramSocket } from '../../protocols/socket.types';
 import { AppError } from '../../utils/appError';
 
-/** Never calls `onError`: react-native-udp only logs a receive failure, which looks like silence. */
+/** Never calls `onError`: react-native-udp only logs a receive failure, which appears as packet loss. */
 export const openDatagramSocket: OpenDatagramSocket = async ({ address, port, onMessage }) => {
   const isIpv6 = address.includes(':');
   if (isIpv6 && Platform.OS === 'ios') {

@@ -1,6 +1,6 @@
 import type { TerminalTransportHandlers } from '../terminalTransport.types';
 
-/** Time is counted in ticks, so that time spent suspended does not count as silence. */
+/** Time is counted in ticks, so that time spent suspended does not count as inactivity. */
 const TICK_INTERVAL_MS = 1_000;
 const KEEPALIVE_INTERVAL_TICKS = 2;
 const INACTIVITY_TIMEOUT_TICKS = 5;

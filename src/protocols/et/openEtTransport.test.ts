@@ -140,7 +140,7 @@ describe('link monitoring', () => {
     expect(events.roundTripsMs).toEqual([120]);
   });
 
-  it('reports the link as down after 5 seconds of silence', async () => {
+  it('reports the link as down after 5 seconds without data', async () => {
     const { events } = await openTransport();
     server.sendPacket(PACKET_TYPE.keepalive);
     await advanceTime(5_000);
@@ -218,7 +218,7 @@ describe('backpressure', () => {
     expect(server.connections[0].state.isPaused).toBe(true);
   });
 
-  it('does not mistake a pause for an outage', async () => {
+  it('reports no outage during a pause', async () => {
     const { transport, events } = await openTransport();
     transport.pauseOutput();
     await advanceTime(60_000);

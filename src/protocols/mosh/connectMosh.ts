@@ -18,7 +18,7 @@ function createTimeoutError({ address, port, sequenceLimit }: MoshRecord, timeou
 }
 
 /**
- * Connects to a new mosh-server, or resumes one whose previous client is gone, and resolves once
+ * Connects to a new mosh-server, or resumes one whose previous client exited, and resolves once
  * its screen has arrived. Each call needs the record that the previous call saved: the same
  * `sequenceLimit` twice would reuse nonces, which breaks the encryption.
  */

@@ -5,7 +5,7 @@ const INACTIVITY_TIMEOUT_MS = 4_000;
 /** Our heartbeat can wait for the server's next one before it is acknowledged. */
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 7_000;
 const PROBE_TIMEOUT_MS = 2_500;
-/** The radio is awake then, and a network that blocks UDP needs the fallback to SSH within 5 s. */
+/** The radio is active then, and a network that blocks UDP needs the fallback to SSH within 5 s. */
 const NETWORK_CHANGE_PROBE_TIMEOUT_MS = 1_200;
 const SOCKET_REPLACEMENT_INTERVAL_MS = 10_000;
 /** Most outages are short. A long one falls back to the heartbeat, to save the battery. */

@@ -96,7 +96,7 @@ export async function bootstrapMosh(options: MoshBootstrapOptions): Promise<Mosh
   return record;
 }
 
-/** A server that has ended is as silent as a broken link; only the host can distinguish them. */
+/** Asks the host, because neither an exited server nor a broken link sends any datagram. */
 export async function isMoshServerRunning(
   runCommand: RunCommand,
   serverProcess: MoshServerProcess,

@@ -16,7 +16,7 @@ export function createRoamingSocket(options: RoamingSocketOptions) {
   let isClosed = false;
 
   async function openSocket(): Promise<void> {
-    // A failed socket is silent, and the link monitor replaces a silent socket.
+    // A failed socket receives nothing, so the link monitor replaces it after its timeout.
     const socket = await openDatagramSocket({ ...socketOptions, onError: noop });
     if (isClosed) {
       socket.close();

@@ -47,7 +47,7 @@ it('requests one window and no more while the consumer is busy', async () => {
   expect(requestedBytes).toBe(DOWNLOAD_WINDOW_BYTES);
 });
 
-it('cancels without waiting for a silent server', async () => {
+it('cancels without waiting for an unresponsive server', async () => {
   const controller = new AbortController();
   const client = createClient(() => new Promise(noop));
   const download = downloadFile(client, { path: 'file', onChunk: noop, signal: controller.signal });

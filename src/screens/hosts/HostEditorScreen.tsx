@@ -43,7 +43,7 @@ export function HostEditorScreen({ route }: ScreenProps<'HostEditor'>) {
   const [isSaved, setIsSaved] = useState(false);
   const testSheet = useSheetSubject<HostDraft>();
 
-  const testing = useAction(
+  const testAction = useAction(
     form.handleSubmit((values) => testSheet.onOpen(toHostDraft(values)), showHiddenFieldError),
   );
   const saveAction = useAction(
@@ -67,7 +67,7 @@ export function HostEditorScreen({ route }: ScreenProps<'HostEditor'>) {
         variant="secondary"
         icon="activity"
         label={t('test.title')}
-        onPress={testing.runAction}
+        onPress={testAction.runAction}
       />
       {testSheet.subject && <ConnectionTestSheet {...testSheet} draft={testSheet.subject} />}
       <EditorNavigation

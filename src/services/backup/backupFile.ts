@@ -35,7 +35,7 @@ const sealedBackupSchema = z.object({
 
 export type SealedBackup = z.infer<typeof sealedBackupSchema>;
 
-/** Tells damage from a wrong passphrase, which AES-GCM reports alike. It authenticates nothing. */
+/** Detects corruption, which AES-GCM reports like a wrong passphrase. It authenticates nothing. */
 function getChecksum(
   crypto: CryptoProvider,
   { scrypt, salt, nonce, ciphertext }: Omit<SealedBackup, 'checksum'>,
@@ -108,7 +108,7 @@ export function parseBackupFile(crypto: CryptoProvider, text: string): SealedBac
   if (workFactor > MAX_SCRYPT_WORK_FACTOR) {
     throw new AppError(
       'backupCostExcessive',
-      `scrypt work ${workFactor} exceeds MAX_SCRYPT_WORK_FACTOR ${MAX_SCRYPT_WORK_FACTOR}`,
+      `scrypt workFactor ${workFactor} exceeds MAX_SCRYPT_WORK_FACTOR ${MAX_SCRYPT_WORK_FACTOR}`,
     );
   }
   if (getChecksum(crypto, backup) !== backup.checksum) {

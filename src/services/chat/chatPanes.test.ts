@@ -41,6 +41,6 @@ it('finds the only pane that can have sent an item without a paneId', () => {
   );
 });
 
-it('does not guess between two panes', () => {
+it('finds no pane if two match', () => {
   expect(findItemPane([firstAgent, secondAgent], buildItem(undefined))).toBeUndefined();
 });

@@ -109,14 +109,14 @@ export function createConnectionPool(poolOptions: ConnectionPoolOptions) {
     return results.every(Boolean);
   }
 
-  /** Dials a replacement during the probe, so that it is ready if the old address is gone. */
+  /** Dials a replacement during the probe, so that it is ready if the local address has changed. */
   async function handleNetworkChange(): Promise<void> {
     const controller = new AbortController();
     const [busyConnections, idleConnections] = partition(
       connections.filter((pooledConnection) => !pooledConnection.wasInteractive),
       (pooledConnection) => pooledConnection.hasChannels(),
     );
-    // Dialling again costs the next caller less than waiting for a probe to time out.
+    // Dialing again costs the next caller less than waiting for a probe to time out.
     idleConnections.forEach((pooledConnection) => pooledConnection.close());
     const probePromise = probeConnections();
     if (busyConnections.length > 0) {

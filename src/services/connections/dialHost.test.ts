@@ -32,7 +32,7 @@ it('reports a key whose secret is missing', async () => {
   await expect(getConnection()).rejects.toMatchObject({ code: 'keySecretMissing' });
 });
 
-describe('remembered key exchange', () => {
+describe('cached key exchange', () => {
   it('is stored after a login', async () => {
     const { getConnection, runtime } = await startConnectionHarness();
 

@@ -93,7 +93,7 @@ export function createSharedAttempt<Result>(
   return {
     joinAttempt,
     isRunning: () => currentAttempt !== undefined,
-    /** Starts over with the same waiters, unless that would ask the user a second time. */
+    /** Restarts with the same waiters, unless that would ask the user a second time. */
     restartAttempt: () => {
       if (currentAttempt && !currentAttempt.hasPrompted) {
         startAttempt();

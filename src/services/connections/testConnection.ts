@@ -45,7 +45,7 @@ async function checkMultiplexer(
   return { state: 'passed', detail };
 }
 
-/** One socket call covers the name lookup and the port, so `error` has to tell them apart. */
+/** One socket call covers the name lookup and the port, so `error` has to distinguish them. */
 function getFailureChanges(
   runningStep: ConnectionTestStep,
   error: AppError,

@@ -22,10 +22,17 @@ function compareWords({ text, counterpartText }: CodeLine): Change[] {
   return unchangedLength >= lineLength * MIN_UNCHANGED_FRACTION ? parts : [];
 }
 
-function sliceSegments(segments: CodeSegment[], start: number, end: number): CodeSegment[] {
+function sliceSegments(
+  segments: CodeSegment[],
+  startOffset: number,
+  endOffset: number,
+): CodeSegment[] {
   let offset = 0;
   return segments.flatMap((segment) => {
-    const text = segment.text.slice(Math.max(start - offset, 0), Math.max(end - offset, 0));
+    const text = segment.text.slice(
+      Math.max(startOffset - offset, 0),
+      Math.max(endOffset - offset, 0),
+    );
     offset += segment.text.length;
     return text === '' ? [] : [{ ...segment, text }];
   });
@@ -49,8 +56,8 @@ export function highlightLine(line: CodeLine, language?: string): CodeSegment[] 
   }
   let offset = 0;
   return parts.flatMap(({ value, added: isChanged }) => {
-    const slice = sliceSegments(segments, offset, offset + value.length);
+    const partSegments = sliceSegments(segments, offset, offset + value.length);
     offset += value.length;
-    return slice.map((segment) => ({ ...segment, isChanged }));
+    return partSegments.map((segment) => ({ ...segment, isChanged }));
   });
 }

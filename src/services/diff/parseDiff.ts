@@ -36,9 +36,9 @@ function trimLineEnding(line: CodeLine): void {
   }
 }
 
-function formatRange(start: number, lineCount: number): string {
+function formatRange(firstLineNumber: number, lineCount: number): string {
   // parsePatch adds 1 to the start of an empty range.
-  return `${lineCount === 0 ? start - 1 : start},${lineCount}`;
+  return `${lineCount === 0 ? firstLineNumber - 1 : firstLineNumber},${lineCount}`;
 }
 
 function toDiffHunk(hunk: StructuredPatchHunk): DiffHunk {

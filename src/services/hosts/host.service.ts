@@ -23,7 +23,7 @@ export interface HostService {
   deleteHost: (hostId: string) => Promise<void>;
   /** `deleteHost` waits for `listener`, which can still connect to the host. */
   onBeforeDelete: (listener: DeletionListener) => Unsubscribe;
-  forgetPassword: (hostId: string) => Promise<void>;
+  removePassword: (hostId: string) => Promise<void>;
 }
 
 export function createHostService({
@@ -104,6 +104,6 @@ export function createHostService({
       deletionListeners.add(listener);
       return () => deletionListeners.delete(listener);
     },
-    forgetPassword: (hostId) => removeSecret(hostId, 'password'),
+    removePassword: (hostId) => removeSecret(hostId, 'password'),
   };
 }

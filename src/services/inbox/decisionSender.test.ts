@@ -35,7 +35,7 @@ describe('with the host helper', () => {
 });
 
 describe('online', () => {
-  it('marks an answer as sent, not confirmed, while the computer is silent', async () => {
+  it('marks an answer as sent, not confirmed, until the computer reports an outcome', async () => {
     const { phone, itemId } = await receiveRequest();
 
     await phone.answerItem(itemId, APPROVE);

@@ -33,7 +33,7 @@ export function createDecisionSender(dependencies: DecisionSenderDependencies): 
       .filter((item) => isAwaitingOutcome(item) && !acceptedAtMsByItemId.has(item.id));
   }
 
-  /** Resolves with the transition that the relay's response calls for. */
+  /** Resolves with the item's transition for the relay's response. */
   async function postDecision(
     id: string,
     envelope: string,

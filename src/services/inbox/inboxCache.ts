@@ -27,7 +27,7 @@ export interface InboxCache {
   /** A cursor is valid only for the device to which the relay issued it. */
   getCursor: (relayDeviceId: string) => number;
   advanceCursor: (relayDeviceId: string, cursor: number) => Promise<void>;
-  /** Makes the next poll start over if an item was quarantined, since the relay may still have it. */
+  /** Resets the cursor if an item was quarantined, since the relay may still have it. */
   rewindAfterQuarantine: () => Promise<void>;
   removeQuarantined: () => Promise<void>;
   /** Removes the item, and makes the next poll start over. */

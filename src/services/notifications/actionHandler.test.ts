@@ -145,7 +145,7 @@ it.each([
   },
 );
 
-it('says that a Deny given offline was not sent', async () => {
+it('notifies that a Deny given offline was not sent', async () => {
   const { phone, channel, runAction } = await receiveApproval('android');
   phone.adapters.network.setOnline(false);
 
@@ -165,7 +165,7 @@ it('clears that notification once the queue has sent the answer', async () => {
   expect(channel.getState().notifications).toEqual([]);
 });
 
-it('says that the request has expired when it is answered too late', async () => {
+it('notifies that the request has expired when it is answered too late', async () => {
   const { phone, channel, itemId, runAction } = await receiveApproval('android');
   jest.spyOn(Date, 'now').mockReturnValue(Date.parse(phone.readItem(itemId).expiresAt));
 

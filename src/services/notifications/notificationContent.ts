@@ -46,10 +46,10 @@ function describeContent(content: EventContent): string {
 
 function truncateText(text: string): string {
   // A code point takes at most two UTF-16 units.
-  const start = Array.from(text.slice(0, MAX_TEXT_LENGTH * 2))
+  const prefix = Array.from(text.slice(0, MAX_TEXT_LENGTH * 2))
     .slice(0, MAX_TEXT_LENGTH)
     .join('');
-  return start === text ? text : `${start}…`;
+  return prefix === text ? text : `${prefix}…`;
 }
 
 function getBody({ content, notice }: AgentEvent): string {

@@ -11,7 +11,7 @@ import type { NotificationDependencies } from './notificationService.types';
 const MAX_PENDING_NOTIFICATION_COUNT = 20;
 const MAX_DONE_NOTIFICATION_COUNT = 10;
 
-/** Keeps the OS's notifications and the app's badge equal to what the inbox calls for. */
+/** Keeps the OS's notifications and the app's badge in sync with the inbox. */
 export function createNotificationPresenter(dependencies: NotificationDependencies) {
   const { adapters, i18n, settingsService, pairingRegistry, inboxService } = dependencies;
   const { pushChannel, appState, device } = adapters;
@@ -103,7 +103,7 @@ export function createNotificationPresenter(dependencies: NotificationDependenci
       }
     },
 
-    /** The backlog is silent: iOS has had its pushes, and a user who opens the app sees the inbox. */
+    /** Skips the backlog: iOS has had its pushes, and a user who opens the app sees the inbox. */
     addReceivedItem: (itemId: string) => {
       if (!isFetchingBacklog || (device.operatingSystem === 'android' && !isInForeground())) {
         newItemIds.add(itemId);

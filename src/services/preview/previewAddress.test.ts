@@ -21,6 +21,6 @@ it.each([
   expect(parsePreviewAddress(text, 5173)).toBeUndefined();
 });
 
-it('does not mistake a longer port for the forwarded one', () => {
+it('does not match a port that only starts with the forwarded one', () => {
   expect(getForwardedPath('http://localhost:30001/', 3000)).toBeUndefined();
 });

@@ -117,7 +117,7 @@ export function createRelayService(dependencies: RelayDependencies) {
     },
 
     async deleteMyData() {
-      await identity.retireDevice();
+      await identity.markDeviceDeleted();
       await pairingRegistry.eraseSecrets();
       for (const { id } of pairingRegistry.listPairings()) {
         await pairingRegistry.removePairing(id);
@@ -133,7 +133,7 @@ export function createRelayService(dependencies: RelayDependencies) {
       const relayUrl = parseRelayUrl(address);
       await fetchHealth(relayUrl);
       if (relayUrl !== getState().relayUrl) {
-        await identity.retireDevice();
+        await identity.markDeviceDeleted();
         await pairingRegistry.eraseSecrets();
       }
       const isDefault = relayUrl === adapters.defaultRelayUrl;

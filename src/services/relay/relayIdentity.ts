@@ -97,7 +97,7 @@ export function createRelayIdentity(adapters: RelayAdapters, registry: DeviceReg
     },
 
     /** Turns the current device, and one that is being registered, into tombstones. */
-    async retireDevice(): Promise<void> {
+    async markDeviceDeleted(): Promise<void> {
       deletionCount += 1;
       await runExclusive(mutex, () => registry.storeTombstones());
     },

@@ -20,7 +20,8 @@ function formatFencedDiff({ path, hunks }: QuotedFile): string {
   const diffText = hunks.map(formatHunk).join('\n');
   const backtickRuns: string[] = diffText.match(/`{3,}/g) ?? [];
   const fence = backtickRuns.reduce(
-    (longest, run) => (run.length < longest.length ? longest : `${run}\``),
+    (longestFence, backtickRun) =>
+      backtickRun.length < longestFence.length ? longestFence : `${backtickRun}\``,
     '```',
   );
   return `${path}\n${fence}diff\n${diffText}\n${fence}\n`;

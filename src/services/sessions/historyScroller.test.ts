@@ -47,7 +47,7 @@ it('merges the scrolls that arrive while a command is running', async () => {
   expect(events).toEqual([-1, -4]);
 });
 
-it('passes input on synchronously while the pane is not scrolled', () => {
+it('forwards input synchronously while the pane is not scrolled', () => {
   const { typeKey, events } = createScroller();
 
   typeKey('a');
@@ -55,7 +55,7 @@ it('passes input on synchronously while the pane is not scrolled', () => {
   expect(events).toEqual(['a']);
 });
 
-it('returns to the bottom once before passing input on in order', async () => {
+it('returns to the bottom once before forwarding input in order', async () => {
   const { scrollLines, typeKey, events } = createScroller();
   scrollLines(-5);
   await jest.advanceTimersByTimeAsync(1);

@@ -12,7 +12,7 @@ interface HistoryScrollerOptions {
   reportError: (error: unknown) => void;
 }
 
-/** Runs one remote scroll command at a time, and merges the requests that arrive meanwhile. */
+/** Runs one remote scroll command at a time, and merges the requests that arrive during it. */
 export function createHistoryScroller({ history, onChange, reportError }: HistoryScrollerOptions) {
   const mutex = new Mutex();
   let commands = new AbortController();

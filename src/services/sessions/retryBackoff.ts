@@ -1,6 +1,6 @@
 import { getBackoffDelayMs } from '../../utils/backoff';
 
-/** Transports that keep ending sooner than this are redialled with backoff, not in a tight loop. */
+/** Transports that keep ending sooner than this are redialed with backoff, not in a tight loop. */
 const MIN_STABLE_DURATION_MS = 1_000;
 
 /** The delays between one session's attempts. The first redial after a loss is immediate. */

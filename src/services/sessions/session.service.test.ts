@@ -64,7 +64,7 @@ describe('tabs', () => {
     expect(app.sessionStore.getState().activeSessionId).toBe(secondId);
   });
 
-  it('stops redialling a session that is disconnected', async () => {
+  it('stops redialing a session that is disconnected', async () => {
     const app = await startFakeSessionRuntime();
     const sessionId = await app.openTmuxSession();
     app.behavior.dialResult = 'hostUnreachable';
@@ -123,7 +123,7 @@ describe('output', () => {
 });
 
 describe('size', () => {
-  it('opens the terminal with a size that was set while dialling', async () => {
+  it('opens the terminal with a size that was set while dialing', async () => {
     const app = await startFakeSessionRuntime({ behavior: { dialResult: 'pending' } });
     app.sessionService.resizeSession(await app.openTmuxSession(), PHONE_SIZE);
 

@@ -13,7 +13,7 @@ export interface SessionServiceState {
 }
 
 export interface SessionOutputListener {
-  /** A new transport has replaced the previous one; terminal modes start afresh. */
+  /** A new transport has replaced the previous one; terminal modes are reset. */
   onTransportStart: (sessionId: string) => void;
   onOutput: (sessionId: string, bytes: Uint8Array) => void;
 }

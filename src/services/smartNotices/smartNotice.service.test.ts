@@ -48,7 +48,7 @@ async function startPhone(adapters = createFakeAdapters()) {
     onChange: (listener) => events.on('change', listener),
   };
   const hostService = createHostService({ ...core, connectionService });
-  const pro = createProRuntime({ ...core, hostService, pairingRegistry, connectionService });
+  const proRuntime = createProRuntime({ ...core, hostService, pairingRegistry, connectionService });
   await core.lifecycle.startRuntime();
 
   return {
@@ -56,10 +56,10 @@ async function startPhone(adapters = createFakeAdapters()) {
     hostService,
     pairingRegistry,
     getState: ({ pairingId }) =>
-      pro.smartNoticeStore.getState().statusByPairingId.get(pairingId).state,
+      proRuntime.smartNoticeStore.getState().statusByPairingId.get(pairingId).state,
     async subscribe() {
-      await pro.entitlementService.purchasePlan('month');
-      await pro.noticeProviderService.saveProvider(PROVIDER);
+      await proRuntime.entitlementService.purchasePlan('month');
+      await proRuntime.noticeProviderService.saveProvider(PROVIDER);
     },
     async pairComputer(errorCode?) {
       const hostId = createId();

@@ -110,37 +110,42 @@ export function createSmartNoticeService(
 
   function syncComputers(): void {
     for (const { id } of [...pairingRegistry.listPairings(), ...deliveryRepository.getAll()]) {
-      const sync = syncsByPairingId.get(id) ?? createSync(id);
-      syncsByPairingId.set(id, sync);
-      sync.requestSync();
+      const pairingSync = syncsByPairingId.get(id) ?? createSync(id);
+      syncsByPairingId.set(id, pairingSync);
+      pairingSync.requestSync();
     }
   }
 
   function retryUnreachableComputers(): void {
-    syncsByPairingId.forEach((sync) => sync.retryIfUnreachable());
+    syncsByPairingId.forEach((pairingSync) => pairingSync.retryIfUnreachable());
   }
 
   function retryHost(hostId: string): void {
-    for (const [pairingId, sync] of syncsByPairingId) {
+    for (const [pairingId, pairingSync] of syncsByPairingId) {
       if (findHostId(pairingId) === hostId) {
-        sync.retrySync();
+        pairingSync.retrySync();
       }
     }
   }
 
   /** Without its host, the app could never again turn a computer's smart notices off. */
   async function eraseKeyFromHost(hostId: string): Promise<void> {
-    for (const [pairingId, sync] of syncsByPairingId) {
+    for (const [pairingId, pairingSync] of syncsByPairingId) {
       if (findHostId(pairingId) === hostId) {
         await pairingRegistry.updatePairing(pairingId, { hostId: undefined });
-        await withTimeout(sync.syncNow, ERASE_TIMEOUT_MS).catch(noop);
+        await withTimeout(pairingSync.syncNow, ERASE_TIMEOUT_MS).catch(noop);
       }
     }
   }
 
   return {
     getStatusByPairingId: () =>
-      new Map([...syncsByPairingId].map(([pairingId, sync]) => [pairingId, sync.getStatus()])),
+      new Map(
+        [...syncsByPairingId].map(([pairingId, pairingSync]) => [
+          pairingId,
+          pairingSync.getStatus(),
+        ]),
+      ),
     async retryComputer(pairingId) {
       await connectionService.getConnection(requireHostId(pairingId));
       syncsByPairingId.get(pairingId)?.retrySync();
@@ -155,7 +160,7 @@ export function createSmartNoticeService(
         adapters.appState.onChange(retryUnreachableComputers),
         watchNewConnections(connectionService, retryHost),
         dependencies.hostService.onBeforeDelete(eraseKeyFromHost),
-        () => syncsByPairingId.forEach((sync) => sync.dispose()),
+        () => syncsByPairingId.forEach((pairingSync) => pairingSync.dispose()),
       ]);
     },
     onChange: (listener) => events.on('change', listener),

@@ -5,7 +5,7 @@ const ERROR_CLASS_PATTERN = /^[A-Za-z_$][\w$]{0,63}$/;
 const FRAME_POSITION_PATTERN = /^\s+at .*:(\d{1,9}):(\d{1,9})\)?$/;
 const FRAME_FUNCTION_PATTERN = /^\s+at (?:async |new )?([\w$.<>?]{1,100}) /;
 
-/** The message is cut off first, because it can quote text that looks like a frame. */
+/** The message is removed first, because it can quote text that looks like a frame. */
 function getFrameLines({ stack = '', message }: Error): string[] {
   const messageIndex = stack.indexOf(message);
   return messageIndex === -1 ? [] : stack.slice(messageIndex + message.length).split('\n');

@@ -5,7 +5,7 @@ it('sends every kind of line ending as Enter, without a byte order mark', () => 
   expect(encodePaste('\ufeffa\r\nb\nc\r\td', false)).toBe('a\rb\rc\r\td');
 });
 
-it('lets no content end a bracketed paste early', () => {
+it('prevents any content from ending a bracketed paste early', () => {
   const fragment = fc.constantFrom('\x1b', '\x1b[201~', '[201~', '\x9b201~', '\x03', 'a');
   fc.assert(
     fc.property(fc.string({ unit: fragment }), (text) => {

@@ -80,7 +80,7 @@ export function createMoshHost() {
   async function dispose(): Promise<void> {
     transports.forEach((transport) => transport.dispose());
     for (const record of records) {
-      // After SIGTERM, a server waits several seconds for a client that is gone.
+      // After SIGTERM, a server waits several seconds for a client that has exited.
       if (await isServerRunning(record)) {
         await runScript('kill -KILL "$1"', String(record.serverProcess.processId));
       }

@@ -76,7 +76,7 @@ export function createFaultyNetwork(datagramImpairments?: Impairments) {
       isUdpBlocked = isEnabled;
       datagramNetwork.setBlackhole(isBlackhole || isUdpBlocked);
     },
-    /** Silences every open TCP connection, and moves every UDP socket to a new source port. */
+    /** Blackholes every open TCP connection, and moves every UDP socket to a new source port. */
     async changeAddress(): Promise<void> {
       addressIndex += 1;
       await datagramNetwork.changeAddress();

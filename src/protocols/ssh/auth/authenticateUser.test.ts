@@ -82,7 +82,7 @@ it('reports an expired password', async () => {
   expect(await ended).toMatchObject({ code: 'passwordExpired' });
 });
 
-it('passes on each round of a challenge with its instructions', async () => {
+it('forwards each round of a challenge with its instructions', async () => {
   const answerChallenge = jest
     .fn()
     .mockResolvedValueOnce(['secret'])

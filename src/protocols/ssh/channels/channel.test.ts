@@ -99,9 +99,11 @@ it("passes the connection's error to an open channel", async () => {
 });
 
 it('rejects an open that is pending when the connection ends', async () => {
-  const opening = openChannel({ handlers: { [MessageType.channelOpen]: (peer) => peer.close() } });
+  const openPromise = openChannel({
+    handlers: { [MessageType.channelOpen]: (peer) => peer.close() },
+  });
 
-  await expect(opening).rejects.toMatchObject({ code: 'connectionLost' });
+  await expect(openPromise).rejects.toMatchObject({ code: 'connectionLost' });
 });
 
 describe('a channel that the server closes before answering its requests', () => {
@@ -136,7 +138,7 @@ it('rejects an open on a closed connection', async () => {
   const { connection } = await connectToScriptedPeer();
   connection.close();
 
-  const opening = connection.openSession({}, { onData: noop, onClose: noop });
+  const openPromise = connection.openSession({}, { onData: noop, onClose: noop });
 
-  await expect(opening).rejects.toMatchObject({ code: 'connectionLost' });
+  await expect(openPromise).rejects.toMatchObject({ code: 'connectionLost' });
 });

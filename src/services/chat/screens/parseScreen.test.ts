@@ -96,7 +96,7 @@ it('shows all of a command that imitates the start of the dialog', () => {
   expect(parseScreen('codex', screen).dialog.text).toContain('rm data.db');
 });
 
-it('shows once what an agent drew again after a resize', () => {
+it('deduplicates the entries that an agent redrew after a resize', () => {
   const screen = readAgentScreen('claude', 'tool-call');
 
   expect(parseScreen('claude', `❯ Run the tests\n${screen}`)).toEqual(
@@ -104,20 +104,20 @@ it('shows once what an agent drew again after a resize', () => {
   );
 });
 
-it('leaves out the sidebar of a wide OpenCode screen', () => {
+it('omits the sidebar of a wide OpenCode screen', () => {
   expect(parseFixture('opencode', 'sidebar').entries).toMatchObject([
     { type: 'user', text: 'Prompt 7af918b9' },
     { type: 'rendered', text: 'The scripted turn has ended.' },
   ]);
 });
 
-it('does not mistake a stale prompt above a dialog for the composer', () => {
+it('does not parse a stale prompt above a dialog as the composer', () => {
   const screen = '────\n❯ Deploy\n────\n Do you want to proceed?\n ❯ 1. Yes\n   2. No\n';
 
   expect(parseScreen('claude', screen).state).toBe('waiting');
 });
 
-it('offers no answer to a dialog that it does not know', () => {
+it('offers no answer to an unknown dialog', () => {
   expect(parseFixture('codex', 'trust-dialog').dialog).toMatchObject({
     type: 'other',
     text: expect.stringContaining('Hooks need review'),

@@ -15,7 +15,7 @@ export interface DiagnosisOptions {
   canPrompt: boolean;
 }
 
-/** Asks the host over SSH. Resolves with an error if the silent transport has to be replaced. */
+/** Asks the host over SSH. Resolves with an error if the unresponsive transport must be replaced. */
 type DiagnoseOutage = (options: DiagnosisOptions) => Promise<AppError | undefined>;
 
 /** Waits for a link to recover after a command that began at `commandStartedAtMs` succeeded. */

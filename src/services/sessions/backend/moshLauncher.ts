@@ -63,7 +63,7 @@ export function createMoshLauncher(
     secretStorage,
     context.sessionId,
   );
-  /** Why the previous transport was lost, which makes a resume pointless. */
+  /** Why the previous transport was lost. If it is set, no resume is attempted. */
   let lossReason: AppError | undefined;
   // Ending a plain shell's server would end the user's programs too.
   const canReplaceServer = context.startupCommand !== undefined;

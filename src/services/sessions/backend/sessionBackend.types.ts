@@ -33,7 +33,7 @@ export interface OpenedTransport extends TransportDescription {
 
 /** Everything that one session does on its host, whatever the protocol and the multiplexer. */
 export interface SessionBackend {
-  /** Rejects with the code `sessionEnded` if the shell that it would resume is gone. */
+  /** Rejects with the code `sessionEnded` if the shell that it would resume has exited. */
   openTransport: (request: TransportRequest) => Promise<OpenedTransport>;
   /** Determines why the remote program exited. Rejects if it neither detached nor ended. */
   resolveExit: (exitStatus: number | undefined) => Promise<DetachReason>;

@@ -12,15 +12,15 @@ import { KeyInputGuard } from './KeyInputGuard';
 
 const LOGO_SIZE = 88;
 
-interface LockScreenProps {
+interface LockOverlayProps {
   /** If false, only the logo covers the app. */
   isLocked: boolean;
 }
 
-export function LockScreen({ isLocked }: LockScreenProps) {
+export function LockOverlay({ isLocked }: LockOverlayProps) {
   const { t } = useTranslation('privacy');
   const { appLockService } = useAppRuntime();
-  const unlocking = useAction(appLockService.unlockApp);
+  const unlockAction = useAction(appLockService.unlockApp);
 
   return (
     <View
@@ -36,7 +36,7 @@ export function LockScreen({ isLocked }: LockScreenProps) {
             <Hero title={t('appLock.lockedTitle')} message={t('appLock.lockedMessage')} />
           </View>
           <ScreenFooter>
-            <Button icon="unlock" label={t('appLock.unlock')} onPress={unlocking.runAction} />
+            <Button icon="unlock" label={t('appLock.unlock')} onPress={unlockAction.runAction} />
           </ScreenFooter>
         </KeyInputGuard>
       ) : (
