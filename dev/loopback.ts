@@ -16,8 +16,8 @@ export async function closeServer(server: net.Server): Promise<void> {
   await once(server.close(), 'close');
 }
 
-/** Returns `preferredPort`, or an ephemeral port if it is omitted or in use. */
-export async function findFreePort(preferredPort = 0): Promise<number> {
+/** Returns `preferredPort`, or an ephemeral port if it is in use. */
+export async function findFreePort(preferredPort: number): Promise<number> {
   const server = net.createServer();
   const port = await listenOnLoopback(server, preferredPort).catch(() => listenOnLoopback(server));
   await closeServer(server);

@@ -1,6 +1,5 @@
 import { readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { findFreePort } from '../../dev/loopback';
 import { routeTunnelHostname } from '../../dev/tunnel/routeTunnelHostname';
 import { startTunnelStandIn } from '../../dev/tunnel/startTunnelStandIn';
 import { generateKeyPair } from '../../src/protocols/ssh/keys/generateKeyPair';
@@ -8,6 +7,7 @@ import { requireSuccess } from '../../src/services/remoteCommand/requireSuccess'
 import { connectToSshServer } from '../support/connectToSshServer';
 import { describeWithPrograms } from '../support/describeWithPrograms';
 import { nodeSockets } from '../support/nodeSockets';
+import { reservePort } from '../support/reservePort';
 import { describeWithPrivateAccounts, stopAfterEachTest } from '../support/ssh/describeSshServers';
 import { expectEcho } from '../support/ssh/expectEcho';
 import { startRuntimeWithHost } from '../support/ssh/startRuntimeWithHost';
@@ -48,7 +48,7 @@ describeWithPrograms('the connection service against sshd', ['sshd', 'tmux'], ()
       tunnel.clientSecret,
     );
     await runtime.hostRepository.updateRecord(runtime.host.id, {
-      port: await findFreePort(),
+      port: await reservePort(),
       tunnelHostname: tunnel.hostname,
       tunnelClientId: tunnel.clientId,
       tunnelSecretRef: secret.id,

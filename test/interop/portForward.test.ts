@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { range } from 'es-toolkit';
 import { WebSocket } from 'ws';
-import { findFreePort } from '../../dev/loopback';
 import { startPortForward } from '../../src/services/preview/portForward';
 import { describeWithPrograms } from '../support/describeWithPrograms';
 import { startDevServer } from '../support/preview/startDevServer';
+import { reservePort } from '../support/reservePort';
 import { stopAfterEachTest } from '../support/ssh/describeSshServers';
 import { startRuntimeWithHost } from '../support/ssh/startRuntimeWithHost';
 import { startSshServer } from '../support/startSshServer';
@@ -97,7 +97,7 @@ describeWithPrograms('a port forward through sshd', ['sshd'], () => {
   });
 
   it('becomes ready by itself once the server starts', async () => {
-    const port = await findFreePort();
+    const port = await reservePort();
     const forward = await startForward(port);
 
     await startSite('127.0.0.1', port);

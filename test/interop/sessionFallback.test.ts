@@ -1,9 +1,9 @@
-import { findFreePort } from '../../dev/loopback';
 import { routeTunnelHostname } from '../../dev/tunnel/routeTunnelHostname';
 import { startTunnelStandIn } from '../../dev/tunnel/startTunnelStandIn';
 import { AppError } from '../../src/utils/appError';
 import { describeWithPrograms } from '../support/describeWithPrograms';
 import { nodeSockets } from '../support/nodeSockets';
+import { reservePort } from '../support/reservePort';
 import { setUpSessionHost } from '../support/sessions/setUpSessionHost';
 import type { TestPhone } from '../support/sessions/startTestPhone';
 import { waitUntil } from '../support/waitUntil';
@@ -164,7 +164,7 @@ describeWithPrograms('a mosh session', ['sshd', 'mosh-server', 'tmux'], () => {
     const phone = await startPhone(
       {
         protocol: 'mosh',
-        port: await findFreePort(),
+        port: await reservePort(),
         tunnelHostname: tunnel.hostname,
         tunnelClientId: tunnel.clientId,
       },
@@ -187,7 +187,7 @@ describeWithPrograms('an Eternal Terminal session', ['sshd', 'tmux'], () => {
   const { getHost, startPhone, startAttachedPhone } = setUpSessionHost();
 
   it('continues over SSH and names the port if etserver is missing', async () => {
-    const port = await findFreePort();
+    const port = await reservePort();
     const phone = await startPhone({ protocol: 'et', etPort: port });
 
     await phone.openShell();

@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import net from 'node:net';
-import { findFreePort, listenOnLoopback } from '../../dev/loopback';
+import { listenOnLoopback } from '../../dev/loopback';
 import { generateKeyPair } from '../../src/protocols/ssh/keys/generateKeyPair';
 import { formatPublicKeyLine } from '../../src/protocols/ssh/keys/publicKey';
 import { openSshTerminal, TERMINAL_WINDOW_BYTES } from '../../src/protocols/ssh/openSshTerminal';
 import { encodeUtf8 } from '../../src/utils/encoding';
 import { connectToSshServer, executeCommandLine } from '../support/connectToSshServer';
 import { recordTransportEvents } from '../support/recordTransportEvents';
+import { reservePort } from '../support/reservePort';
 import { describeSshServers, describeWithPrivateAccounts } from '../support/ssh/describeSshServers';
 import { expectEcho } from '../support/ssh/expectEcho';
 import type { SshServer } from '../support/startSshServer';
@@ -118,7 +119,7 @@ describeSshServers((startServer) => {
   it('reports a forward to a closed port', async () => {
     const connection = await connectToSshServer(await startServer());
 
-    const opening = connection.openForward({ host: '127.0.0.1', port: await findFreePort() });
+    const opening = connection.openForward({ host: '127.0.0.1', port: await reservePort() });
 
     await expect(opening).rejects.toMatchObject({ code: 'forwardFailed' });
   });

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
+import { reservePort } from './reservePort';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 /** The arguments of the `start` script in server/package.json. */
@@ -12,7 +13,7 @@ const LISTENING_LOG_PATTERN = /"port":(\d+).*"relay listening"/;
 const UNREACHABLE_LIMIT = String(Number.MAX_SAFE_INTEGER);
 
 interface RelayOptions {
-  /** Defaults to an ephemeral port. */
+  /** Defaults to a reserved port, which stays available for `restart`. */
   port?: number;
   host?: string;
   /** Defaults to an in-memory database, which a restart loses. */
@@ -34,14 +35,14 @@ export interface Relay {
   restart(): Promise<void>;
 }
 
-async function spawnRelay(options: RelayOptions, logLines: string[]) {
+async function spawnRelay(options: RelayOptions & { port: number }, logLines: string[]) {
   const child = spawn(process.execPath, NODE_ARGUMENTS, {
     cwd: SERVER_DIRECTORY,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       NODE_ENV: 'production',
       HOST: options.host ?? '127.0.0.1',
-      PORT: String(options.port ?? 0),
+      PORT: String(options.port),
       DATABASE_PATH: options.databasePath ?? ':memory:',
       CORS_ORIGIN: '*',
       MAX_REQUESTS_PER_MINUTE: UNREACHABLE_LIMIT,
@@ -83,7 +84,7 @@ async function terminateProcess(child: ChildProcess, signal: NodeJS.Signals): Pr
 export async function startRelay(options: RelayOptions = {}): Promise<Relay> {
   await promisify(execFile)(process.execPath, ['build.js'], { cwd: SERVER_DIRECTORY });
   const logLines: string[] = [];
-  let run = await spawnRelay(options, logLines);
+  let run = await spawnRelay({ ...options, port: options.port ?? (await reservePort()) }, logLines);
   const { port } = run;
 
   return {

@@ -2,11 +2,11 @@ import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { findFreePort } from '../../dev/loopback';
 import { findProgram } from './findProgram';
 import { generateKeyFile } from './generateKeyFile';
 import type { LoginSandbox, LoginSandboxOptions } from './loginSandbox';
 import { createLoginSandbox, hasPrivateAccounts } from './loginSandbox';
+import { reservePort } from './reservePort';
 import { startLoginServer } from './startLoginServer';
 
 const FIRST_VERSION_WITH_PENALTIES = 9.8;
@@ -79,7 +79,7 @@ export async function startSshServer(options: SshServerOptions = {}) {
   const configPath = path.join(sandbox.directory, 'sshd_config');
   await writeFile(configPath, `${defaultConfigLines.join('\n')}\n`);
 
-  const port = options.port ?? (await findFreePort());
+  const port = options.port ?? (await reservePort());
   const command = [
     ...(options.commandPrefix ?? []),
     ...sandbox.commandPrefix,

@@ -5,9 +5,9 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { attempt, once as runOnce } from 'es-toolkit';
-import { findFreePort } from '../../../dev/loopback';
 import { quoteShellWord } from '../../../src/services/remoteCommand/commandLine';
 import { findProgram } from '../findProgram';
+import { reservePort } from '../reservePort';
 import { waitUntil } from '../waitUntil';
 import type { DaemonAddress } from './startStandInDaemon';
 import { startStandInDaemon } from './startStandInDaemon';
@@ -52,7 +52,7 @@ export async function startEtServer(options: EtServerOptions = {}) {
     commandPrefix = [],
   } = options;
   const directory = await mkdtemp(path.join(os.tmpdir(), 'et-'));
-  const port = options.port ?? (await findFreePort());
+  const port = options.port ?? (await reservePort());
   const address = { host, port, fifoPath: path.join(directory, 'fifo') };
   const fifoArgument = `--serverfifo=${address.fifoPath}`;
   const sharedArgs = [fifoArgument, `--logdir=${directory}`];

@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
-import { findFreePort } from '../../../dev/loopback';
 import { findProgram } from '../findProgram';
 import { generateKeyFile } from '../generateKeyFile';
 import { createLoginSandbox, hasPrivateAccounts } from '../loginSandbox';
+import { reservePort } from '../reservePort';
 import { startLoginServer } from '../startLoginServer';
 import type { SshServer, SshServerOptions } from '../startSshServer';
 
@@ -24,7 +24,7 @@ export async function startDropbearServer(
   execFileSync('dropbearconvert', convertArgs, { stdio: 'pipe' });
 
   const host = '127.0.0.1';
-  const port = await findFreePort();
+  const port = await reservePort();
   const args = ['-F', '-E', '-m', '-r', convertedKeyPath, '-p', `${host}:${port}`];
   const command = [...sandbox.commandPrefix, findProgram('dropbear') ?? 'dropbear', ...args];
   const server = await startLoginServer(sandbox, command, /Not backgrounding/);
