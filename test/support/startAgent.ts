@@ -20,14 +20,15 @@ export type RunningAgent = Awaited<ReturnType<typeof startAgent>>;
 export async function startAgent(agent: keyof typeof PROFILES, helper: HostHelper) {
   const profile = PROFILES[agent];
   const projectDirectory = helper.resolvePath('api');
-  let queuedReply: ModelReply | undefined;
+  let queuedTurn: { prompt: string; reply: ModelReply } | undefined;
 
   const model = await startRecordingServer(({ body }, response) => {
     let reply: ModelReply = { type: 'message', text: FINAL_MESSAGE };
-    // Title and summary requests offer no shell tool.
-    if (queuedReply && /"name":"(exec_command|bash)"/.test(body)) {
-      reply = queuedReply;
-      queuedReply = undefined;
+    // Title and summary requests offer no shell tool. A late one of the last turn lacks the prompt.
+    const hasShellTool = /"name":"(exec_command|bash)"/.test(body);
+    if (queuedTurn && hasShellTool && body.includes(queuedTurn.prompt)) {
+      reply = queuedTurn.reply;
+      queuedTurn = undefined;
     }
     const events = profile.formatReply(reply, randomUUID()).map((data) => `data: ${data}\n\n`);
     response.writeHead(200, { 'Content-Type': 'text/event-stream' }).end(events.join(''));
@@ -115,7 +116,7 @@ export async function startAgent(agent: keyof typeof PROFILES, helper: HostHelpe
     /** Submits a prompt. The model responds with `reply`, and to its result with FINAL_MESSAGE. */
     async startTurn(reply: ModelReply): Promise<void> {
       const prompt = `Prompt ${randomUUID().slice(0, 8)}`;
-      queuedReply = reply;
+      queuedTurn = { prompt, reply };
       await runTmux('set-buffer', prompt, ';', 'paste-buffer', '-p', '-t', SESSION_NAME);
       await waitForText(prompt);
       await sendKeys('Enter');
