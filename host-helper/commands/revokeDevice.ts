@@ -1,4 +1,5 @@
 import { attempt } from 'es-toolkit';
+import { SHORT_ID_LENGTH } from '../../src/protocols/envelope/helperApi';
 import { isKeyAuthorized, removeAuthorizedKey } from '../devices/authorizedKeys';
 import { findConnectionPids } from '../devices/connectionProcesses';
 import type { Device } from '../devices/deviceStore';
@@ -6,7 +7,6 @@ import { listDevices, listSshPublicKeys } from '../devices/deviceStore';
 import { deleteRelayPairing, unpairDevice } from '../devices/pairing';
 import type { AskConfirmation } from './prompt';
 import { runWithPrompt } from './prompt';
-import { SHORT_ID_LENGTH } from './status';
 
 function selectDevice(idOrName: string): Device {
   const query = idOrName.trim().toLowerCase();

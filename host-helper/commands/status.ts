@@ -1,9 +1,8 @@
 import type { AgentStatus, HelperStatus } from '../../src/protocols/envelope/helperApi';
+import { SHORT_ID_LENGTH } from '../../src/protocols/envelope/helperApi';
 import { AGENT_NAMES, agentSchema } from '../../src/protocols/envelope/payloads';
 import { listDevices } from '../devices/deviceStore';
 import { getAgentStatus } from '../install/agentHooks';
-
-export const SHORT_ID_LENGTH = 8;
 
 export function getStatus(): HelperStatus {
   return {

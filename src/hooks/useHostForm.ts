@@ -8,7 +8,7 @@ import { createHostFormSchema, toHostFormValues } from '../services/hosts/hostFo
 import type { Host } from '../types/host.types';
 import { createId } from '../utils/createId';
 import { useAppRuntime } from './useAppRuntime';
-import { useCredentialStore } from './useCredentialStore';
+import { useSshKeys } from './useCredentials';
 
 export interface HostFormProps {
   form: UseFormReturn<HostFormValues>;
@@ -20,7 +20,7 @@ export function useHostForm(
 ): HostFormProps['form'] {
   const { t } = useTranslation('hosts');
   const { connectionService } = useAppRuntime();
-  const keys = useCredentialStore((state) => state.keys);
+  const keys = useSshKeys();
   const [defaultValues] = useState(() =>
     toHostFormValues(
       savedHost

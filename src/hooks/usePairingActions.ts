@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/ui/showToast';
+import { SHORT_ID_LENGTH } from '../protocols/envelope/helperApi';
 import type { Pairing } from '../types/pairing.types';
 import { useAction } from './useAction';
 import { useAppRuntime } from './useAppRuntime';
-
-/** `revoke-device` accepts a prefix of the `pairingId`. */
-const SHORT_ID_LENGTH = 8;
 
 /** The actions of Paired computers. Each reports its result as a toast. */
 export function usePairingActions() {

@@ -1,7 +1,7 @@
 import type { ConnectionService } from '../services/connections/connection.types';
 import { createHostService } from '../services/hosts/host.service';
 import { createKeyService } from '../services/keys/key.service';
-import { createCredentialStore } from '../store/credentialStore';
+import { createCredentialListStore } from '../store/credentialListStore';
 import type { CoreRuntime } from './createCoreRuntime';
 
 export function createHostRuntime(core: CoreRuntime, connectionService: ConnectionService) {
@@ -9,6 +9,6 @@ export function createHostRuntime(core: CoreRuntime, connectionService: Connecti
   return {
     hostService: createHostService({ ...core, connectionService }),
     keyService,
-    credentialStore: createCredentialStore(core.credentialService, keyService),
+    credentialListStore: createCredentialListStore(core.credentialService, keyService),
   };
 }

@@ -11,3 +11,6 @@ export const jsonTextSchema = z.string().transform((text, context): unknown => {
     return z.NEVER;
   }
 });
+
+/** A string field of another program's output. A value of any other type counts as absent. */
+export const optionalTextSchema = z.string().optional().catch(undefined);

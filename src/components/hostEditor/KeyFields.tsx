@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
-import { useCredentialStore } from '../../hooks/useCredentialStore';
+import { useSshKey } from '../../hooks/useCredentials';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { HostFormProps } from '../../hooks/useHostForm';
 import type { HostFormValues } from '../../services/hosts/hostForm';
@@ -28,7 +28,7 @@ export function KeyFields({ form }: HostFormProps) {
     field: { value: keyId, onChange: setKeyId },
     fieldState: { error },
   } = useController({ control: form.control, name: 'keyId' });
-  const sshKey = useCredentialStore(({ keys }) => keys.find((key) => key.id === keyId));
+  const sshKey = useSshKey(keyId);
   const picker = useDisclosure();
 
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
-import { useCredentialStore } from '../../hooks/useCredentialStore';
+import { useHasSavedPassword } from '../../hooks/useCredentials';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { HostFormProps } from '../../hooks/useHostForm';
 import { Button } from '../ui/Button';
@@ -13,11 +13,7 @@ export function PasswordFields({ form }: HostFormProps) {
   const { t } = useTranslation('hosts');
   const { hostService } = useAppRuntime();
   const hostId = form.getValues('id');
-  const hasSavedPassword = useCredentialStore(({ credentials }) =>
-    credentials.some(
-      (credential) => credential.hostId === hostId && credential.kind === 'password',
-    ),
-  );
+  const hasSavedPassword = useHasSavedPassword(hostId);
   const confirmation = useDisclosure();
   const removal = useAction(() => hostService.removePassword(hostId));
 

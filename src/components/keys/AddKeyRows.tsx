@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
-import { useCredentialStore } from '../../hooks/useCredentialStore';
+import { useSshKeys } from '../../hooks/useCredentials';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 
@@ -13,7 +13,7 @@ interface AddKeyRowsProps {
 export function AddKeyRows({ onGenerated, onImportPress }: AddKeyRowsProps) {
   const { t } = useTranslation('keys');
   const { keyService } = useAppRuntime();
-  const keyCount = useCredentialStore((state) => state.keys.length);
+  const keyCount = useSshKeys().length;
   const generation = useAction(async () => {
     const name = keyCount === 0 ? t('defaultName') : t('numberedName', { number: keyCount + 1 });
     onGenerated(await keyService.generateKey(name));

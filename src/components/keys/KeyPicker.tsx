@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useCredentialStore } from '../../hooks/useCredentialStore';
+import { useSshKeys } from '../../hooks/useCredentials';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
@@ -19,7 +19,7 @@ interface KeyPickerProps extends SheetControlProps {
 
 export function KeyPicker({ isOpen, onClose, selectedKeyId, onSelect }: KeyPickerProps) {
   const { t } = useTranslation(['keys', 'common']);
-  const keys = useCredentialStore((state) => state.keys);
+  const keys = useSshKeys();
   const selectedKey = keys.find((key) => key.id === selectedKeyId);
   const importSheet = useDisclosure();
 

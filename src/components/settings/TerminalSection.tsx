@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCredentialStore } from '../../hooks/useCredentialStore';
+import { useSshKeys } from '../../hooks/useCredentials';
 import { useTheme } from '../../hooks/useThemeStore';
 import { DownloadsSettingsRow } from '../downloads/DownloadsSettingsRow';
 import { ListGroup } from '../ui/ListGroup';
@@ -11,7 +11,7 @@ export function TerminalSection() {
   const { t } = useTranslation(['settings', 'keys', 'themes', 'shortcuts']);
   const navigation = useAppNavigation();
   const themeName = useTheme().name;
-  const keyCount = useCredentialStore((state) => state.keys.length);
+  const keyCount = useSshKeys().length;
 
   return (
     <Section title={t('sections.terminal')}>

@@ -19,7 +19,7 @@ const KEYS_BY_GROUP = {
   symbols: Array.from('[]{}()<>\\/|-_=+.,;:\'"`~!?@#$%^&*'),
 };
 
-interface KeyPickerProps {
+interface KeyPressPickerProps {
   /** The key that is being replaced. */
   initialKeyPress?: KeyPress;
   onPick: (keyPress: KeyPress) => void;
@@ -30,13 +30,13 @@ export function KeyPickerSheet({
   onClose,
   initialKeyPress,
   onPick,
-}: SheetControlProps & KeyPickerProps) {
+}: SheetControlProps & KeyPressPickerProps) {
   const { t } = useTranslation('shortcuts');
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={t('keyPicker.title')}>
       <SheetTitle title={t('keyPicker.title')} subtitle={t('keyPicker.description')} />
-      <KeyPicker
+      <KeyPressPicker
         initialKeyPress={initialKeyPress}
         onPick={(keyPress) => {
           onClose();
@@ -47,7 +47,7 @@ export function KeyPickerSheet({
   );
 }
 
-function KeyPicker({ initialKeyPress, onPick }: KeyPickerProps) {
+function KeyPressPicker({ initialKeyPress, onPick }: KeyPressPickerProps) {
   const { t } = useTranslation('shortcuts');
   const specialCellStyle = useIsLargeText() ? styles.largeTextCell : styles.wideCell;
   const [modifiers, setModifiers] = useState<Omit<KeyPress, 'key'>>(initialKeyPress ?? {});

@@ -5,6 +5,8 @@ import { parseJson } from './parseJson';
 import { agentSchema, paneSchema } from './payloads';
 
 export const MIN_NODE_MAJOR_VERSION = 20;
+/** The length of the `pairingId` prefix that `list-devices` prints and `revoke-device` accepts. */
+export const SHORT_ID_LENGTH = 8;
 
 /** POSIX script that answers the `HelperRequest` on its stdin with one line of JSON. */
 export const HELPER_API_SCRIPT = 'exec node "$HOME/.holdfast/helper.mjs" api';

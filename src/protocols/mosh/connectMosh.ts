@@ -38,13 +38,13 @@ export async function connectMosh(options: MoshConnectOptions): Promise<MoshTran
   }
 
   let onConnect: () => void = noop;
-  const connectPromise = new Promise<void>((resolve) => {
+  const firstScreenPromise = new Promise<void>((resolve) => {
     onConnect = resolve;
   });
   const { transport, openSocket } = createMoshClient({ ...options, sequenceRange, onConnect });
   try {
-    const connecting = openSocket().then(() => connectPromise);
-    await waitForConnect(connecting, { timeoutMs, signal }, transport.dispose);
+    const connectPromise = openSocket().then(() => firstScreenPromise);
+    await waitForConnect(connectPromise, { timeoutMs, signal }, transport.dispose);
   } catch (error) {
     throw hasErrorCode(error, 'connectTimeout') ? createTimeoutError(record, timeoutMs) : error;
   }

@@ -11,14 +11,14 @@ import { CopyableText } from '../../components/ui/CopyableText';
 import { Hero } from '../../components/ui/Hero';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
-import { useCredentialStore } from '../../hooks/useCredentialStore';
+import { useSshKey } from '../../hooks/useCredentials';
 import { useHostStore } from '../../hooks/useHostStore';
 import type { ScreenProps } from '../../types/navigation.types';
 
 export function KeyDetailScreen({ route }: ScreenProps<'KeyDetail'>) {
   const { keyId } = route.params;
   const { t } = useTranslation('keys');
-  const savedKey = useCredentialStore(({ keys }) => keys.find((key) => key.id === keyId));
+  const savedKey = useSshKey(keyId);
   // A deleted key stays on screen during the transition back to the list.
   const [initialKey] = useState(savedKey);
   const sshKey = savedKey ?? initialKey;

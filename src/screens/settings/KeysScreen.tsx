@@ -7,13 +7,13 @@ import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
-import { useCredentialStore } from '../../hooks/useCredentialStore';
+import { useSshKeys } from '../../hooks/useCredentials';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { ScreenProps } from '../../types/navigation.types';
 
 export function KeysScreen({ navigation }: ScreenProps<'Keys'>) {
   const { t } = useTranslation('keys');
-  const keys = useCredentialStore((state) => state.keys);
+  const keys = useSshKeys();
   const importSheet = useDisclosure();
   const openKey = (keyId: string) => navigation.navigate('KeyDetail', { keyId });
 

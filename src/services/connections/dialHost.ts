@@ -3,6 +3,7 @@ import { describePublicKeyLine } from '../../protocols/ssh/keys/publicKey';
 import type { Host } from '../../types/host.types';
 import { AppError, hasErrorCode } from '../../utils/appError';
 import { createChildController } from '../../utils/createChildController';
+import { requireOnline } from '../requireOnline';
 import { isNetworkError } from './connectErrors';
 import type { ConnectionRoute, HostDraft } from './connection.types';
 import type { ConnectionDependencies, DialOptions, DialResult } from './dial.types';
@@ -133,9 +134,7 @@ export async function dialHost(
     }
   }
 
-  if (!dependencies.adapters.network.isOnline()) {
-    throw new AppError('noNetwork', 'the device has no network connection');
-  }
+  requireOnline(dependencies.adapters.network);
   const knownHost = dependencies.hostKeyService.findKnownHost(host.id);
   const result = await runPlan({
     route: 'direct',

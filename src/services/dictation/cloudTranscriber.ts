@@ -10,6 +10,7 @@ import { createId } from '../../utils/createId';
 import { encodeUtf8 } from '../../utils/encoding';
 import { jsonTextSchema } from '../../utils/jsonSchema';
 import type { Provider, ProviderService } from '../provider.service';
+import { requireOnline } from '../requireOnline';
 
 const TRANSCRIPTION_PATH = '/audio/transcriptions';
 const REQUEST_TIMEOUT_MS = 90_000;
@@ -94,9 +95,7 @@ export function createCloudTranscriber(
       if (!provider) {
         throw new AppError('dictationProviderMissing', 'dictationMode is cloud with no provider');
       }
-      if (!network.isOnline()) {
-        throw new AppError('noNetwork', 'the device is offline');
-      }
+      requireOnline(network);
       const audio = await microphone.recordAudio(options);
       if (options.cancelSignal.aborted) {
         throw new AppError('cancelled', 'cancelSignal aborted before the upload');

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { jsonTextSchema } from '../../utils/jsonSchema';
+import { jsonTextSchema, optionalTextSchema } from '../../utils/jsonSchema';
 import type { MultiplexerAdapter, ParsedSession } from './multiplexer.types';
 import { REPLACE_CLIENT_SCRIPT } from './replaceClientScript';
 
@@ -27,8 +27,6 @@ until ${FIND_SCRIPT}; do
   sleep 0.1
 done
 printf '%s\\n' "$1"`;
-
-const optionalTextSchema = z.string().optional().catch(undefined);
 
 const workspaceListSchema = jsonTextSchema.pipe(
   z.object({ result: z.object({ workspaces: z.array(z.object({ label: optionalTextSchema })) }) }),

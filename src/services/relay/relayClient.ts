@@ -5,6 +5,7 @@ import type { PlatformAdapters } from '../../platform/platformAdapters.types';
 import type { components, paths } from '../../types/relayApi.generated';
 import { AppError, hasErrorCode, toAppError } from '../../utils/appError';
 import { rejectOnAbort } from '../../utils/rejectOnAbort';
+import { requireOnline } from '../requireOnline';
 import { errorBodySchema } from './relaySchemas';
 
 export const RELAY_TIMEOUT_MS = 10_000;
@@ -81,9 +82,7 @@ export async function sendRelayRequest(
   { relayUrl, deviceToken, signal, timeoutMs = RELAY_TIMEOUT_MS }: RelayTarget,
   callApi: (api: RelayApi) => Promise<RelayResponse>,
 ): Promise<unknown> {
-  if (!network.isOnline()) {
-    throw new AppError('noNetwork', 'the device is offline');
-  }
+  requireOnline(network);
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   const api = createClient<paths>({

@@ -1,5 +1,6 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { encodeUtf8 } from '../../utils/encoding';
+import { joinBytes } from '../../utils/joinBytes';
 
 /** Its first character occurs only once, so matching never needs to backtrack. */
 export const OUTPUT_MARKER = '@holdfast-output';
@@ -44,16 +45,7 @@ export function createOutputCollector(maxBytes: number) {
       }
       byteCount += output.length;
     },
-    getOutput: (): Uint8Array => {
-      // Spreading `chunks` into concatBytes would overflow the stack after many small writes.
-      const output = new Uint8Array(Math.min(byteCount, maxBytes));
-      let offset = 0;
-      for (const chunk of chunks) {
-        output.set(chunk, offset);
-        offset += chunk.length;
-      }
-      return output;
-    },
+    getOutput: () => joinBytes(chunks),
   };
 }
 

@@ -1,4 +1,5 @@
-export const GIT_MISSING_EXIT_STATUS = 127;
+import { COMMAND_NOT_FOUND_STATUS } from '../../protocols/exitStatus';
+
 /** Each untracked file costs two processes. Those past either limit are listed without contents. */
 export const MAX_UNTRACKED_FILE_COUNT = 200;
 export const MAX_UNTRACKED_BYTES = 4_000_000;
@@ -37,7 +38,7 @@ done`;
  * It uses plumbing, because `git diff` refreshes the index even with optional locks off. To see
  * whether a submodule is dirty, git would run that submodule's filters.
  */
-export const CHANGES_SCRIPT = `command -v git >/dev/null || exit ${GIT_MISSING_EXIT_STATUS}
+export const CHANGES_SCRIPT = `command -v git >/dev/null || exit ${COMMAND_NOT_FOUND_STATUS}
 case $1 in '~'*) cd "$HOME\${1#?}" ;; *) cd "$1" ;; esac || exit
 separator=$2
 options='--patch --find-renames --no-ext-diff --no-textconv --no-color --ignore-submodules=dirty

@@ -1,4 +1,5 @@
 import { difference } from 'es-toolkit';
+import { COMMAND_NOT_FOUND_STATUS } from '../../protocols/exitStatus';
 import type { RunCommand } from '../../protocols/remoteCommand.types';
 import { AppError } from '../../utils/appError';
 import { createId } from '../../utils/createId';
@@ -7,7 +8,7 @@ import type { DiffFile } from '../diff/diff.types';
 import { parseDiff } from '../diff/parseDiff';
 import { parseDiffPrefix } from '../diff/parseDiffPrefix';
 import { requireSuccess } from '../remoteCommand/requireSuccess';
-import { CHANGES_SCRIPT, GIT_MISSING_EXIT_STATUS } from './changesScript';
+import { CHANGES_SCRIPT } from './changesScript';
 
 const NO_REPOSITORY_PATTERN = /^fatal: (not a git repository|.* must be run in a work tree)/m;
 const UNTRUSTED_PATTERN = /^fatal: (detected dubious ownership|unsafe repository)/m;
@@ -74,7 +75,7 @@ export async function readChanges(
     { script: CHANGES_SCRIPT, args: [directory, separator] },
     { signal, outputPrefix: { byteCount: PARTIAL_OUTPUT_BYTES, onReceive } },
   );
-  if (result.exitStatus === GIT_MISSING_EXIT_STATUS) {
+  if (result.exitStatus === COMMAND_NOT_FOUND_STATUS) {
     throw new AppError('gitMissing', "git is not on the host's PATH");
   }
   if (UNTRUSTED_PATTERN.test(result.stderr)) {

@@ -1,6 +1,6 @@
-import { sumBy } from 'es-toolkit';
 import { AppError } from '../../../utils/appError';
 import { encodeUtf8 } from '../../../utils/encoding';
+import { joinBytes } from '../../../utils/joinBytes';
 import type { ByteStream } from '../../byteStream';
 import type { ReceivedPacket } from './packetCodec';
 import { PacketDecoder, PacketEncoder } from './packetCodec';
@@ -14,17 +14,6 @@ interface PacketStreamHandlers {
 }
 
 export type PacketStream = ReturnType<typeof createPacketStream>;
-
-/** Unlike a spread into `concatBytes`, works for any number of `parts`. */
-function joinParts(parts: readonly Uint8Array[]): Uint8Array {
-  const joined = new Uint8Array(sumBy(parts, (part) => part.length));
-  let offset = 0;
-  for (const part of parts) {
-    joined.set(part, offset);
-    offset += part.length;
-  }
-  return joined;
-}
 
 /** Exchanges version lines, then packets. Packets that are sent in one tick share one write. */
 export function createPacketStream(stream: ByteStream, handlers: PacketStreamHandlers) {
@@ -40,7 +29,7 @@ export function createPacketStream(stream: ByteStream, handlers: PacketStreamHan
   function flushWrites(): void {
     isFlushScheduled = false;
     if (unwrittenParts.length > 0) {
-      stream.write(joinParts(unwrittenParts.splice(0)));
+      stream.write(joinBytes(unwrittenParts.splice(0)));
     }
   }
 

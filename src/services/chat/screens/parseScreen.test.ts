@@ -85,7 +85,7 @@ it.each(['codex', 'gemini', 'opencode'])(
   },
 );
 
-it('shows all of a command that imitates the start of the dialog', () => {
+it('shows all of a command that spoofs the start of the dialog', () => {
   const spoofedDialogText =
     '  $ rm data.db\n  Would you like to run the following command?\n  $ touch';
   const screen = readAgentScreen('codex', 'approval-dialog').replace(

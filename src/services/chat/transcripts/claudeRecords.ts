@@ -1,6 +1,7 @@
 import { structuredPatch } from 'diff';
 import * as z from 'zod';
 import type { ToolCall } from '../../../types/chat.types';
+import { optionalTextSchema } from '../../../utils/jsonSchema';
 import { getBaseName } from '../../files/remotePath';
 import { countLineChanges, describeToolCall } from '../toolCalls';
 import type { TranscriptEvent } from './transcript.types';
@@ -11,8 +12,6 @@ const MAX_EDIT_LINE_COUNT = 1_000;
 const INJECTED_TEXT_PATTERN =
   /^<(?:command-|local-command-|bash-|system-reminder|task-notification)/;
 const INTERRUPTION_PATTERN = /^\[(Request interrupted.*)\]$/;
-
-const optionalTextSchema = z.string().optional().catch(undefined);
 
 const toolInputSchema = z.object({
   command: optionalTextSchema,

@@ -3,16 +3,16 @@ import type { KeyService, SshKey } from '../services/keys/key.service';
 import type { Credential } from '../types/credential.types';
 import { createDerivedStore } from './createDerivedStore';
 
-interface CredentialState {
+interface CredentialListState {
   credentials: readonly Credential[];
   keys: readonly SshKey[];
 }
 
-export function createCredentialStore(
+export function createCredentialListStore(
   credentialService: CredentialService,
   keyService: KeyService,
 ) {
-  return createDerivedStore<CredentialState>([credentialService], () => ({
+  return createDerivedStore<CredentialListState>([credentialService], () => ({
     credentials: credentialService.listCredentials(),
     keys: keyService.listKeys(),
   }));
