@@ -62,6 +62,15 @@ describe('on the device', () => {
     await expect(dictateText(runtime)).rejects.toMatchObject({ code: 'microphoneDenied' });
   });
 
+  it('returns no text after a cancellation', async () => {
+    const { runtime } = await startTestRuntime();
+    const dictation = await startListening(runtime);
+
+    dictation.cancelDictation();
+
+    await expect(dictation.result).rejects.toMatchObject({ code: 'cancelled' });
+  });
+
   it('stops listening when the app goes to the background', async () => {
     const { runtime, adapters } = await startTestRuntime();
     const dictation = await startListening(runtime);
@@ -107,6 +116,13 @@ describe('with a provider', () => {
 
     const [{ url, headers }] = server.requests;
     expect([url, headers.authorization]).toEqual(['/v1/audio/transcriptions', `Bearer ${API_KEY}`]);
+  });
+
+  it('rejects until the user has chosen a provider', async () => {
+    const { runtime } = await startTestRuntime();
+    await runtime.settingsService.updateSettings({ dictationMode: 'cloud' });
+
+    await expect(dictateText(runtime)).rejects.toMatchObject({ code: 'dictationProviderMissing' });
   });
 
   it('uploads nothing of a cancelled dictation', async () => {

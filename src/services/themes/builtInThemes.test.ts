@@ -3,6 +3,10 @@ import { themeSchema } from '../../types/theme.types';
 import { BUILT_IN_THEMES } from './builtInThemes';
 import { hasReadableContrast, isDarkColor } from './colorConversion';
 
+it('has at least 8 themes', () => {
+  expect(BUILT_IN_THEMES.length).toBeGreaterThanOrEqual(8);
+});
+
 it('has a distinct id for each theme', () => {
   expect(new Set(BUILT_IN_THEMES.map(({ id }) => id)).size).toBe(BUILT_IN_THEMES.length);
 });
