@@ -3,6 +3,12 @@ div:has(> div:first-child > button):has(> div:nth-child(2) > h1, > div:nth-child
   padding-inline: 8px;
 }
 
+/* A phone keeps the layout of a covered screen. With `display: none`, FlashList mounts every row. */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Styles for standIns/notifications. They imitate the OS, so they use none of the app's tokens. */
 .os-overlay {
   position: fixed;
