@@ -32,6 +32,18 @@ test('top quits on a q that the keyboard is still composing', async ({ app, term
   await terminal.waitForLine('stopped');
 });
 
+test('Backspace edits the text of an on-screen keyboard', async ({ page, terminal }) => {
+  await terminal.openSession(STUDIO.id);
+  await expect(terminal.field).toBeFocused();
+
+  await page.keyboard.insertText('echo hello ');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.insertText('p\n');
+
+  await terminal.waitForLine('hellp');
+});
+
 test('Ctrl on the key bar, then C, stops yes', async ({ terminal }) => {
   await terminal.openSession(STUDIO.id);
   await terminal.runCommand('yes');

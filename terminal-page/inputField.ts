@@ -1,8 +1,8 @@
 import type { TerminalInput } from '../src/types/shortcut.types';
 import { appendElement } from './appendElement';
 import type { FieldEvent } from './inputTranslator';
-import { INITIAL_FIELD_STATE, translateFieldEvent } from './inputTranslator';
-import { translateKeyDown } from './keyTranslator';
+import { FIELD_PADDING, INITIAL_FIELD_STATE, translateFieldEvent } from './inputTranslator';
+import { isHardwareCharacter, translateKeyDown } from './keyTranslator';
 
 const PASTE_COMMAND_KEY = 'v';
 const FIELD_ATTRIBUTES = {
@@ -36,6 +36,13 @@ export function createInputField({ onInput, onPaste, onCommandKey }: InputFieldH
   }
 
   function handleKeyDown(event: KeyboardEvent): void {
+    // A change of the field takes a frame of its own, which delays the echo to the next one.
+    const isFieldUnused = FIELD_PADDING.startsWith(state.value) && !state.isComposing;
+    if (isFieldUnused && isHardwareCharacter(event)) {
+      event.preventDefault();
+      onInput({ text: event.key });
+      return;
+    }
     const action = translateKeyDown(event);
     if (action?.type === 'key') {
       event.preventDefault();

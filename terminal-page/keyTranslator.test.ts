@@ -1,10 +1,14 @@
 import { encodeInput } from '../src/services/terminal/keyEncoding';
 import type { KeyDown } from './keyTranslator';
-import { translateKeyDown } from './keyTranslator';
+import { isHardwareCharacter, translateKeyDown } from './keyTranslator';
+
+function buildKeyDown(event: Partial<KeyDown>) {
+  const modifiers = { ctrlKey: false, altKey: false, shiftKey: false, metaKey: false };
+  return { key: '', code: '', keyCode: 0, ...modifiers, ...event };
+}
 
 function translateKey(event: Partial<KeyDown>) {
-  const modifiers = { ctrlKey: false, altKey: false, shiftKey: false, metaKey: false };
-  return translateKeyDown({ key: '', code: '', keyCode: 0, ...modifiers, ...event });
+  return translateKeyDown(buildKeyDown(event));
 }
 
 it.each([
@@ -34,4 +38,16 @@ it.each([
   { key: 'K', ctrlKey: true, shiftKey: true },
 ])('reports %j as a command for the app', (event) => {
   expect(translateKey(event)).toEqual({ type: 'command', key: 'k' });
+});
+
+it.each([
+  ['a letter', true, { key: 'a', code: 'KeyA' }],
+  ['a shifted symbol', true, { key: '"', code: 'Quote', shiftKey: true }],
+  ['a letter that an input method consumes', false, { key: 'n', code: 'KeyN', keyCode: 229 }],
+  ['a letter without a physical key', false, { key: 'n', code: 'Unidentified' }],
+  ['a Hangul letter', false, { key: 'ㅎ', code: 'KeyG' }],
+  ['a dead key', false, { key: 'Dead', code: 'Quote' }],
+  ['Ctrl-C', false, { key: 'c', code: 'KeyC', ctrlKey: true }],
+])('isHardwareCharacter of %s is %s', (_name, expected, event) => {
+  expect(isHardwareCharacter(buildKeyDown(event))).toBe(expected);
 });

@@ -49,6 +49,11 @@ body {
   background: none;
 }
 
+/* xterm.js moves its unused text area with the cursor, which would cost a layout for each echo. */
+.screen .xterm-helper-textarea {
+  display: none;
+}
+
 .screen .scrollbar.vertical .slider {
   left: 2px !important;
   width: 3px !important;
@@ -56,7 +61,7 @@ body {
 }
 
 .screen-text {
-  overflow: hidden;
+  contain: strict;
   white-space: pre;
   color: transparent;
   pointer-events: none;

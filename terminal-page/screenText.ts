@@ -32,7 +32,8 @@ export function createScreenText(terminal: Terminal) {
     });
   }
 
-  const scheduleUpdate = throttle(updateRows, UPDATE_INTERVAL_MS);
+  // A leading update would lengthen the frame that shows an echo.
+  const scheduleUpdate = throttle(updateRows, UPDATE_INTERVAL_MS, { edges: ['trailing'] });
 
   return {
     scheduleUpdate,
