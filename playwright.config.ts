@@ -45,7 +45,8 @@ export default defineConfig<Presentation>({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts', testIgnore: '**/e2e/screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts', testIgnore: '**/e2e/*/*' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', workers: 1 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
