@@ -1,3 +1,4 @@
+import { pickSessionTarget } from '../services/sessions/sessionTarget';
 import type { SessionTarget } from '../types/session.types';
 import { useAppNavigation } from './useAppNavigation';
 import { useAppRuntime } from './useAppRuntime';
@@ -7,8 +8,8 @@ export function useOpenSession(): (target: SessionTarget) => void {
   const { sessionService } = useAppRuntime();
   const navigation = useAppNavigation();
 
-  return ({ hostId, multiplexerKind, multiplexerName }) => {
-    sessionService.openSession({ hostId, multiplexerKind, multiplexerName });
+  return (target) => {
+    sessionService.openSession(pickSessionTarget(target));
     navigation.navigate('Terminal', undefined, { pop: true });
   };
 }

@@ -29,9 +29,9 @@ export function createPairingRuntime(
     lifecycle.onDispose(
       watchNewConnections(connectionService, (hostId) => reportLogin(dependencies, hostId)),
     );
-    syncLoop.start();
+    syncLoop.startAttempts();
   });
-  lifecycle.onDispose(inbox.relayService.onRegistered(syncLoop.start));
+  lifecycle.onDispose(inbox.relayService.onRegistered(syncLoop.startAttempts));
   lifecycle.onDispose(syncLoop.dispose);
 
   return {

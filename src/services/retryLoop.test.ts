@@ -10,7 +10,7 @@ function startFailingLoop(error = new AppError('relayUnreachable', 'refused')) {
     attemptTimesMs.push(Date.now());
     return Promise.reject(error);
   });
-  loop.start();
+  loop.startAttempts();
   return { adapters, reportError, attemptTimesMs, loop };
 }
 
@@ -40,7 +40,7 @@ it('retries at once when the network changes', () => {
 it('makes no attempt after it is stopped', async () => {
   const { adapters, attemptTimesMs, loop } = startFailingLoop();
 
-  loop.stop();
+  loop.stopAttempts();
   adapters.network.setOnline(true);
   await jest.advanceTimersByTimeAsync(60_000);
 

@@ -15,18 +15,18 @@ export interface RetryLoop {
   /** Replaces a running attempt with a new one, and resolves when that ends, even in failure. */
   runNow: () => Promise<void>;
   /** `runNow` for a caller that does not wait. */
-  start: () => void;
-  stop: () => void;
+  startAttempts: () => void;
+  stopAttempts: () => void;
   dispose: () => void;
 }
 
 /**
- * Repeats the idempotent `attempt` until it is `done`. A network change or a return to the
+ * Repeats the idempotent `task` until it is `done`. A network change or a return to the
  * foreground restarts it at once, because a request from before either may never be answered.
  */
 export function createRetryLoop(
   { adapters, errorReporter }: RetryLoopDependencies,
-  attempt: (signal: AbortSignal) => Promise<AttemptResult>,
+  task: (signal: AbortSignal) => Promise<AttemptResult>,
 ): RetryLoop {
   let controller: AbortController | undefined;
   let activeAttempt: Promise<void> | undefined;
@@ -34,7 +34,7 @@ export function createRetryLoop(
   let isDisposed = false;
 
   async function runAttempt(signal: AbortSignal, retryCount: number): Promise<void> {
-    const result = await attempt(signal).catch((error: unknown): AttemptResult => {
+    const result = await task(signal).catch((error: unknown): AttemptResult => {
       if (retryCount === 0 && !signal.aborted && !isRelayFailure(error)) {
         errorReporter.reportError(error);
       }
@@ -43,7 +43,7 @@ export function createRetryLoop(
     if (signal.aborted) {
       await activeAttempt;
     } else if (result === 'done') {
-      stop();
+      stopAttempts();
     } else if (result === 'continue') {
       activeAttempt = runAttempt(signal, 0);
     } else {
@@ -54,15 +54,15 @@ export function createRetryLoop(
     }
   }
 
-  function stop(): void {
+  function stopAttempts(): void {
     clearTimeout(retryTimer);
     controller?.abort();
     controller = undefined;
     activeAttempt = undefined;
   }
 
-  function start(): void {
-    stop();
+  function startAttempts(): void {
+    stopAttempts();
     if (!isDisposed) {
       controller = new AbortController();
       activeAttempt = runAttempt(controller.signal, 0);
@@ -71,7 +71,7 @@ export function createRetryLoop(
 
   function restartIfRunning(): void {
     if (controller) {
-      start();
+      startAttempts();
     }
   }
 
@@ -83,17 +83,17 @@ export function createRetryLoop(
   });
 
   return {
-    start,
-    stop,
+    startAttempts,
+    stopAttempts,
     async runNow() {
-      start();
+      startAttempts();
       await activeAttempt;
     },
     dispose() {
       isDisposed = true;
       unsubscribeFromNetwork();
       unsubscribeFromAppState();
-      stop();
+      stopAttempts();
     },
   };
 }

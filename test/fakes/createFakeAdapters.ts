@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { asyncNoop, noop } from 'es-toolkit';
 import type { PlatformAdapters } from '../../src/platform/platformAdapters.types';
 import { AppError } from '../../src/utils/appError';
 import { nodeCryptoProvider } from '../support/nodeCryptoProvider';
@@ -7,7 +7,6 @@ import {
   createFakeClipboard,
   createFakeDeviceInfo,
   createFakeExternalApps,
-  createFakeHaptics,
   createFakeNetwork,
 } from './fakeDevice';
 import { createFakeMicrophone, createFakeTranscriber } from './fakeDictation';
@@ -62,7 +61,7 @@ export function createFakeAdapters() {
     uncaughtErrors: createFakeUncaughtErrors(),
     telemetry: createFakeTelemetry(),
     entitlements: createFakeEntitlements(),
-    haptics: createFakeHaptics(),
+    haptics: { playHaptic: asyncNoop },
     hardwareKeyboard: { onKeyCommand: () => noop },
     clipboard: createFakeClipboard(),
     microphone: createFakeMicrophone(),

@@ -30,7 +30,7 @@ describeWithPrograms('the connection service against sshd', ['sshd', 'tmux'], ()
     expect(results.map(requireSuccess)).toEqual(words);
   });
 
-  it('dials again when the remembered key exchange is gone', async () => {
+  it('dials again when the server no longer offers the cached key exchange', async () => {
     const server = await startServer({ configLines: ['KexAlgorithms ecdh-sha2-nistp256'] });
     const { connectionService, hostKeyService, host } = await startRuntimeWithHost(server);
     await hostKeyService.saveKeyExchange(host.id, 'mlkem768x25519-sha256');

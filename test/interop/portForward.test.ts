@@ -35,18 +35,18 @@ describeWithPrograms('a port forward through sshd', ['sshd'], () => {
     const runtime = await startRuntimeWithHost(server);
     const localPorts: number[] = [];
     const errorCodes: string[] = [];
-    const stop = startPortForward(runtime, {
+    const stopForward = startPortForward(runtime, {
       openForward: runtime.connectionService.getRemoteHost(runtime.host.id).openForward,
       remotePort,
       preferredLocalPort,
       onReady: (localPort) => localPorts.push(localPort),
       onError: ({ code }) => errorCodes.push(code),
     });
-    cleanups.unshift(stop);
+    cleanups.unshift(stopForward);
     await waitUntil(() => localPorts.length + errorCodes.length);
     const getUrl = () => `http://127.0.0.1:${localPorts[0]}/`;
     const fetchPage = async () => (await fetch(getUrl())).text();
-    return { server, localPorts, errorCodes, getUrl, fetchPage, stop };
+    return { server, localPorts, errorCodes, getUrl, fetchPage, stop: stopForward };
   }
 
   it('delivers a WebSocket update when a source file changes', async () => {

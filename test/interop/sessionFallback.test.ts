@@ -40,7 +40,7 @@ describeWithPrograms('a mosh session', ['sshd', 'mosh-server', 'tmux'], () => {
     expect(countLogins()).toBe(loginCount);
   });
 
-  it('starts a new server and reattaches if the old one is gone at a relaunch', async () => {
+  it('starts a new server and reattaches if the old one exited before a relaunch', async () => {
     const { phone } = await startAttachedPhone('mosh', 'tmux');
     await killServer(phone);
 

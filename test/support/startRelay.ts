@@ -84,19 +84,22 @@ async function terminateProcess(child: ChildProcess, signal: NodeJS.Signals): Pr
 export async function startRelay(options: RelayOptions = {}): Promise<Relay> {
   await promisify(execFile)(process.execPath, ['build.js'], { cwd: SERVER_DIRECTORY });
   const logLines: string[] = [];
-  let run = await spawnRelay({ ...options, port: options.port ?? (await reservePort()) }, logLines);
-  const { port } = run;
+  let relayProcess = await spawnRelay(
+    { ...options, port: options.port ?? (await reservePort()) },
+    logLines,
+  );
+  const { port } = relayProcess;
 
   return {
     url: `http://127.0.0.1:${port}`,
     port,
-    getProcessId: () => run.child.pid,
+    getProcessId: () => relayProcess.child.pid,
     getLogs: () => logLines.join('\n'),
-    stop: () => terminateProcess(run.child, 'SIGTERM'),
-    kill: () => terminateProcess(run.child, 'SIGKILL'),
+    stop: () => terminateProcess(relayProcess.child, 'SIGTERM'),
+    kill: () => terminateProcess(relayProcess.child, 'SIGKILL'),
     async restart() {
-      await terminateProcess(run.child, 'SIGTERM');
-      run = await spawnRelay({ ...options, port }, logLines);
+      await terminateProcess(relayProcess.child, 'SIGTERM');
+      relayProcess = await spawnRelay({ ...options, port }, logLines);
     },
   };
 }

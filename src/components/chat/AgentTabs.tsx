@@ -7,7 +7,7 @@ import type { ChatPane } from '../../services/chat/chatPanes';
 import { getBaseName } from '../../services/files/remotePath';
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { ToneIndicator } from '../ui/StatusPill';
+import { ToneIndicator } from '../ui/ToneIndicator';
 import { Touchable } from '../ui/Touchable';
 import { STATE_TONES } from './stateTones';
 

@@ -12,7 +12,7 @@ import { getSessionTone } from '../sessions/sessionTone';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { ToneIndicator } from '../ui/StatusPill';
+import { ToneIndicator } from '../ui/ToneIndicator';
 import { Touchable } from '../ui/Touchable';
 
 interface OpenSessionCardProps {

@@ -22,12 +22,12 @@ export function TreeRowView({ row, onPress }: TreeRowViewProps) {
   const { t, i18n } = useTranslation('files');
   const indent = { marginLeft: Math.min(row.depth, MAX_INDENT_DEPTH) * spacing.lg };
 
-  if (row.type === 'remark') {
+  if (row.type === 'placeholder') {
     return (
       <AppText
         variant="footnote"
         color={row.error ? 'danger' : 'textTertiary'}
-        style={[styles.remark, indent]}
+        style={[styles.placeholder, indent]}
       >
         {row.error ? getErrorText(i18n, row.error).title : t('emptyDirectory')}
       </AppText>
@@ -57,5 +57,5 @@ export function TreeRowView({ row, onPress }: TreeRowViewProps) {
 
 const styles = StyleSheet.create({
   chevron: { width: CHEVRON_SIZE, alignItems: 'center' },
-  remark: { paddingLeft: CHEVRON_SIZE + spacing.xxl, paddingVertical: spacing.md },
+  placeholder: { paddingLeft: CHEVRON_SIZE + spacing.xxl, paddingVertical: spacing.md },
 });

@@ -19,11 +19,11 @@ interface NewSessionFieldProps {
 
 function findUnusedName({ sessions }: SessionListing): string {
   const usedNames = new Set(sessions.map((session) => session.name));
-  let number = 1;
-  while (usedNames.has(`session-${number}`)) {
-    number += 1;
+  let nameSuffix = 1;
+  while (usedNames.has(`session-${nameSuffix}`)) {
+    nameSuffix += 1;
   }
-  return `session-${number}`;
+  return `session-${nameSuffix}`;
 }
 
 export function NewSessionField({ listing, multiplexerKind }: NewSessionFieldProps) {

@@ -9,7 +9,7 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import type { SessionTarget } from '../../types/session.types';
 import { getSessionTone } from '../sessions/sessionTone';
 import { AppText } from '../ui/AppText';
-import { ToneIndicator } from '../ui/StatusPill';
+import { ToneIndicator } from '../ui/ToneIndicator';
 import { Touchable } from '../ui/Touchable';
 
 interface SidebarSessionProps {

@@ -12,7 +12,7 @@ import type { OpenSession } from '../../types/session.types';
 import { getSessionTone } from '../sessions/sessionTone';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
-import { ToneIndicator } from '../ui/StatusPill';
+import { ToneIndicator } from '../ui/ToneIndicator';
 import { Touchable } from '../ui/Touchable';
 
 /** Keeps part of the previous tab in view beside the active one. */

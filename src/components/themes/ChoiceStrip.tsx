@@ -18,7 +18,7 @@ interface ChoiceStripProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A row of choices that scrolls sideways, from edge to edge of a sheet. */
+/** A row of choices that scrolls horizontally, from edge to edge of a sheet. */
 export function ChoiceStrip<Value extends string | undefined>({
   title,
   options,

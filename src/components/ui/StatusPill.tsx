@@ -5,19 +5,13 @@ import { getTintedFill, MAX_COMPACT_FONT_SCALE, radius, spacing } from '../../th
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
+import { ToneIndicator } from './ToneIndicator';
 
-interface ToneIndicatorProps {
+interface StatusPillProps {
   tone: Tone;
-}
-
-interface StatusPillProps extends ToneIndicatorProps {
   label: string;
   /** Replaces the dot. */
   icon?: IconName;
-}
-
-export function ToneIndicator({ tone }: ToneIndicatorProps) {
-  return <View style={[styles.dot, { backgroundColor: useColors()[tone] }]} />;
 }
 
 export function StatusPill({ label, tone, icon }: StatusPillProps) {
@@ -39,7 +33,6 @@ export function StatusPill({ label, tone, icon }: StatusPillProps) {
 }
 
 const styles = StyleSheet.create({
-  dot: { width: 7, height: 7, borderRadius: radius.pill },
   pill: {
     maxWidth: '100%',
     flexDirection: 'row',

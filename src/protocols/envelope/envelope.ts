@@ -1,8 +1,8 @@
 import type * as z from 'zod';
 import { AppError } from '../../utils/appError';
+import { computeSha256Hex } from '../../utils/computeSha256Hex';
 import { decodeUtf8, encodeUtf8 } from '../../utils/encoding';
 import type { PairingKeys } from './pairingKeys';
-import { computeSha256Hex } from './pairingKeys';
 import { parseJson } from './parseJson';
 import type { AgentEvent, Answer, ItemKind, Outcome } from './payloads';
 import { decisionSchema, eventSchema, outcomeSchema } from './payloads';

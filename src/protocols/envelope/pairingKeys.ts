@@ -2,6 +2,7 @@ import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
 import * as z from 'zod';
+import { computeSha256Hex } from '../../utils/computeSha256Hex';
 import { decodeBase64, encodeBase64, encodeUtf8 } from '../../utils/encoding';
 
 export const KEY_BYTES = 32;
@@ -21,10 +22,6 @@ export interface PairingKeys {
 
 export function deriveKey(secret: Uint8Array, label: string, salt?: Uint8Array): Uint8Array {
   return hkdf(sha256, secret, salt, encodeUtf8(`holdfast/1/${label}`), KEY_BYTES);
-}
-
-export function computeSha256Hex(bytes: Uint8Array): string {
-  return bytesToHex(sha256(bytes));
 }
 
 /** Returns a new pairing secret in base64. */

@@ -1,9 +1,8 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
 import { debounce } from 'es-toolkit';
 import { createNanoEvents } from 'nanoevents';
 import type { SessionTarget } from '../../types/session.types';
 import type { Unsubscribe } from '../../types/subscription.types';
+import { computeSha256Hex } from '../../utils/computeSha256Hex';
 import { encodeUtf8 } from '../../utils/encoding';
 import type { SecretStorage } from '../storage/secretStorage';
 
@@ -24,7 +23,7 @@ interface DraftService {
 }
 
 function getSecretId({ hostId, multiplexerKind, multiplexerName }: SessionTarget): string {
-  const sessionHash = bytesToHex(sha256(encodeUtf8([multiplexerKind, multiplexerName].join('/'))));
+  const sessionHash = computeSha256Hex(encodeUtf8([multiplexerKind, multiplexerName].join('/')));
   return `${SECRET_ID_PREFIX}${hostId}-${sessionHash.slice(0, 16)}`;
 }
 

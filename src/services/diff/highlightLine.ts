@@ -7,7 +7,7 @@ import { highlightSyntax } from './highlightSyntax';
 /** Both the grammars and the word diff take superlinear time on some inputs. */
 const MAX_HIGHLIGHTED_LENGTH = 500;
 const MAX_WORD_EDIT_COUNT = 40;
-/** Below this share of unchanged text the line was rewritten, and marking words is only noise. */
+/** Below this fraction of unchanged text the line counts as rewritten, and no word is marked. */
 const MIN_UNCHANGED_FRACTION = 0.4;
 
 /** Returns consecutive parts of `text`, or none if no words should be marked. */

@@ -1,7 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { buildProEntitlement, createFakeEntitlements } from '../../../test/fakes/fakeEntitlements';
 import { startTestRuntime } from '../../../test/support/startTestRuntime';
-
-const DAY_MS = 86_400_000;
 
 async function startPhone(
   overrides = { entitlements: createFakeEntitlements(buildProEntitlement('month')) },
@@ -42,14 +41,14 @@ it.each([
   const phone = await startPhone();
   phone.store.setState({ availability: 'unavailable' });
 
-  await jest.advanceTimersByTimeAsync(dayCount * DAY_MS);
+  await jest.advanceTimersByTimeAsync(dayCount * millisecondsInDay);
 
   expect(await phone.readEntitlement()).toMatchObject({ isPro });
 });
 
 it('notices an expiry that passed while the app was suspended', async () => {
   const phone = await startPhone();
-  jest.setSystemTime(Date.now() + 31 * DAY_MS);
+  jest.setSystemTime(Date.now() + 31 * millisecondsInDay);
 
   phone.adapters.appState.setState('active');
 

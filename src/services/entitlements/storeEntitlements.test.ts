@@ -1,8 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createStoreEntitlements } from './storeEntitlements';
 import { PRODUCT_IDS } from './storeProducts';
 
 const NOW_MS = Date.parse('2027-01-10T12:00:00Z');
-const DAY_MS = 86_400_000;
 const PAID_PHASE = { displayPrice: '39,99 €', isFree: false, period: 'P1Y' };
 const REGULAR_OFFER = {
   productId: PRODUCT_IDS.year,
@@ -20,7 +20,7 @@ const PURCHASE = {
   productId: PRODUCT_IDS.year,
   state: 'purchased',
   isAcknowledged: false,
-  expiresAtMs: NOW_MS + DAY_MS,
+  expiresAtMs: NOW_MS + millisecondsInDay,
 };
 
 function createStore({ purchases = [], offers = [REGULAR_OFFER, TRIAL_OFFER] } = {}) {
@@ -41,7 +41,7 @@ beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 it.each([
   [{}, true],
   [{ isFamilyShared: true }, true],
-  [{ expiresAtMs: NOW_MS - 1, gracePeriodExpiresAtMs: NOW_MS + DAY_MS }, true],
+  [{ expiresAtMs: NOW_MS - 1, gracePeriodExpiresAtMs: NOW_MS + millisecondsInDay }, true],
   [{ expiresAtMs: NOW_MS }, false],
   [{ state: 'pending' }, false],
   [{ state: 'revoked' }, false],
@@ -53,7 +53,7 @@ it.each([
 
 it('takes the plan from the purchase that expires last', async () => {
   const store = createStore({
-    purchases: [{}, { productId: PRODUCT_IDS.week, expiresAtMs: NOW_MS + 2 * DAY_MS }],
+    purchases: [{}, { productId: PRODUCT_IDS.week, expiresAtMs: NOW_MS + 2 * millisecondsInDay }],
   });
 
   expect(await store.getEntitlement()).toMatchObject({ plan: 'week' });

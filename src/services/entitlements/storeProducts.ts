@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { maxBy } from 'es-toolkit';
 import type { StoreOffer, StorePurchase } from '../../platform/storeBilling.types';
 import type { Entitlement, Plan, PlanOffer } from '../../types/entitlement.types';
@@ -9,7 +10,6 @@ export const PRODUCT_IDS: Record<Plan, string> = {
   week: 'app.holdfast.pro.week',
 };
 
-const DAY_MS = 86_400_000;
 /** How long a purchase without an expiry counts after the store last listed it. */
 const ESTIMATED_VALIDITY_DAYS = 7;
 const DAYS_BY_PERIOD_UNIT: Record<string, number> = { D: 1, W: 7, M: 30, Y: 365 };
@@ -47,7 +47,7 @@ export function chooseOffer(
 /** An estimate ends on a day boundary, so that repeated reads give the same entitlement. */
 function getExpiryMs({ expiresAtMs, gracePeriodExpiresAtMs = 0 }: StorePurchase, nowMs: number) {
   return expiresAtMs === undefined
-    ? (Math.ceil(nowMs / DAY_MS) + ESTIMATED_VALIDITY_DAYS) * DAY_MS
+    ? (Math.ceil(nowMs / millisecondsInDay) + ESTIMATED_VALIDITY_DAYS) * millisecondsInDay
     : Math.max(expiresAtMs, gracePeriodExpiresAtMs);
 }
 

@@ -89,7 +89,7 @@ export function createDecisionSender(dependencies: DecisionSenderDependencies): 
   // A new registration means that the relay has lost every decision.
   relayService.onRegistered(() => {
     acceptedAtMsByItemId.clear();
-    loop.start();
+    loop.startAttempts();
   });
   return loop;
 }

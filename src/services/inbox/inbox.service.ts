@@ -149,7 +149,7 @@ export function createInboxService(dependencies: InboxFeedDependencies & InboxPo
     startInbox: () => {
       expiry.startTimer();
       poller.startPolling();
-      sender.start();
+      sender.startAttempts();
     },
     dispose: () => {
       expiry.dispose();

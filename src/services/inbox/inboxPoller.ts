@@ -84,9 +84,9 @@ export function createInboxPoller(dependencies: InboxPollerDependencies, feed: I
     updateHold(isPaired && canPollInBackground);
     if (shouldPoll && !isPolling) {
       setSyncState({ status: 'loading' });
-      pollLoop.start();
+      pollLoop.startAttempts();
     } else if (!shouldPoll) {
-      pollLoop.stop();
+      pollLoop.stopAttempts();
       setSyncState({ status: 'idle' });
     }
     isPolling = shouldPoll;
@@ -103,7 +103,7 @@ export function createInboxPoller(dependencies: InboxPollerDependencies, feed: I
       }
       // Ends a backoff delay, now that the relay is known to be reachable.
       if (isPolling) {
-        pollLoop.start();
+        pollLoop.startAttempts();
       }
     },
 

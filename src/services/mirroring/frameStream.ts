@@ -46,6 +46,6 @@ export function startFrameStream(
     }
   });
 
-  retryLoop.start();
+  retryLoop.startAttempts();
   return retryLoop.dispose;
 }

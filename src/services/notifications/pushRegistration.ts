@@ -73,7 +73,7 @@ export function createPushRegistration(
       // No token can exist before the user has answered the OS's prompt.
       if (permission !== 'undetermined' && !isEqual(inputs, appliedInputs)) {
         appliedInputs = inputs;
-        loop.start();
+        loop.startAttempts();
       }
     },
   };

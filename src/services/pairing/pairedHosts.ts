@@ -30,7 +30,7 @@ export async function applyHostChanges({
       !isEqual(toPairedComputer(host), { hostId, computerName, hasHostnameInName })
     ) {
       await pairingRegistry.updatePairing(id, toPairedComputer(host));
-      pairingSync.syncLoop.start();
+      pairingSync.syncLoop.startAttempts();
     }
   }
 }

@@ -48,7 +48,7 @@ export function createPairingService(dependencies: PairingDependencies): Pairing
         }
       }
       await pairingRegistry.updatePairing(pairingId, toPairedComputer(host));
-      pairingSync.syncLoop.start();
+      pairingSync.syncLoop.startAttempts();
       reportLogin(dependencies, host.id);
     },
 

@@ -89,7 +89,7 @@ export function createPairingSync(dependencies: PairingSyncDependencies) {
   /** Takes effect on this phone at once. The relay follows when it can be reached. */
   async function removePairing(pairingId: string): Promise<void> {
     await pairingRegistry.removePairing(pairingId);
-    syncLoop.start();
+    syncLoop.startAttempts();
   }
 
   /** Stores a `pending` pairing here and on the relay, and removes it if `shareSecret` fails. */

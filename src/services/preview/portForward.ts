@@ -66,7 +66,7 @@ export function startPortForward(
     if (state === 'ready') {
       state = 'connecting';
       onError(toAppError(error));
-      retryLoop.start();
+      retryLoop.startAttempts();
     }
   }
 
@@ -138,7 +138,7 @@ export function startPortForward(
     }
   }
 
-  retryLoop.start();
+  retryLoop.startAttempts();
   return () => {
     state = 'stopped';
     retryLoop.dispose();

@@ -63,7 +63,7 @@ export function createRelayService(dependencies: RelayDependencies) {
     const previousCount = tombstoneCount;
     tombstoneCount = deviceRegistry.listTombstones().length;
     if (tombstoneCount > previousCount) {
-      deletionLoop.start();
+      deletionLoop.startAttempts();
     }
   });
 

@@ -19,8 +19,8 @@ it.each([
     { entries: [{ kind: 'file', name: 'a', path: '/src/a' }] },
     [{ isLoading: false }, { key: '/src/a', depth: 1 }],
   ],
-  ['is empty', { entries: [] }, [{ isLoading: false }, { type: 'remark', error: undefined }]],
-  ['is unreadable', { error }, [{ isLoading: false }, { type: 'remark', error }]],
+  ['is empty', { entries: [] }, [{ isLoading: false }, { type: 'placeholder', error: undefined }]],
+  ['is unreadable', { error }, [{ isLoading: false }, { type: 'placeholder', error }]],
 ])('shows an expanded directory that %s', (_name, listing, expectedRows) => {
   const listingsByPath = new Map([
     ['/', { entries: ROOT_ENTRIES }],

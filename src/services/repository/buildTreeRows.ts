@@ -9,7 +9,7 @@ export interface DirectoryListing {
 export type TreeRow = { key: string; depth: number } & (
   | { type: 'entry'; entry: DirectoryEntry; isExpanded: boolean; isLoading: boolean }
   /** Stands in for the children of an empty or unreadable directory. */
-  | { type: 'remark'; error?: Error }
+  | { type: 'placeholder'; error?: Error }
 );
 
 /** Flattens the tree under `directory`. A directory is expanded if `listingsByPath` has it. */
@@ -33,6 +33,9 @@ export function buildTreeRows(
       const childRows = buildTreeRows(entry.path, listingsByPath, depth + 1);
       return childRows.length > 0
         ? [row, ...childRows]
-        : [row, { type: 'remark', key: `${entry.path}/`, depth: depth + 1, error: listing.error }];
+        : [
+            row,
+            { type: 'placeholder', key: `${entry.path}/`, depth: depth + 1, error: listing.error },
+          ];
     });
 }

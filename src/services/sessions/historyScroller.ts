@@ -15,7 +15,7 @@ interface HistoryScrollerOptions {
 /** Runs one remote scroll command at a time, and merges the requests that arrive during it. */
 export function createHistoryScroller({ history, onChange, reportError }: HistoryScrollerOptions) {
   const mutex = new Mutex();
-  let commands = new AbortController();
+  let commandController = new AbortController();
   let pendingLineCount: number | undefined;
   let isScrolledBack = false;
 
@@ -27,8 +27,8 @@ export function createHistoryScroller({ history, onChange, reportError }: Histor
   }
 
   function abortCommands(): void {
-    commands.abort();
-    commands = new AbortController();
+    commandController.abort();
+    commandController = new AbortController();
   }
 
   function enqueueTask(task: () => Promise<void>): void {
@@ -43,7 +43,7 @@ export function createHistoryScroller({ history, onChange, reportError }: Histor
     const lineCount = Math.round(pendingLineCount ?? 0);
     pendingLineCount = undefined;
     if (history && lineCount !== 0) {
-      setScrolledBack(await history.scrollLines(lineCount, commands.signal));
+      setScrolledBack(await history.scrollLines(lineCount, commandController.signal));
     }
   }
 
@@ -67,7 +67,7 @@ export function createHistoryScroller({ history, onChange, reportError }: Histor
         try {
           if (isScrolledBack) {
             setScrolledBack(false);
-            await history.scrollToBottom(commands.signal);
+            await history.scrollToBottom(commandController.signal);
           }
         } finally {
           clearTimeout(timer);

@@ -48,7 +48,7 @@ function replaceTransport(state: SessionMachineState): SessionMachineState {
   return { ...state, transportId: state.transportId + 1 };
 }
 
-function formatTime(timeMs: number): string {
+function formatIsoTime(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }
 
@@ -62,7 +62,7 @@ function reduceTransportEvent(
         { ...state, hasBeenLive: true },
         {
           state: 'live',
-          lastSeenAt: formatTime(event.atMs),
+          lastSeenAt: formatIsoTime(event.atMs),
           fallbackReason: undefined,
           ...event.description,
         },
@@ -70,18 +70,18 @@ function reduceTransportEvent(
     case 'roundTripMeasured':
       return updateSession(state, {
         roundTripMs: event.roundTripMs,
-        lastSeenAt: formatTime(event.atMs),
+        lastSeenAt: formatIsoTime(event.atMs),
       });
     case 'linkChanged':
       return enterState(state, {
         state: event.isUp ? 'live' : 'reconnecting',
-        lastSeenAt: formatTime(event.lastContactAtMs),
+        lastSeenAt: formatIsoTime(event.lastContactAtMs),
       });
     case 'lost':
       return enterState(replaceTransport(state), {
         state: 'reconnecting',
         error: event.error,
-        lastSeenAt: formatTime(event.lastContactAtMs),
+        lastSeenAt: formatIsoTime(event.lastContactAtMs),
       });
     case 'attemptFailed':
       return enterState(replaceTransport(state), {

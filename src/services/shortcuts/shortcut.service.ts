@@ -14,7 +14,7 @@ import { DEFAULT_SHORTCUT_DRAFTS } from './defaultShortcuts';
 const CUSTOMIZED_FLAG = { id: 'customized' } as const;
 
 const DEFAULT_SHORTCUTS = DEFAULT_SHORTCUT_DRAFTS.map((draft, order) => ({
-  ...addBytes(draft),
+  ...encodeShortcut(draft),
   id: `5c000000-0000-4000-8000-${String(order).padStart(12, '0')}`,
   order,
 }));
@@ -29,7 +29,7 @@ export interface ShortcutService {
   onChange: (listener: () => void) => Unsubscribe;
 }
 
-function addBytes({ label, steps }: ShortcutDraft) {
+function encodeShortcut({ label, steps }: ShortcutDraft) {
   return { label, steps, bytes: steps.map((step) => encodeInput(step)).join('') };
 }
 
@@ -51,13 +51,13 @@ export function createShortcutService(database: Database): ShortcutService {
     return isCustomized() ? sortBy(repository.getAll(), ['order']) : DEFAULT_SHORTCUTS;
   }
 
-  function runChange(change: () => Promise<void>): Promise<void> {
+  function runChange(applyChange: () => Promise<void>): Promise<void> {
     return runExclusive(changeMutex, async () => {
       if (!isCustomized()) {
         await Promise.all(DEFAULT_SHORTCUTS.map(repository.saveRecord));
         await flagRepository.saveRecord(CUSTOMIZED_FLAG);
       }
-      await change();
+      await applyChange();
     });
   }
 
@@ -77,9 +77,10 @@ export function createShortcutService(database: Database): ShortcutService {
     addShortcut: (draft) =>
       runChange(() => {
         const order = (getShortcuts().at(-1)?.order ?? -1) + 1;
-        return repository.saveRecord({ ...addBytes(draft), id: createId(), order });
+        return repository.saveRecord({ ...encodeShortcut(draft), id: createId(), order });
       }),
-    updateShortcut: (id, draft) => runChange(() => repository.updateRecord(id, addBytes(draft))),
+    updateShortcut: (id, draft) =>
+      runChange(() => repository.updateRecord(id, encodeShortcut(draft))),
     moveShortcut: (id, targetIndex) => runChange(() => moveShortcut(id, targetIndex)),
     deleteShortcut: (id) => runChange(() => repository.removeRecord(id)),
     onChange: (listener) =>

@@ -1,11 +1,10 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
 import { Mutex } from 'es-toolkit';
 import * as z from 'zod';
 import type { SmartNotices } from '../../protocols/envelope/helperApi';
 import type { AppError } from '../../utils/appError';
 import { hasErrorCode, toAppError } from '../../utils/appError';
 import { coalesceRuns } from '../../utils/coalesceRuns';
+import { computeSha256Hex } from '../../utils/computeSha256Hex';
 import { encodeUtf8 } from '../../utils/encoding';
 import { runExclusive } from '../../utils/runExclusive';
 import { isRetryableConnectError } from '../connections/connectErrors';
@@ -37,7 +36,7 @@ export type ComputerSync = ReturnType<typeof createComputerSync>;
 
 function getDigest(configuration: SmartNotices | undefined, relayDeviceId?: string): string {
   const text = JSON.stringify([configuration, relayDeviceId]);
-  return configuration ? bytesToHex(sha256(encodeUtf8(text))) : OFF_DIGEST;
+  return configuration ? computeSha256Hex(encodeUtf8(text)) : OFF_DIGEST;
 }
 
 /** Brings one computer to the current configuration, and contacts it only if that has changed. */

@@ -110,30 +110,30 @@ export function createSmartNoticeService(
 
   function syncComputers(): void {
     for (const { id } of [...pairingRegistry.listPairings(), ...deliveryRepository.getAll()]) {
-      const pairingSync = syncsByPairingId.get(id) ?? createSync(id);
-      syncsByPairingId.set(id, pairingSync);
-      pairingSync.requestSync();
+      const computerSync = syncsByPairingId.get(id) ?? createSync(id);
+      syncsByPairingId.set(id, computerSync);
+      computerSync.requestSync();
     }
   }
 
   function retryUnreachableComputers(): void {
-    syncsByPairingId.forEach((pairingSync) => pairingSync.retryIfUnreachable());
+    syncsByPairingId.forEach((computerSync) => computerSync.retryIfUnreachable());
   }
 
   function retryHost(hostId: string): void {
-    for (const [pairingId, pairingSync] of syncsByPairingId) {
+    for (const [pairingId, computerSync] of syncsByPairingId) {
       if (findHostId(pairingId) === hostId) {
-        pairingSync.retrySync();
+        computerSync.retrySync();
       }
     }
   }
 
   /** Without its host, the app could never again turn a computer's smart notices off. */
   async function eraseKeyFromHost(hostId: string): Promise<void> {
-    for (const [pairingId, pairingSync] of syncsByPairingId) {
+    for (const [pairingId, computerSync] of syncsByPairingId) {
       if (findHostId(pairingId) === hostId) {
         await pairingRegistry.updatePairing(pairingId, { hostId: undefined });
-        await withTimeout(pairingSync.syncNow, ERASE_TIMEOUT_MS).catch(noop);
+        await withTimeout(computerSync.syncNow, ERASE_TIMEOUT_MS).catch(noop);
       }
     }
   }
@@ -141,9 +141,9 @@ export function createSmartNoticeService(
   return {
     getStatusByPairingId: () =>
       new Map(
-        [...syncsByPairingId].map(([pairingId, pairingSync]) => [
+        [...syncsByPairingId].map(([pairingId, computerSync]) => [
           pairingId,
-          pairingSync.getStatus(),
+          computerSync.getStatus(),
         ]),
       ),
     async retryComputer(pairingId) {
@@ -160,7 +160,7 @@ export function createSmartNoticeService(
         adapters.appState.onChange(retryUnreachableComputers),
         watchNewConnections(connectionService, retryHost),
         dependencies.hostService.onBeforeDelete(eraseKeyFromHost),
-        () => syncsByPairingId.forEach((pairingSync) => pairingSync.dispose()),
+        () => syncsByPairingId.forEach((computerSync) => computerSync.dispose()),
       ]);
     },
     onChange: (listener) => events.on('change', listener),

@@ -74,9 +74,9 @@ export function createRepository<Item extends StoredRecord>(
     recordsById.set(data.id, data);
   }
 
-  async function runWrite(write: () => Promise<void>): Promise<void> {
+  async function runWrite(performWrite: () => Promise<void>): Promise<void> {
     try {
-      await runExclusive(writeMutex, write);
+      await runExclusive(writeMutex, performWrite);
     } catch (error) {
       throw toAppError(error, 'storageWriteFailed');
     }

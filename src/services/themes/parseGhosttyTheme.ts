@@ -36,8 +36,8 @@ function parseThemeOptions(text: string): Option[] {
     if (!separator) {
       throw createSyntaxError(lineNumber, `expected "=" after "${key}"`);
     }
-    const bareValue = value.replace(TRAILING_COMMENT_PATTERN, '').trimEnd();
-    return { key, value: bareValue.replace(/^"(.*)"$/, '$1'), lineNumber };
+    const uncommentedValue = value.replace(TRAILING_COMMENT_PATTERN, '').trimEnd();
+    return { key, value: uncommentedValue.replace(/^"(.*)"$/, '$1'), lineNumber };
   });
 }
 

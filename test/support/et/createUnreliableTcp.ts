@@ -7,7 +7,7 @@ import { nodeSockets } from '../nodeSockets';
 
 /** Real TCP with a simulated round-trip time, outages and resets. */
 export function createUnreliableTcp(roundTripMs = 0) {
-  const connections = new Set<{ isReachable: boolean; reset: () => void }>();
+  const connections = new Set<{ isReachable: boolean; resetSocket: () => void }>();
   let isLinkUp = true;
 
   const connectTcp: ConnectTcp = async (options) => {
@@ -20,7 +20,7 @@ export function createUnreliableTcp(roundTripMs = 0) {
     });
     const connection = {
       isReachable: true,
-      reset() {
+      resetSocket() {
         socket.close();
         emitClose(new AppError('connectionLost', 'connection reset by the test'));
       },
@@ -50,7 +50,7 @@ export function createUnreliableTcp(roundTripMs = 0) {
     },
     /** Closes every connection at both ends and discards the bytes in flight. */
     resetConnections(): void {
-      connections.forEach((connection) => connection.reset());
+      connections.forEach((connection) => connection.resetSocket());
       connections.clear();
     },
   };

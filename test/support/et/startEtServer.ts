@@ -33,13 +33,13 @@ async function startRealDaemon(command: string[], { host, port, fifoPath }: Daem
       stdio: 'ignore',
     },
   );
-  const exited = once(child, 'exit');
+  const exitPromise = once(child, 'exit');
   // etserver creates this socket after it has started listening on `port`.
   await waitUntil(() => existsSync(fifoPath));
   return {
     async stop(): Promise<void> {
       child.kill('SIGKILL');
-      await exited;
+      await exitPromise;
     },
   };
 }

@@ -1,7 +1,6 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
 import type { RemoteCommand } from '../../../protocols/remoteCommand.types';
 import type { SessionTarget } from '../../../types/session.types';
+import { computeSha256Hex } from '../../../utils/computeSha256Hex';
 import { encodeUtf8 } from '../../../utils/encoding';
 import { quoteShellWord } from '../../remoteCommand/commandLine';
 
@@ -10,7 +9,7 @@ const CLIENT_ID_LENGTH = 16;
 /** The id outlives the tab, so a client left by a tab that closed offline is still replaced. */
 export function deriveClientId(installationId: string, target: SessionTarget): string {
   const fields = [installationId, target.hostId, target.multiplexerKind, target.multiplexerName];
-  return bytesToHex(sha256(encodeUtf8(fields.join('/')))).slice(0, CLIENT_ID_LENGTH);
+  return computeSha256Hex(encodeUtf8(fields.join('/'))).slice(0, CLIENT_ID_LENGTH);
 }
 
 /** The host helper's `revoke-device` finds a lost phone's connections by this variable. */

@@ -20,7 +20,7 @@ export function createEtLauncher(context: LauncherContext, connectTcp: ConnectTc
     const startedAtMs = Date.now();
     await runCommand({ script: 'true' }, { signal: options.signal });
     await waitForRecovery(startedAtMs, options.signal);
-    return createServerUnavailableError(port, 'SSH reaches the host, but the port is silent');
+    return createServerUnavailableError(port, 'SSH reaches the host, but the port does not answer');
   }
 
   return {

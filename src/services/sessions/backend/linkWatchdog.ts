@@ -34,30 +34,30 @@ export async function openWithWatchdog(
   openTransport: (handlers: TerminalTransportHandlers) => Promise<SessionTransport>,
 ): Promise<SessionTransport> {
   let isOpen = false;
-  let diagnosis: AbortController | undefined;
+  let activeController: AbortController | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function stopDiagnosis(): void {
     signal.removeEventListener('abort', stopDiagnosis);
     clearTimeout(retryTimer);
-    diagnosis?.abort();
-    diagnosis = undefined;
+    activeController?.abort();
+    activeController = undefined;
   }
 
   function startDiagnosis(attemptIndex: number, canPrompt: boolean): void {
     stopDiagnosis();
     signal.addEventListener('abort', stopDiagnosis);
-    const currentDiagnosis = new AbortController();
-    diagnosis = currentDiagnosis;
-    diagnoseOutage({ signal: currentDiagnosis.signal, canPrompt }).then(
+    const controller = new AbortController();
+    activeController = controller;
+    diagnoseOutage({ signal: controller.signal, canPrompt }).then(
       (error) => {
-        if (error && diagnosis === currentDiagnosis) {
+        if (error && activeController === controller) {
           handlers.onEnd({ kind: 'lost', error });
         }
       },
       (error: unknown) => {
         // Repeating a refused login could get this phone's address banned.
-        if (isRetryableSessionError(error) && diagnosis === currentDiagnosis) {
+        if (isRetryableSessionError(error) && activeController === controller) {
           const retryDiagnosis = () => startDiagnosis(attemptIndex + 1, false);
           retryTimer = setTimeout(retryDiagnosis, getBackoffDelayMs(attemptIndex));
         }
@@ -88,7 +88,7 @@ export async function openWithWatchdog(
     ...transport,
     probeLink(reason) {
       transport.probeLink(reason);
-      if (diagnosis) {
+      if (activeController) {
         startDiagnosis(0, reason === 'userRequest');
       }
     },
