@@ -1,11 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import net from 'node:net';
+import { noop } from 'es-toolkit';
 import { listenOnLoopback } from '../../dev/loopback';
 import { generateKeyPair } from '../../src/protocols/ssh/keys/generateKeyPair';
 import { formatPublicKeyLine } from '../../src/protocols/ssh/keys/publicKey';
 import { openSshTerminal, TERMINAL_WINDOW_BYTES } from '../../src/protocols/ssh/openSshTerminal';
 import { encodeUtf8 } from '../../src/utils/encoding';
 import { connectToSshServer, executeCommandLine } from '../support/connectToSshServer';
+import { createUnreliableTcp } from '../support/et/createUnreliableTcp';
 import { recordTransportEvents } from '../support/recordTransportEvents';
 import { reservePort } from '../support/reservePort';
 import { describeSshServers, describeWithPrivateAccounts } from '../support/ssh/describeSshServers';
@@ -91,6 +93,19 @@ describeSshServers((startServer) => {
     expect(await executeCommandLine(connection, 'kill -TERM $$')).toMatchObject({
       exitStatus: 143,
     });
+  });
+
+  it('runs a command exactly once while another session exits', async () => {
+    const server = await startServer();
+    const stream = await createUnreliableTcp(40).connectTcp({ ...server, timeoutMs: 30_000 });
+    const connection = await connectToSshServer(server, { stream });
+    const handlers = { onData: noop, onClose: noop };
+    const otherSession = await connection.openSession({ commandLine: 'cat' }, handlers);
+
+    const execution = executeCommandLine(connection, 'echo ran >> log; cat log');
+    otherSession.endInput();
+
+    expect((await execution).stdout.toString()).toBe('ran\n');
   });
 
   it('carries several windows of data across rekeys that the client starts', async () => {

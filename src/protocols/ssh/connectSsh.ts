@@ -1,9 +1,12 @@
 import { once } from 'es-toolkit';
 import { AppError, toAppError } from '../../utils/appError';
+import { decodeUtf8 } from '../../utils/encoding';
 import { authenticateUser } from './auth/authenticateUser';
 import { createAuthExchange } from './auth/authExchange';
 import { createChannelOpener } from './channels/channelOpener';
+import type { OpenChannel } from './channels/channelTable';
 import { createChannelTable } from './channels/channelTable';
+import { addDropbearWorkaround, DROPBEAR_VERSION_PREFIX } from './channels/dropbearWorkaround';
 import { createHandshakeTimer } from './handshakeTimer';
 import { createKeepalive } from './keepalive';
 import { parseOpenSshKey } from './keys/openSshKeyFormat';
@@ -87,13 +90,14 @@ export function connectSsh(options: SshConnectOptions): Promise<SshConnection> {
       }
     }
 
-    function createConnection(keyExchangeName: string): SshConnection {
+    function createConnection({ keyExchangeName, serverVersion }: TransportSession): SshConnection {
       // An earlier keepalive would delay the first channel on a server that uses Nagle's algorithm.
       const measureFirstRoundTrip = once(keepalive.sendKeepalive);
+      const openChannel: OpenChannel = (channelOptions) =>
+        channels.openChannel(channelOptions).finally(measureFirstRoundTrip);
+      const isDropbear = decodeUtf8(serverVersion).startsWith(DROPBEAR_VERSION_PREFIX);
       return {
-        ...createChannelOpener((channelOptions) =>
-          channels.openChannel(channelOptions).finally(measureFirstRoundTrip),
-        ),
+        ...createChannelOpener(isDropbear ? addDropbearWorkaround(openChannel) : openChannel),
         keyExchangeName,
         probeConnection: keepalive.probeConnection,
         onRoundTrip: keepalive.onRoundTrip,
@@ -104,10 +108,10 @@ export function connectSsh(options: SshConnectOptions): Promise<SshConnection> {
       };
     }
 
-    async function logIn({ sessionId, keyExchangeName }: TransportSession): Promise<void> {
+    async function logIn(session: TransportSession): Promise<void> {
       await authenticateUser({
         ...options,
-        sessionId,
+        sessionId: session.sessionId,
         privateKey: privateKeyText === undefined ? undefined : parseOpenSshKey(privateKeyText),
         getPassword: getPassword && timer.excludeCallback(getPassword),
         answerChallenge: answerChallenge && timer.excludeCallback(answerChallenge),
@@ -116,7 +120,7 @@ export function connectSsh(options: SshConnectOptions): Promise<SshConnection> {
       finishHandshake();
       keepalive.startInterval();
       reportEnd = options.onClose;
-      resolve(createConnection(keyExchangeName));
+      resolve(createConnection(session));
     }
 
     signal?.addEventListener('abort', handleAbort);

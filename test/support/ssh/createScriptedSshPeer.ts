@@ -15,7 +15,6 @@ import { nodeCryptoProvider } from '../nodeCryptoProvider';
 import type { MemoryLink } from './createMemoryLink';
 import { createMemoryLink } from './createMemoryLink';
 
-const SERVER_VERSION = 'SSH-2.0-Scripted';
 const DEFAULT_KEX_NAMES = ['curve25519-sha256', 'kex-strict-s-v00@openssh.com'];
 export const HOST_SECRET_KEY = new Uint8Array(32).fill(1);
 export const OTHER_SECRET_KEY = new Uint8Array(32).fill(2);
@@ -24,6 +23,7 @@ type MessageHandler = (peer: ScriptedSshPeer, reader: WireReader) => void;
 
 /** Read at each use, so a test can change it while a connection is open. */
 export interface SshScript {
+  serverVersion?: string;
   roundTripMs?: number;
   kexNames?: string[];
   hostSecretKey?: Uint8Array;
@@ -93,6 +93,7 @@ function createDefaultHandlers(script: SshScript): Record<number, MessageHandler
 
 /** An in-memory SSH server end for behaviour that no real server can be made to show. */
 export function createScriptedSshPeer(script: SshScript = {}): ScriptedSshPeer {
+  const { serverVersion = 'SSH-2.0-Scripted' } = script;
   const link = createMemoryLink(handleBytes, script.roundTripMs);
   const encoder = new PacketEncoder();
   const decoder = new PacketDecoder();
@@ -141,7 +142,7 @@ export function createScriptedSshPeer(script: SshScript = {}): ScriptedSshPeer {
     const sharedSecret = bytesToNumberBE(x25519.getSharedSecret(secretKey, clientPoint));
     const kexInits = [listPayloads(MessageType.kexInit).at(-1)!, proposal.payload];
     const keys = [hostKeyBlob, clientPoint, publicKey, sharedSecret];
-    const exchangeHash = sha256(encodeFields(CLIENT_VERSION, SERVER_VERSION, ...kexInits, ...keys));
+    const exchangeHash = sha256(encodeFields(CLIENT_VERSION, serverVersion, ...kexInits, ...keys));
     const signature = encodeFields('ssh-ed25519', ed25519.sign(exchangeHash, signingSecretKey));
     sessionId ??= exchangeHash;
     serverKexInit = undefined;
@@ -170,7 +171,7 @@ export function createScriptedSshPeer(script: SshScript = {}): ScriptedSshPeer {
     }
   }
 
-  link.sendBytes(encodeUtf8(`${SERVER_VERSION}\r\n`));
+  link.sendBytes(encodeUtf8(`${serverVersion}\r\n`));
   sendKexInit();
   return peer;
 }

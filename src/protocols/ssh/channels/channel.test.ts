@@ -106,34 +106,6 @@ it('rejects an open that is pending when the connection ends', async () => {
   await expect(openPromise).rejects.toMatchObject({ code: 'connectionLost' });
 });
 
-describe('a channel that the server closes before answering its requests', () => {
-  function buildEarlyCloseScript(closedChannelCount: number): SshScript {
-    return {
-      handlers: {
-        [MessageType.channelRequest](peer, reader) {
-          const id = reader.readUint32();
-          const isClosed = id < closedChannelCount;
-          peer.sendMessage(isClosed ? MessageType.channelClose : MessageType.channelSuccess, id);
-        },
-        [MessageType.channelClose]: noop,
-      },
-    };
-  }
-
-  it('is reopened without notifying its handlers', async () => {
-    const { peer, onClose } = await openChannel(buildEarlyCloseScript(1));
-
-    expect(peer.listMessages(MessageType.channelOpen)).toHaveLength(2);
-    expect(onClose).not.toHaveBeenCalled();
-  });
-
-  it('is reopened only once', async () => {
-    await expect(openChannel(buildEarlyCloseScript(2))).rejects.toMatchObject({
-      code: 'channelRequestRefused',
-    });
-  });
-});
-
 it('rejects an open on a closed connection', async () => {
   const { connection } = await connectToScriptedPeer();
   connection.close();

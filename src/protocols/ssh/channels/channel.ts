@@ -9,7 +9,7 @@ import { createReceiveWindow } from './receiveWindow';
 import type { SendWindow } from './sendWindow';
 import { createSendWindow } from './sendWindow';
 
-/** The server closed the channel without answering its requests, so none of them ran. */
+/** The server closed the channel without answering its requests. It may still run them. */
 export class EarlyCloseError extends AppError {
   constructor() {
     super('channelRequestRefused', 'the server closed the channel with unanswered requests');
@@ -25,6 +25,8 @@ export interface ChannelRequest {
 
 export interface ChannelOptions {
   windowBytes: number;
+  /** Keeps the receive window at 0 until the channel is ready. */
+  isWindowDeferred?: boolean;
   /** Sent together once the channel is open. It is ready when the server has accepted them. */
   requests: readonly ChannelRequest[];
   getRefusalCode: (reasonCode: number) => ErrorCode;
@@ -87,6 +89,9 @@ export function createChannel(options: ChannelOptions, owner: ChannelOwner) {
       return;
     }
     state = 'ready';
+    if (options.isWindowDeferred) {
+      sendToChannel(MessageType.channelWindowAdjust, options.windowBytes);
+    }
     owner.onReady({
       write: (bytes) => sendWindow?.write(bytes),
       callWhenDrained: (callback) => sendWindow?.callWhenDrained(callback),
@@ -154,7 +159,7 @@ export function createChannel(options: ChannelOptions, owner: ChannelOwner) {
         sendWindow?.extendWindow(reader.readUint32());
         break;
       case MessageType.channelEof:
-        if (options.closesOnEof) {
+        if (options.closesOnEof && state === 'ready') {
           endChannel();
         }
         break;

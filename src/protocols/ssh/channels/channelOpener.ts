@@ -4,7 +4,6 @@ import type { TerminalSize } from '../../terminalTransport.types';
 import { TERMINAL_TYPE } from '../../terminalTransport.types';
 import type { SshChannelOpener } from '../ssh.types';
 import type { ChannelOptions, ChannelRequest } from './channel';
-import { EarlyCloseError } from './channel';
 import type { OpenChannel } from './channelTable';
 import { OPEN_ADMINISTRATIVELY_PROHIBITED } from './channelTable';
 
@@ -28,16 +27,7 @@ function buildPtyRequests({ columns, rows }: TerminalSize): ChannelRequest[] {
 }
 
 /** Opens the channel types of RFC 4254, sections 6 and 7.2. */
-export function createChannelOpener(openChannelOnce: OpenChannel): SshChannelOpener {
-  // Dropbear can close a session that has no process yet when another session's process exits.
-  const openChannel: OpenChannel = (options) =>
-    openChannelOnce(options).catch((error: unknown) => {
-      if (error instanceof EarlyCloseError) {
-        return openChannelOnce(options);
-      }
-      throw error;
-    });
-
+export function createChannelOpener(openChannel: OpenChannel): SshChannelOpener {
   async function openStream(
     options: Omit<Parameters<OpenChannel>[0], 'handlers'>,
   ): Promise<ByteStream> {

@@ -27,7 +27,8 @@ export function createChannelTable(
       if (closeError) {
         throw closeError;
       }
-      const { channelType, windowBytes, openFields = [] } = options;
+      const { channelType, openFields = [] } = options;
+      const windowBytes = options.isWindowDeferred ? 0 : options.windowBytes;
       const channelId = nextChannelId++;
       const onRelease = () => {
         channelsById.delete(channelId);

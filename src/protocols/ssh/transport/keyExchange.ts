@@ -23,6 +23,7 @@ import { CLIENT_VERSION } from './versionExchange';
 export interface TransportSession {
   sessionId: Uint8Array;
   hostKey: SshPublicKey;
+  serverVersion: Uint8Array;
   /** The most preferred method that the server offers, even if `knownKeyExchange` was another. */
   keyExchangeName: string;
 }
@@ -143,7 +144,7 @@ export function createKeyExchange(
     packets.encoder.setCipher(sendCipher, isStrictKex);
     state = { name: 'awaitingNewKeys', receiveCipher };
     const keyExchangeName = selectAlgorithm(KEX_METHODS, proposal.kexNames).name;
-    session ??= { sessionId: material.sessionId, hostKey, keyExchangeName };
+    session ??= { sessionId: material.sessionId, hostKey, serverVersion: version, keyExchangeName };
     onSendKeys(session);
   }
 
