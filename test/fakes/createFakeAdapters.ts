@@ -1,4 +1,4 @@
-import { asyncNoop, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import type { PlatformAdapters } from '../../src/platform/platformAdapters.types';
 import { AppError } from '../../src/utils/appError';
 import { nodeCryptoProvider } from '../support/nodeCryptoProvider';
@@ -7,6 +7,7 @@ import {
   createFakeClipboard,
   createFakeDeviceInfo,
   createFakeExternalApps,
+  createFakeHaptics,
   createFakeNetwork,
 } from './fakeDevice';
 import { createFakeMicrophone, createFakeTranscriber } from './fakeDictation';
@@ -61,7 +62,7 @@ export function createFakeAdapters() {
     uncaughtErrors: createFakeUncaughtErrors(),
     telemetry: createFakeTelemetry(),
     entitlements: createFakeEntitlements(),
-    haptics: { playHaptic: asyncNoop },
+    haptics: createFakeHaptics(),
     hardwareKeyboard: { onKeyCommand: () => noop },
     clipboard: createFakeClipboard(),
     microphone: createFakeMicrophone(),

@@ -1,6 +1,5 @@
-import { asyncNoop } from 'es-toolkit';
 import { createNanoEvents } from 'nanoevents';
-import type { AppState, DeviceInfo } from '../../src/platform/device.types';
+import type { AppState, DeviceInfo, HapticKind } from '../../src/platform/device.types';
 
 function createFakeSignal<Value>(initialValue: Value) {
   const events = createNanoEvents<{ change: (value: Value) => void }>();
@@ -35,6 +34,11 @@ export function createFakeDeviceInfo(overrides: Partial<DeviceInfo> = {}): Devic
   };
 }
 
+export function createFakeHaptics() {
+  const playedKinds: HapticKind[] = [];
+  return { playedKinds, playHaptic: createRecorder(playedKinds) };
+}
+
 export function createFakeClipboard() {
   const writtenTexts: string[] = [];
   return {
@@ -45,12 +49,14 @@ export function createFakeClipboard() {
 
 export function createFakeExternalApps() {
   const openedUrls: string[] = [];
+  const sharedTexts: string[] = [];
   const openUrl = createRecorder(openedUrls);
   return {
     openedUrls,
+    sharedTexts,
     openUrl,
     openAppSettings: () => openUrl('app-settings:'),
-    shareText: asyncNoop,
+    shareText: createRecorder(sharedTexts),
   };
 }
 
