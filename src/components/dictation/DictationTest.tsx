@@ -15,6 +15,7 @@ export function DictationTest() {
 
   return (
     <Section title={t('test.title')}>
+      {dictation.error && <DictationNotice error={dictation.error} />}
       {dictation.status === 'idle' ? (
         <ListGroup>
           <ListRow
@@ -26,7 +27,6 @@ export function DictationTest() {
       ) : (
         <DictationBar dictation={dictation} />
       )}
-      {dictation.error && <DictationNotice error={dictation.error} />}
     </Section>
   );
 }

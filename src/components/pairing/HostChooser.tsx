@@ -16,6 +16,9 @@ import { SectionTitle } from '../ui/Section';
 import { StatusPill } from '../ui/StatusPill';
 import { PairingHero } from './PairingHero';
 
+/** A row, because a list footer leaves a gap in the card's border. */
+const ADD_HOST_ROW = 'addHost';
+
 interface HostChooserProps {
   title: string;
   message: string;
@@ -38,8 +41,8 @@ export function HostChooser({ title, message, initialValues, footer, onChoose }:
   return (
     <>
       <FlashList
-        data={hosts}
-        keyExtractor={(host) => host.id}
+        data={[...hosts, ADD_HOST_ROW] as const}
+        keyExtractor={(row) => (row === ADD_HOST_ROW ? row : row.id)}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <View style={styles.heading}>
@@ -47,20 +50,19 @@ export function HostChooser({ title, message, initialValues, footer, onChoose }:
             <SectionTitle title={t('chooseHost')} />
           </View>
         }
-        ListFooterComponent={
-          <ListGroupItem isFirst={hosts.length === 0} isLast>
-            <ListRow
-              icon="plus"
-              tone="primary"
-              title={t('addHost')}
-              titleProps={{ color: 'primary' }}
-              onPress={() => navigation.navigate('HostEditor', { initialValues })}
-            />
-          </ListGroupItem>
-        }
-        renderItem={({ item: host, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={false}>
-            <HostChoiceRow host={host} onChoose={onChoose} />
+        renderItem={({ item: row, index }) => (
+          <ListGroupItem isFirst={index === 0} isLast={row === ADD_HOST_ROW}>
+            {row === ADD_HOST_ROW ? (
+              <ListRow
+                icon="plus"
+                tone="primary"
+                title={t('addHost')}
+                titleProps={{ color: 'primary' }}
+                onPress={() => navigation.navigate('HostEditor', { initialValues })}
+              />
+            ) : (
+              <HostChoiceRow host={row} onChoose={onChoose} />
+            )}
           </ListGroupItem>
         )}
       />
