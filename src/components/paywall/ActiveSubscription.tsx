@@ -46,7 +46,7 @@ export function ActiveSubscription({ entitlement }: ActiveSubscriptionProps) {
           title={plan ? t(`plans.${plan}`) : t('title')}
           titleProps={{ weight: 'semibold' }}
           subtitle={date && t('activeUntil', { date })}
-          trailing={<StatusPill tone="success" label={t('active')} />}
+          status={<StatusPill tone="success" label={t('active')} />}
         />
         {isFamilyShared && <ListRow icon="users" tone="violet" title={t('familyShared')} />}
       </ListGroup>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { radius, spacing } from '../../theme/tokens';
 import type { PlanOffer } from '../../types/entitlement.types';
 import { AppText } from '../ui/AppText';
@@ -18,6 +19,7 @@ interface PlanOptionProps {
 export function PlanOption({ offer, isSelected, isDisabled, onSelect }: PlanOptionProps) {
   const { t } = useTranslation('pro');
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const borderColor = isSelected ? colors.primary : colors.border;
 
   return (
@@ -38,11 +40,13 @@ export function PlanOption({ offer, isSelected, isDisabled, onSelect }: PlanOpti
         size={20}
       />
       <View style={styles.texts}>
-        <AppText weight="semibold">{t(`plans.${offer.plan}`)}</AppText>
-        {offer.trialDayCount !== undefined && (
-          <StatusPill icon="gift" tone="success" label={t('freeTrial')} />
-        )}
-        <AppText color={isSelected ? 'text' : 'textSecondary'} style={styles.price}>
+        <View style={[styles.plan, isLargeText && styles.fullWidth]}>
+          <AppText weight="semibold">{t(`plans.${offer.plan}`)}</AppText>
+          {offer.trialDayCount !== undefined && (
+            <StatusPill icon="gift" tone="success" label={t('freeTrial')} />
+          )}
+        </View>
+        <AppText color={isSelected ? 'text' : 'textSecondary'}>
           {t(`prices.${offer.plan}`, { price: offer.displayPrice })}
         </AppText>
       </View>
@@ -62,6 +66,20 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   selected: { borderWidth: 2, paddingHorizontal: spacing.card - 1 },
-  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  price: { marginLeft: 'auto' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  fullWidth: { width: '100%' },
+  plan: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
 });

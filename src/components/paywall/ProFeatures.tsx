@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { AppLogo } from '../ui/AppLogo';
 import { AppText } from '../ui/AppText';
 import { FeatureRow } from '../ui/FeatureRow';
+
+/** A shorter window needs the logo's space to show every plan. */
+const MIN_WINDOW_HEIGHT_FOR_LOGO = 740;
 
 interface ProFeaturesProps {
   message: string;
@@ -11,12 +14,22 @@ interface ProFeaturesProps {
 
 export function ProFeatures({ message }: ProFeaturesProps) {
   const { t } = useTranslation('pro');
+  const { height } = useWindowDimensions();
 
   return (
     <>
       <View style={styles.heading}>
-        <AppLogo size={64} />
-        <AppText role="heading" variant="largeTitle" align="center" style={styles.title}>
+        {height >= MIN_WINDOW_HEIGHT_FOR_LOGO && (
+          <View style={styles.logo}>
+            <AppLogo size={64} />
+          </View>
+        )}
+        <AppText
+          role="heading"
+          variant="largeTitle"
+          align="center"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {t('title')}
         </AppText>
         <AppText color="textSecondary" align="center">
@@ -49,6 +62,6 @@ export function ProFeatures({ message }: ProFeaturesProps) {
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: spacing.xs },
-  title: { marginTop: spacing.sm },
-  features: { gap: spacing.card, padding: spacing.sm },
+  logo: { marginBottom: spacing.sm },
+  features: { gap: spacing.md, padding: spacing.sm },
 });

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import type { PlanOffer } from '../../types/entitlement.types';
+import type { AppTextProps } from '../ui/AppText';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
@@ -33,29 +34,31 @@ export function SubscriptionTerms({ offer }: SubscriptionTermsProps) {
     <View style={styles.terms}>
       {offer && (
         <>
-          <AppText variant="footnote" align="center">
-            {describePrice(offer)}
-          </AppText>
-          <AppText variant="caption" color="textTertiary" align="center">
-            {t(`renewal.${offer.plan}`)}
-          </AppText>
+          <FooterText variant="footnote">{describePrice(offer)}</FooterText>
+          <FooterText color="textTertiary">{t(`renewal.${offer.plan}`)}</FooterText>
         </>
       )}
       <View style={styles.links}>
-        {hasFamilySharing && (
-          <AppText variant="caption" color="textTertiary">
-            {t('familySharing')}
-          </AppText>
-        )}
+        {hasFamilySharing && <FooterText color="textTertiary">{t('familySharing')}</FooterText>}
         {links.map(({ label, onPress }) => (
           <Touchable key={label} role="link" onPress={onPress} style={styles.link}>
-            <AppText variant="caption" color="primary" align="center">
-              {label}
-            </AppText>
+            <FooterText color="primary">{label}</FooterText>
           </Touchable>
         ))}
       </View>
     </View>
+  );
+}
+
+/** The footer does not scroll, so at the full text size it would cover the plans. */
+function FooterText(textProps: AppTextProps) {
+  return (
+    <AppText
+      variant="caption"
+      align="center"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      {...textProps}
+    />
   );
 }
 
