@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { PreviewAddress } from '../../services/preview/previewAddress';
 import { parsePreviewAddress } from '../../services/preview/previewAddress';
-import { spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { Spinner } from '../ui/Spinner';
 import { TextField } from '../ui/TextField';
@@ -53,6 +53,7 @@ export function BrowserToolbar({
         errorMessage={draft?.isInvalid ? t('browser.addressInvalid') : undefined}
         isLabelHidden
         isMono
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         inputMode="url"
         returnKeyType="go"
         submitBehavior="submit"

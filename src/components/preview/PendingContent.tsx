@@ -13,7 +13,7 @@ interface PendingContentProps {
   retry: Action<[]>;
 }
 
-/** The placeholder of a page or frame that has not loaded: its error, or else `message`. */
+/** The placeholder of a page that has not loaded: its error, or else `message`. */
 export function PendingContent({ message, error, retry }: PendingContentProps) {
   return (
     <Screen>

@@ -7,6 +7,8 @@ import { ListRow } from '../ui/ListRow';
 
 /** Keeps the devices in view on a computer that runs many services. */
 const COLLAPSED_ROW_COUNT = 4;
+/** At a larger scale, the line breaks inside the port number. */
+const MAX_ADDRESS_FONT_SCALE = 1.6;
 
 interface PortListProps {
   ports: ListeningPort[];
@@ -29,12 +31,13 @@ export function PortList({ ports, onOpen }: PortListProps) {
           icon="globe"
           tone={directory === undefined ? 'textSecondary' : 'primary'}
           title={`localhost:${port}`}
-          titleProps={{ isMono: true }}
+          titleProps={{ isMono: true, maxFontSizeMultiplier: MAX_ADDRESS_FONT_SCALE }}
           subtitle={compact([processName ?? t('ports.unknownProcess'), directory]).join(' · ')}
           subtitleProps={{
             isMono: processName !== undefined,
             numberOfLines: 1,
             ellipsizeMode: 'middle',
+            maxFontSizeMultiplier: MAX_ADDRESS_FONT_SCALE,
           }}
           hasChevron
           onPress={() => onOpen(port)}

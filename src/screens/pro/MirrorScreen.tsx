@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DeviceFrame } from '../../components/preview/DeviceFrame';
 import { InterruptionNotice } from '../../components/preview/InterruptionNotice';
-import { PendingContent } from '../../components/preview/PendingContent';
 import { AppText } from '../../components/ui/AppText';
+import { ErrorState } from '../../components/ui/ErrorState';
 import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useContentStyle } from '../../hooks/useContentStyle';
@@ -17,7 +18,12 @@ import { spacing } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { AppError } from '../../utils/appError';
 
-const STATUS_TONES = { live: 'success', paused: 'textSecondary', interrupted: 'warning' } as const;
+const STATUS_TONES = {
+  connecting: 'primary',
+  live: 'success',
+  paused: 'textSecondary',
+  interrupted: 'warning',
+} as const;
 
 export function MirrorScreen({ navigation, route }: ScreenProps<'Mirror'>) {
   const { hostId, device } = route.params;
@@ -26,7 +32,8 @@ export function MirrorScreen({ navigation, route }: ScreenProps<'Mirror'>) {
   const contentStyle = useContentStyle();
   const [isPaused, setIsPaused] = useState(false);
   const [{ frame, error }, setStream] = useState<{ frame?: Frame; error?: AppError }>({});
-  const streamStatus = useIsOnline() && !error ? 'live' : 'interrupted';
+  const onlineStatus = frame ? 'live' : 'connecting';
+  const streamStatus = useIsOnline() && !error ? onlineStatus : 'interrupted';
   const status = isPaused ? 'paused' : streamStatus;
 
   const retry = useHostTask(
@@ -55,14 +62,18 @@ export function MirrorScreen({ navigation, route }: ScreenProps<'Mirror'>) {
     });
   }, [navigation, t, isPaused, hasFrame]);
 
-  if (!frame) {
-    return <PendingContent message={t('mirror.connecting')} error={error} retry={retry} />;
+  if (error && !frame) {
+    return (
+      <Screen>
+        <ErrorState error={error} onRetry={retry.runAction} isRetrying={retry.isPending} />
+      </Screen>
+    );
   }
   return (
     <>
       {!isPaused && <InterruptionNotice error={error} retry={retry} />}
       <View style={[styles.content, contentStyle]}>
-        <DeviceFrame dataUri={frame.dataUri} label={t('mirror.screen', { name: device.name })} />
+        <DeviceFrame dataUri={frame?.dataUri} label={t('mirror.screen', { name: device.name })} />
         <View style={styles.status}>
           <StatusPill tone={STATUS_TONES[status]} label={t(`mirror.${status}`)} />
           <AppText variant="footnote" color="textSecondary">
