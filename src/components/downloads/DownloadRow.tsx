@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { TrackedDownload } from '../../types/download.types';
+import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
-import { StatusPill } from '../ui/StatusPill';
 import { describeDownload, getDownloadName, getDownloadPill } from './downloadAppearance';
 
 interface DownloadRowProps {
@@ -14,14 +14,23 @@ interface DownloadRowProps {
 export function DownloadRow({ download, onPress, onRemove }: DownloadRowProps) {
   const { t, i18n } = useTranslation('files');
   const name = getDownloadName(download);
+  const { tone, label } = getDownloadPill(i18n, download);
 
   return (
     <ListRow
+      icon="file"
+      tone={tone}
+      isLoading={download.status === 'running'}
       title={name}
       titleProps={{ numberOfLines: 1, ellipsizeMode: 'middle', weight: 'medium' }}
-      subtitle={describeDownload(i18n, download)}
-      subtitleProps={{ numberOfLines: 1 }}
-      trailing={<StatusPill {...getDownloadPill(i18n, download)} />}
+      subtitle={
+        <>
+          <AppText variant="footnote" weight="medium" color={tone}>
+            {label}
+          </AppText>
+          {` · ${describeDownload(i18n, download)}`}
+        </>
+      }
       onPress={onPress}
       accessory={
         <IconButton

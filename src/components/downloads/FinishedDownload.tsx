@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import type { TrackedDownload } from '../../types/download.types';
+import { hasErrorCode } from '../../utils/appError';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { FileHeading } from '../ui/FileHeading';
@@ -32,6 +33,7 @@ export function FinishedDownload({ download, onRestarted }: FinishedDownloadProp
   const pill = getDownloadPill(i18n, download);
   const hasFile = download.localSha256 !== undefined;
   const isVerified = download.status === 'verified';
+  const canRetry = !isVerified && !hasErrorCode(download.error, 'pathIsDirectory');
   const description = describeDownload(i18n, download);
   const seconds = ((download.durationMs ?? 0) / 1_000).toLocaleString(i18n.language, {
     maximumFractionDigits: 1,
@@ -48,7 +50,7 @@ export function FinishedDownload({ download, onRestarted }: FinishedDownloadProp
       {hasFile && <ProgressBar label={pill.label} tone={pill.tone} fraction={1} />}
       {!isVerified && <OutcomeNotice download={download} />}
       {hasFile && <HashComparison download={download} tone={pill.tone} />}
-      {!isVerified && (
+      {canRetry && (
         <Button
           icon="refresh-cw"
           label={t('download.retry')}
@@ -58,7 +60,7 @@ export function FinishedDownload({ download, onRestarted }: FinishedDownloadProp
       )}
       {hasFile && (
         <Button
-          variant={isVerified ? 'primary' : 'secondary'}
+          variant={canRetry ? 'secondary' : 'primary'}
           icon="share"
           label={t('download.share')}
           onPress={shareAction.runAction}
@@ -74,7 +76,7 @@ function OutcomeNotice({ download }: OutcomeNoticeProps) {
   const state = getDownloadState(download);
 
   if (error) {
-    return <ErrorNotice error={error} />;
+    return <ErrorNotice error={error} tone={state === 'unverified' ? 'warning' : 'danger'} />;
   }
   if (state === 'unverified') {
     return <Notice icon="alert-circle" message={t('download.unverifiedMessage')} />;

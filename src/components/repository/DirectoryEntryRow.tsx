@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { formatByteSize } from '../../i18n/formatters';
 import { getImageMimeType } from '../../services/files/readFilePreview';
 import type { DirectoryEntry } from '../../services/files/remoteFiles';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import type { IconName } from '../ui/Icon';
 import { Icon } from '../ui/Icon';
@@ -48,7 +48,11 @@ export function DirectoryEntryRow({
         <RevealedText text={name} />
       </AppText>
       {kind === 'file' && sizeBytes !== undefined && (
-        <AppText variant="caption" color="textTertiary">
+        <AppText
+          variant="caption"
+          color="textTertiary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {formatByteSize(i18n, sizeBytes)}
         </AppText>
       )}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useErrorText } from '../../hooks/useErrorText';
+import type { Tone } from '../../theme/tokens';
 import { spacing } from '../../theme/tokens';
 import { hasErrorCode } from '../../utils/appError';
 import type { ButtonProps } from './Button';
@@ -9,17 +10,18 @@ import { Notice } from './Notice';
 interface ErrorNoticeProps {
   error: unknown;
   action?: ButtonProps;
+  tone?: Tone;
 }
 
 /** An error shown inline, beside a form or cached content. */
-export function ErrorNotice({ error, action }: ErrorNoticeProps) {
+export function ErrorNotice({ error, action, tone = 'danger' }: ErrorNoticeProps) {
   const { title, message } = useErrorText(error);
 
   if (hasErrorCode(error, 'noNetwork')) {
     return <Notice icon="wifi-off" title={title} message={message} action={action} />;
   }
   return (
-    <Notice icon="alert-triangle" tone="danger" title={title} message={message} action={action}>
+    <Notice icon="alert-triangle" tone={tone} title={title} message={message} action={action}>
       <View style={styles.details}>
         <ErrorDetails error={error} />
       </View>

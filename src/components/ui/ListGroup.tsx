@@ -46,6 +46,12 @@ export function ListGroupItem({ isFirst, isLast, children }: ListGroupItemProps)
 
 const styles = StyleSheet.create({
   item: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  // The margin keeps every row's height equal, so a virtualized list leaves no fractional gaps.
+  first: {
+    marginTop: -1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 });

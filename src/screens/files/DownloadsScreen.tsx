@@ -15,8 +15,9 @@ import { useContentStyle } from '../../hooks/useContentStyle';
 import { useDownloadStore, useDownloadTotals } from '../../hooks/useDownloadStore';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
 import { spacing } from '../../theme/tokens';
+import type { ScreenProps } from '../../types/navigation.types';
 
-export function DownloadsScreen() {
+export function DownloadsScreen({ navigation }: ScreenProps<'Downloads'>) {
   const { t } = useTranslation('files');
   const { downloadService } = useAppRuntime();
   const contentStyle = useContentStyle();
@@ -36,6 +37,7 @@ export function DownloadsScreen() {
             icon="download"
             title={t('downloads.emptyTitle')}
             message={t('downloads.emptyMessage')}
+            action={{ label: t('downloads.chooseHost'), onPress: () => navigation.popToTop() }}
           />
         </Screen>
       ) : (

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DownloadSheet } from '../../components/downloads/DownloadSheet';
+import { CodeSkeleton } from '../../components/repository/CodeSkeleton';
 import { FilePreviewView } from '../../components/repository/FilePreviewView';
 import { PathTitle } from '../../components/repository/PathTitle';
 import { QueryPlaceholder } from '../../components/repository/QueryPlaceholder';
@@ -54,7 +55,11 @@ export function FileViewerScreen({ navigation, route }: ScreenProps<'FileViewer'
       {preview ? (
         <FilePreviewView path={path} preview={preview} onDownload={startDownload} />
       ) : (
-        <QueryPlaceholder error={offlineError ?? error} retry={retryAction} />
+        <QueryPlaceholder
+          error={offlineError ?? error}
+          retry={retryAction}
+          skeleton={<CodeSkeleton />}
+        />
       )}
       <DownloadSheet {...downloadSheet} />
     </>
