@@ -53,7 +53,7 @@ export function RestoreSummary({ plan, options, onOptionsChange }: RestoreSummar
                 tone={tone}
                 title={t(`restore.${name}`)}
                 subtitle={savedCount > 0 && t('restore.alreadySaved', { count: savedCount })}
-                trailing={
+                status={
                   addedCount > 0 && (
                     <StatusPill
                       tone="primary"

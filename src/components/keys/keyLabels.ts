@@ -22,7 +22,7 @@ export function getKeyRowProps(key: SshKey) {
     icon: 'key',
     tone: 'success',
     title: key.name,
-    titleProps: { numberOfLines: 1 },
+    titleProps: { numberOfLines: 2 },
     subtitle: formatKeySummary(key),
     subtitleProps: { isMono: true, variant: 'caption' },
   } as const;

@@ -62,7 +62,7 @@ function StoredDeviceRows({ device }: StoredDeviceRowsProps) {
         icon="smartphone"
         tone="primary"
         title={t('stored.device')}
-        trailing={
+        status={
           <AppText isMono variant="footnote" color="textSecondary">
             {device.id.slice(0, ID_AFFIX_LENGTH)}…{device.id.slice(-ID_AFFIX_LENGTH)}
           </AppText>

@@ -1,7 +1,7 @@
 import { flattenObject } from 'es-toolkit';
 import { createI18n } from '../../i18n/createI18n';
 import type { StoredDevice } from '../../services/relay/relaySchemas';
-import { describeStoredRecords } from './describeStoredRecords';
+import { describeStoredRecords, formatFieldValue } from './describeStoredRecords';
 
 type DeepRequired<Value> = { [Key in keyof Value]-?: DeepRequired<Value[Key]> };
 
@@ -47,4 +47,8 @@ it('lists every field that the relay stores', () => {
     .flatMap(({ fields }) => fields.map(([, value]) => value));
 
   expect(new Set(listedValues)).toEqual(new Set(Object.values(flattenObject(DEVICE))));
+});
+
+it('localizes the last-seen date', () => {
+  expect(formatFieldValue(createI18n(), ['lastSeenOn', '2030-05-02'])).toBe('5/2/2030');
 });

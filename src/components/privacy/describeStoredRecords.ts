@@ -108,6 +108,8 @@ export function formatFieldValue(i18n: I18n, [name, value = '']: StoredField): s
     case 'confirmedAt':
     case 'expiresAt':
       return new Date(value).toLocaleString(i18n.language);
+    case 'lastSeenOn':
+      return new Date(value).toLocaleDateString(i18n.language, { timeZone: 'UTC' });
     case 'ciphertextLength':
       return formatByteSize(i18n, Number(value));
     default:

@@ -37,7 +37,7 @@ function ComputerStateRow({ pairing }: ComputerStateRowProps) {
       tone="cyan"
       title={pairing.computerName}
       subtitle={status?.state === 'failed' && getErrorText(i18n, status.error).title}
-      trailing={<StatusPill tone={STATE_TONES[state]} label={t(`computers.${state}`)} />}
+      status={<StatusPill tone={STATE_TONES[state]} label={t(`computers.${state}`)} />}
       accessory={
         state === 'failed' && (
           <IconButton

@@ -19,7 +19,7 @@ export function SmartNoticesRow() {
       tone="violet"
       title={t('title')}
       value={isPro ? t(isOn ? 'common:on' : 'common:off') : undefined}
-      trailing={!isPro && <Badge label={t('pro:badge')} tone="violet" />}
+      status={!isPro && <Badge label={t('pro:badge')} tone="violet" />}
       hasChevron
       onPress={() => navigation.navigate('SmartNotices')}
     />

@@ -11,7 +11,7 @@ import { useStoredDevice } from '../../hooks/useStoredDevice';
 import type { ScreenProps } from '../../types/navigation.types';
 
 export function StoredRecordsScreen({ route }: ScreenProps<'StoredRecords'>) {
-  const { t, i18n } = useTranslation('privacy');
+  const { t, i18n } = useTranslation(['privacy', 'common']);
   const contentStyle = useContentStyle();
   const { data: device, error, isPending, isSuccess, refetch } = useStoredDevice();
   const refresh = useAction(() => refetch());
@@ -23,7 +23,14 @@ export function StoredRecordsScreen({ route }: ScreenProps<'StoredRecords'>) {
       contentContainerStyle={contentStyle}
       refreshing={refresh.isPending}
       onRefresh={refresh.runAction}
-      ListHeaderComponent={error && <ErrorNotice error={error} />}
+      ListHeaderComponent={
+        error && (
+          <ErrorNotice
+            error={error}
+            action={{ label: t('common:retry'), onPress: refresh.runAction }}
+          />
+        )
+      }
       ListEmptyComponent={
         <>
           {isPending && <SkeletonRows />}
