@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Attachment } from '../../hooks/useAttachment';
+import { useOfflineError } from '../../hooks/useOfflineError';
 import { formatByteSize } from '../../i18n/formatters';
 import type { LocalFile } from '../../platform/files.types';
 import { getImageMimeType } from '../../services/files/readFilePreview';
@@ -19,6 +20,7 @@ interface AttachmentPreviewProps {
 export function AttachmentPreview({ file, attachment }: AttachmentPreviewProps) {
   const { t, i18n } = useTranslation(['files', 'common']);
   const { error, isUploading, sentBytes, startUpload, cancelUpload, showSources } = attachment;
+  const shownError = useOfflineError() ?? error;
   const totalSize = formatByteSize(i18n, file.sizeBytes);
   const sentSize = formatByteSize(i18n, sentBytes);
 
@@ -41,7 +43,7 @@ export function AttachmentPreview({ file, attachment }: AttachmentPreviewProps) 
           />
         </CodeBox>
       )}
-      {error && <ErrorNotice error={error} />}
+      {shownError && <ErrorNotice error={shownError} />}
       {isUploading ? (
         <>
           <ProgressBar

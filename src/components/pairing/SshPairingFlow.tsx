@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOfflineError } from '../../hooks/useOfflineError';
 import { useSshPairing } from '../../hooks/useSshPairing';
 import type { Host } from '../../types/host.types';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
-import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { AgentSwitches } from './AgentSwitches';
 import { PairingComplete } from './PairingComplete';
@@ -17,10 +16,9 @@ interface SshPairingFlowProps {
 }
 
 export function SshPairingFlow({ host }: SshPairingFlowProps) {
-  const { t } = useTranslation(['pairing', 'common', 'errors']);
-  const isOnline = useIsOnline();
+  const { t } = useTranslation(['pairing', 'common']);
   const { currentStep, pairing, hookSetup, selectedAgents, selectAgents } = useSshPairing(host.id);
-  const error = pairing.error ?? hookSetup.error;
+  const error = useOfflineError() ?? pairing.error ?? hookSetup.error;
 
   if (hookSetup.isSuccess) {
     return <PairingComplete computerName={host.name} hookedAgents={hookSetup.data} />;
@@ -46,15 +44,7 @@ export function SshPairingFlow({ host }: SshPairingFlowProps) {
   return (
     <Screen footer={footer}>
       <PairingHero title={t('heading', { name: host.name })} message={t('privacy')} />
-      {isOnline ? (
-        error && <ErrorNotice error={error} />
-      ) : (
-        <Notice
-          icon="wifi-off"
-          title={t('errors:noNetwork.title')}
-          message={t('errors:noNetwork.message')}
-        />
-      )}
+      {error && <ErrorNotice error={error} />}
       <PairingSteps hostName={host.name} currentStep={currentStep} status={pairing.status} />
       {pairing.isSuccess && (
         <AgentSwitches
