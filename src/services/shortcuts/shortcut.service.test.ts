@@ -45,6 +45,16 @@ it('keeps a new order across a relaunch', async () => {
   ]);
 });
 
+it('writes only the two swapped shortcuts after a deletion', async () => {
+  const service = await startShortcuts();
+  const [firstId, secondId] = service.getShortcuts().map(({ id }) => id);
+  await service.deleteShortcut(firstId);
+  const listener = jest.fn();
+  service.onChange(listener);
+  await service.moveShortcut(secondId, 1);
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
 it('does not restore the defaults after all were deleted', async () => {
   const service = await startShortcuts();
   await Promise.all(service.getShortcuts().map(({ id }) => service.deleteShortcut(id)));

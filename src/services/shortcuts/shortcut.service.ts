@@ -61,11 +61,14 @@ export function createShortcutService(database: Database): ShortcutService {
     });
   }
 
+  /** Reuses the stored `order` values, gaps included, so that only the passed records are written. */
   async function moveShortcut(id: string, targetIndex: number): Promise<void> {
-    const shortcuts = getShortcuts().filter((shortcut) => shortcut.id !== id);
-    const ids = shortcuts.map((shortcut) => shortcut.id);
+    const shortcuts = getShortcuts();
+    const ids = shortcuts.map((shortcut) => shortcut.id).filter((otherId) => otherId !== id);
     ids.splice(Math.max(0, targetIndex), 0, id);
-    for (const [order, orderedId] of ids.entries()) {
+    let order = -1;
+    for (const [index, orderedId] of ids.entries()) {
+      order = Math.max(order + 1, shortcuts[index]?.order ?? 0);
       if (repository.findById(orderedId)?.order !== order) {
         await repository.updateRecord(orderedId, { order });
       }
