@@ -88,6 +88,14 @@ test('an ended session can be started again', async ({ page, terminal }) => {
   await terminal.waitForLive();
 });
 
+test('an ended session disables the key bar', async ({ page, terminal }) => {
+  await terminal.openSession(STUDIO.id, 'work');
+
+  await terminal.runCommand('exit');
+
+  await expect(page.getByRole('button', { name: 'Escape' })).toBeDisabled();
+});
+
 test('disconnecting the last session returns to Hosts', async ({ page, terminal }) => {
   await terminal.openSession(STUDIO.id, 'work');
 

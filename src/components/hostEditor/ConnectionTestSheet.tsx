@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import type {
@@ -11,9 +10,9 @@ import type {
   HostDraft,
 } from '../../services/connections/connection.types';
 import type { Tone } from '../../theme/tokens';
-import { spacing } from '../../theme/tokens';
 import { formatHostAddress } from '../hosts/hostAppearance';
-import { Button } from '../ui/Button';
+import type { ButtonProps } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import type { IconName } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
@@ -67,6 +66,15 @@ function ConnectionTest({ draft, onClose }: ConnectionTestSheetProps) {
     query.error;
   const finalState = error ? 'failed' : 'passed';
   const state = query.isPending ? 'running' : finalState;
+  const closeButton: ButtonProps = {
+    variant: state === 'passed' ? 'primary' : 'secondary',
+    label: t(state === 'running' ? 'common:cancel' : 'common:done'),
+    onPress: onClose,
+  };
+  const retryButton = {
+    label: t('common:retry'),
+    onPress: () => setAttemptIndex(attemptIndex + 1),
+  };
   useAnnouncement(t(`test.${state}`));
 
   return (
@@ -83,21 +91,7 @@ function ConnectionTest({ draft, onClose }: ConnectionTestSheetProps) {
         ))}
       </ListGroup>
       {state === 'failed' && <ErrorNotice error={error} />}
-      <View style={styles.buttons}>
-        <Button
-          variant={state === 'passed' ? 'primary' : 'secondary'}
-          label={t(state === 'running' ? 'common:cancel' : 'common:done')}
-          onPress={onClose}
-          style={styles.button}
-        />
-        {state === 'failed' && (
-          <Button
-            label={t('common:retry')}
-            onPress={() => setAttemptIndex(attemptIndex + 1)}
-            style={styles.button}
-          />
-        )}
-      </View>
+      <ButtonRow buttons={state === 'failed' ? [closeButton, retryButton] : [closeButton]} />
     </>
   );
 }
@@ -119,8 +113,3 @@ function StepRow({ step, result = { state: 'pending' } }: StepRowProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-});

@@ -32,11 +32,11 @@ export function HostCard({ host, now, onPress, onLongPress }: HostCardProps) {
   return (
     <Touchable onPress={onPress} onLongPress={onLongPress} style={styles.touchable}>
       <Card style={styles.card}>
-        <HostAvatar host={host} />
+        {!isLargeText && <HostAvatar host={host} />}
         <View style={styles.lines}>
           <View style={lineStyle}>
             <View style={styles.nameAndBadge}>
-              <AppText variant="headline" numberOfLines={2} style={styles.name}>
+              <AppText variant="headline" numberOfLines={3} style={styles.name}>
                 {host.name}
               </AppText>
               <ProtocolBadge protocol={host.protocol} />
@@ -55,7 +55,7 @@ export function HostCard({ host, now, onPress, onLongPress }: HostCardProps) {
             >
               {formatHostAddress(host)}
             </AppText>
-            <AppText variant="caption" color="textTertiary">
+            <AppText variant="caption" color="textTertiary" style={styles.time}>
               {host.lastConnectedAt
                 ? formatRelativeTime(i18n, host.lastConnectedAt, now)
                 : t('neverConnected')}
@@ -86,5 +86,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   address: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useHost } from '../../hooks/useHostStore';
@@ -15,6 +15,11 @@ import { Icon } from '../ui/Icon';
 import { ToneIndicator } from '../ui/ToneIndicator';
 import { Touchable } from '../ui/Touchable';
 
+/** Leaves part of a third card in view, which shows that the row scrolls. */
+const WINDOW_WIDTH_SHARE = 0.42;
+const MAX_WIDTH = 164;
+const LARGE_TEXT_WIDTH = 280;
+
 interface OpenSessionCardProps {
   session: OpenSession;
 }
@@ -22,7 +27,8 @@ interface OpenSessionCardProps {
 export function OpenSessionCard({ session }: OpenSessionCardProps) {
   const { t } = useTranslation(['sessions', 'inbox']);
   const openSession = useOpenSession();
-  const width = useIsLargeText() ? 280 : 164;
+  const regularWidth = Math.min(MAX_WIDTH, useWindowDimensions().width * WINDOW_WIDTH_SHARE);
+  const width = useIsLargeText() ? LARGE_TEXT_WIDTH : regularWidth;
   const hostName = useHost(session.hostId)?.name ?? '';
   const previewLines = useStore(useAppRuntime().terminalPreviewStore, (state) =>
     state.linesBySessionId.get(session.id),

@@ -84,7 +84,7 @@ export function ShortcutList({ shortcuts, header, onEdit, onMove }: ShortcutList
         data={shortcuts}
         keyExtractor={(shortcut) => shortcut.id}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ ...contentStyle, paddingBottom: spacing.sm }}
+        contentContainerStyle={{ ...contentStyle, paddingBottom: spacing.md }}
         ListHeaderComponent={header}
         CellRendererComponent={Cell}
         renderItem={({ item, index }) => renderRow(item, index)}

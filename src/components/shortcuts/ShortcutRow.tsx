@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useColors } from '../../hooks/useColors';
 import { useIsLargeText } from '../../hooks/useWindowLayout';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { getTintedFill, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import type { Shortcut } from '../../types/shortcut.types';
 import { KeyFace } from '../terminal/KeyFace';
 import { AppText } from '../ui/AppText';
@@ -37,7 +37,7 @@ export function ShortcutRow({
   onDrop,
 }: ShortcutRowProps) {
   const { t } = useTranslation('shortcuts');
-  const { background: backgroundColor } = useColors();
+  const backgroundColor = getTintedFill(useColors().primary);
   const isLargeText = useIsLargeText();
   // Without a distance to cover, the drag starts before the list can start to scroll.
   const dragGesture = Gesture.Pan()

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
-import { useIsLargeText } from '../../hooks/useWindowLayout';
 import { revertSmartPunctuation } from '../../services/terminal/smartPunctuation';
 import { spacing } from '../../theme/tokens';
 import type { KeyPress, TerminalInput } from '../../types/shortcut.types';
-import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
@@ -21,7 +20,6 @@ interface ShortcutStepsProps {
 
 export function ShortcutSteps({ steps, onChange }: ShortcutStepsProps) {
   const { t } = useTranslation('shortcuts');
-  const isStacked = useIsLargeText();
   const keyPicker = useSheetSubject<{ index: number; keyPress?: KeyPress }>();
 
   /** An `index` past the end appends, and no `replacements` removes. */
@@ -73,22 +71,22 @@ export function ShortcutSteps({ steps, onChange }: ShortcutStepsProps) {
   return (
     <>
       {steps.length > 0 && <ListGroup>{steps.map(renderStep)}</ListGroup>}
-      <View style={[styles.buttons, !isStacked && styles.buttonRow]}>
-        <Button
-          variant="secondary"
-          icon="command"
-          label={t('editor.addKey')}
-          onPress={() => keyPicker.onOpen({ index: steps.length })}
-          style={!isStacked && styles.button}
-        />
-        <Button
-          variant="secondary"
-          icon="type"
-          label={t('editor.addText')}
-          onPress={() => replaceStep(steps.length, { text: '' })}
-          style={!isStacked && styles.button}
-        />
-      </View>
+      <ButtonRow
+        buttons={[
+          {
+            variant: 'secondary',
+            icon: 'command',
+            label: t('editor.addKey'),
+            onPress: () => keyPicker.onOpen({ index: steps.length }),
+          },
+          {
+            variant: 'secondary',
+            icon: 'type',
+            label: t('editor.addText'),
+            onPress: () => replaceStep(steps.length, { text: '' }),
+          },
+        ]}
+      />
       <KeyPickerSheet
         {...keyPicker}
         initialKeyPress={keyPicker.subject?.keyPress}
@@ -106,7 +104,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   textField: { flex: 1, marginLeft: spacing.md },
-  buttons: { gap: spacing.sm },
-  buttonRow: { flexDirection: 'row' },
-  button: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { applyOpacity, radius, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import type { ButtonProps } from '../ui/Button';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 
@@ -57,13 +58,7 @@ export function Banner({
         </View>
         {trailing}
       </View>
-      {actions && (
-        <View style={styles.actions}>
-          {actions.map((action) => (
-            <Button key={action.label} isCompact {...action} style={styles.action} />
-          ))}
-        </View>
-      )}
+      {actions && <ButtonRow isCompact buttons={actions} />}
       {Boolean(children) && <View style={styles.footer}>{children}</View>}
     </View>
   );
@@ -83,7 +78,5 @@ const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   texts: { flexGrow: 1, maxWidth: '100%' },
   inlineAction: { maxWidth: '100%' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
   footer: { marginVertical: -10 },
 });

@@ -1,13 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { StyleSheet, View } from 'react-native';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import type { PasteRequest } from '../../hooks/useTerminalPaste';
 import { revertSmartPunctuation } from '../../services/terminal/smartPunctuation';
-import { MOTION_DURATION_MS, spacing } from '../../theme/tokens';
+import { MOTION_DURATION_MS } from '../../theme/tokens';
 import type { OpenSession } from '../../types/session.types';
-import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import type { SheetControlProps } from '../ui/Sheet';
 import { Sheet } from '../ui/Sheet';
 import { SheetTitle } from '../ui/SheetTitle';
@@ -43,7 +42,7 @@ function ComposerForm({ session, onSend, onClose }: ComposerSheetProps) {
   const [text, setText] = useState(terminalInputService.getDraft(session.id));
   const fieldRef = useRef<TextInput>(null);
   const isLive = session.state === 'live';
-  const buttonProps = { isDisabled: !isLive || text === '', style: styles.button };
+  const isDisabled = !isLive || text === '';
 
   useEffect(() => {
     const timer = setTimeout(() => fieldRef.current?.focus(), FOCUS_DELAY_MS);
@@ -77,25 +76,22 @@ function ComposerForm({ session, onSend, onClose }: ComposerSheetProps) {
         multiline
         autoCorrect
       />
-      <View style={styles.buttons}>
-        <Button
-          {...buttonProps}
-          variant="secondary"
-          label={t('composer.insert')}
-          onPress={() => sendText(false)}
-        />
-        <Button
-          {...buttonProps}
-          icon="corner-down-left"
-          label={t('composer.send')}
-          onPress={() => sendText(true)}
-        />
-      </View>
+      <ButtonRow
+        buttons={[
+          {
+            variant: 'secondary',
+            label: t('composer.insert'),
+            isDisabled,
+            onPress: () => sendText(false),
+          },
+          {
+            icon: 'corner-down-left',
+            label: t('composer.send'),
+            isDisabled,
+            onPress: () => sendText(true),
+          },
+        ]}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-});
