@@ -1,9 +1,13 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSessionStore } from '../../hooks/useSessionStore';
 import { spacing } from '../../theme/tokens';
 import { Section } from '../ui/Section';
 import { OpenSessionCard } from './OpenSessionCard';
+
+/** A network change updates every session in turn. */
+const MemoizedSessionCard = memo(OpenSessionCard);
 
 export function OpenSessions() {
   const { t } = useTranslation('hosts');
@@ -23,7 +27,7 @@ export function OpenSessions() {
         horizontal
         showsHorizontalScrollIndicator={false}
         data={sessions}
-        renderItem={({ item }) => <OpenSessionCard session={item} />}
+        renderItem={({ item }) => <MemoizedSessionCard session={item} />}
         style={styles.list}
         contentContainerStyle={styles.content}
       />
