@@ -36,32 +36,39 @@ test.describe('a key', () => {
   });
 });
 
-test('App lock hides the app from touch and screen readers, and keeps its sessions', async ({
-  app,
-  page,
-  t,
-  backend,
-}) => {
-  const readSessionStates = () =>
-    app.runInPage(({ runtime }) =>
-      runtime.sessionService.getState().sessions.map(({ state }) => state),
+test.describe('App lock', () => {
+  test.beforeEach(async ({ app, page, t }) => {
+    await app.openDemo();
+    await openSettings(page, t, 'Privacy & data');
+    page.once('dialog', (prompt) => prompt.accept());
+    await page.getByRole('switch', { name: 'App lock' }).tap();
+  });
+
+  test('hides the app from touch and screen readers', async ({ app, page }) => {
+    await getRow(page, 'Delete my data').tap();
+
+    await app.setAppState('background');
+
+    await expect(page.getByRole('button')).toHaveText([/Unlock/]);
+    await getButton(page, 'Unlock').tap({ trial: true });
+  });
+
+  test('keeps the sessions connected', async ({ app, page, backend }) => {
+    const readSessionStates = () =>
+      app.runInPage(({ runtime }) =>
+        runtime.sessionService.getState().sessions.map(({ state }) => state),
+      );
+    await app.runInPage(
+      ({ runtime }, hostId) => runtime.sessionService.openSession({ hostId, multiplexerName: '' }),
+      backend.hosts.studio.config.id,
     );
-  await app.openDemo();
-  await app.runInPage(
-    ({ runtime }, hostId) => runtime.sessionService.openSession({ hostId, multiplexerName: '' }),
-    backend.hosts.studio.config.id,
-  );
-  await expect.poll(readSessionStates).toEqual(['live']);
-  await openSettings(page, t, 'Privacy & data');
-  page.once('dialog', (prompt) => prompt.accept());
-  await page.getByRole('switch', { name: 'App lock' }).tap();
-  await getRow(page, 'Delete my data').tap();
+    await expect.poll(readSessionStates).toEqual(['live']);
 
-  await app.setAppState('background');
+    await app.setAppState('background');
+    await getButton(page, 'Unlock').waitFor();
 
-  await expect(page.getByRole('button')).toHaveText([/Unlock/]);
-  await getButton(page, 'Unlock').tap({ trial: true });
-  expect(await readSessionStates()).toEqual(['live']);
+    expect(await readSessionStates()).toEqual(['live']);
+  });
 });
 
 test('a locked app opens once the user passes the prompt', async ({ app, page }) => {

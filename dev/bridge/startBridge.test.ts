@@ -93,9 +93,9 @@ describe('streams', () => {
     const closedPort = await reserveClosedPort();
     resources.push(closedPort);
 
-    const connecting = connectTcp({ ...TARGET, port: closedPort.port });
+    const connectPromise = connectTcp({ ...TARGET, port: closedPort.port });
 
-    await expect(connecting).rejects.toMatchObject({ code: 'connectionRefused' });
+    await expect(connectPromise).rejects.toMatchObject({ code: 'connectionRefused' });
   });
 
   it('forwards the status of a refused WebSocket upgrade', async () => {
@@ -104,9 +104,14 @@ describe('streams', () => {
     resources.push(tunnel);
     const connectWebSocket = routeTunnelHostname(client.connectWebSocket, tunnel.port);
 
-    const connecting = connectTunnel({ ...TARGET, ...tunnel, connectWebSocket, clientSecret: 'x' });
+    const connectPromise = connectTunnel({
+      ...TARGET,
+      ...tunnel,
+      connectWebSocket,
+      clientSecret: 'x',
+    });
 
-    await expect(connecting).rejects.toMatchObject({ code: 'tunnelTokenRefused' });
+    await expect(connectPromise).rejects.toMatchObject({ code: 'tunnelTokenRefused' });
   });
 
   it('stops reading from the peer while the page is paused', async () => {
@@ -137,18 +142,22 @@ describe('with the network off', () => {
     const { connectTcp, network } = await startClient();
     network.setOnline(false);
 
-    const connecting = connectTcp({ ...TARGET, port: await startTcpEchoServer() });
+    const connectPromise = connectTcp({ ...TARGET, port: await startTcpEchoServer() });
 
-    await expect(connecting).rejects.toMatchObject({ code: 'hostUnreachable' });
+    await expect(connectPromise).rejects.toMatchObject({ code: 'hostUnreachable' });
   });
 
   it('times out a connect that was in progress', async () => {
     const { connectTcp, network } = await startClient();
-    const connecting = connectTcp({ ...TARGET, port: await startTcpEchoServer(), timeoutMs: 300 });
+    const connectPromise = connectTcp({
+      ...TARGET,
+      port: await startTcpEchoServer(),
+      timeoutMs: 300,
+    });
 
     network.setOnline(false);
 
-    await expect(connecting).rejects.toMatchObject({ code: 'connectTimeout' });
+    await expect(connectPromise).rejects.toMatchObject({ code: 'connectTimeout' });
   });
 
   it('delivers the stream data of the outage afterwards, in order', async () => {

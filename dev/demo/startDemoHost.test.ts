@@ -53,9 +53,9 @@ describe('login', () => {
     const { privateKeyText } = generateKeyPair('phone');
     await authorizeKey(generateKeyPair('other').publicKeyLine);
 
-    const connecting = logIn(host, { password: undefined, privateKeyText });
+    const connectPromise = logIn(host, { password: undefined, privateKeyText });
 
-    await expect(connecting).rejects.toMatchObject({ code: 'keyRefused' });
+    await expect(connectPromise).rejects.toMatchObject({ code: 'keyRefused' });
   });
 
   it('accepts a key in authorized_keys', async () => {

@@ -5,9 +5,9 @@ interface ConnectLimits {
   signal?: AbortSignal;
 }
 
-/** Applies a timeout and a signal to `connecting`, and calls `destroySocket` on any failure. */
+/** Applies a timeout and a signal to `connectPromise`, and calls `destroySocket` on failure. */
 export async function waitForConnect(
-  connecting: Promise<void>,
+  connectPromise: Promise<void>,
   { timeoutMs, signal }: ConnectLimits,
   destroySocket: () => void,
 ): Promise<void> {
@@ -28,7 +28,7 @@ export async function waitForConnect(
   });
 
   try {
-    await Promise.race([interrupted, connecting]);
+    await Promise.race([interrupted, connectPromise]);
   } catch (error) {
     destroySocket();
     throw error;

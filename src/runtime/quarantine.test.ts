@@ -110,10 +110,10 @@ it('does not present a host whose pin was quarantined as a new one', async () =>
   const { runtime, host } = await startConnectionHarness();
   const { connectionService } = await relaunchWithCorruption(runtime, 'knownHosts');
 
-  const connecting = connectionService.getConnection(host.id);
+  const connectPromise = connectionService.getConnection(host.id);
   const prompt = await waitUntil(() => connectionService.getPrompts()[0]);
   prompt.accept();
-  await connecting;
+  await connectPromise;
 
   expect(prompt).toMatchObject({ kind: 'unknownHostKey', wasPinLost: true });
 });

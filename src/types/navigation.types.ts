@@ -38,7 +38,7 @@ export type RootStackParamList = {
   Downloads: undefined;
   Paywall: undefined;
   Preview: { hostId: string };
-  Browser: { hostId: string; port: number; path: string };
+  PortPreview: { hostId: string; port: number; path: string };
   Mirror: { hostId: string; device: MirrorDevice };
   SmartNotices: undefined;
   Inbox: undefined;

@@ -65,9 +65,9 @@ describeOpenSshServers((startServer) => {
     { configLines: ['Ciphers aes128-ctr', 'MACs hmac-sha1'] },
     { configLines: ['HostKeyAlgorithms ssh-rsa'], hostKeyArgs: ['-t', 'rsa', '-b', '2048'] },
   ])('refuses $configLines', async (options) => {
-    const connecting = connectToSshServer(await startServer(options));
+    const connectPromise = connectToSshServer(await startServer(options));
 
-    await expect(connecting).rejects.toMatchObject({ code: 'noCommonAlgorithm' });
+    await expect(connectPromise).rejects.toMatchObject({ code: 'noCommonAlgorithm' });
   });
 
   it('negotiates strict key exchange', async () => {

@@ -52,9 +52,9 @@ describeSshServers((startServer) => {
   });
 
   it('reports a key that is not authorized', async () => {
-    const connecting = connectToSshServer({ ...(await startServer()), ...generateKeyPair('') });
+    const connectPromise = connectToSshServer({ ...(await startServer()), ...generateKeyPair('') });
 
-    await expect(connecting).rejects.toMatchObject({ code: 'keyRefused' });
+    await expect(connectPromise).rejects.toMatchObject({ code: 'keyRefused' });
   });
 
   it.each(['curve25519-sha256', 'ecdh-sha2-nistp256'])(
@@ -134,9 +134,9 @@ describeSshServers((startServer) => {
   it('reports a forward to a closed port', async () => {
     const connection = await connectToSshServer(await startServer());
 
-    const opening = connection.openForward({ host: '127.0.0.1', port: await reservePort() });
+    const openPromise = connection.openForward({ host: '127.0.0.1', port: await reservePort() });
 
-    await expect(opening).rejects.toMatchObject({ code: 'forwardFailed' });
+    await expect(openPromise).rejects.toMatchObject({ code: 'forwardFailed' });
   });
 
   it('reports an unknown subsystem', async () => {

@@ -47,10 +47,10 @@ const openLoopbackListener: OpenLoopbackListener = async ({ port, onConnection }
 const connectTcp: ConnectTcp = async ({ host, port, ...limits }) => {
   const socket = net.connect({ host, port, noDelay: true });
   const stream = wrapSocket(socket);
-  const connecting = new Promise<void>((resolve, reject) => {
+  const connectPromise = new Promise<void>((resolve, reject) => {
     socket.once('connect', resolve).once('error', (error) => reject(toConnectError(error)));
   });
-  await waitForConnect(connecting, limits, stream.close);
+  await waitForConnect(connectPromise, limits, stream.close);
   const { remoteAddress = host, localAddress } = socket;
   return { ...stream, remoteAddress, localAddress };
 };
@@ -68,14 +68,14 @@ const connectWebSocket: ConnectWebSocket = async ({ url, headers, ...limits }) =
   socket.on('message', (buffer: Buffer) => emitData(toPlainBytes(buffer)));
   socket.on('error', (error) => emitClose(toAppError(error, 'connectionLost')));
   socket.on('close', () => emitClose());
-  const connecting = new Promise<void>((resolve, reject) => {
+  const connectPromise = new Promise<void>((resolve, reject) => {
     socket.once('open', resolve).once('error', (error) => reject(toConnectError(error)));
     socket.once('unexpected-response', (_request, { statusCode: status = 0 }) => {
       const message = `upgrade of ${url} returned status ${status}`;
       reject(new AppError('webSocketUpgradeRefused', message, { parameters: { status } }));
     });
   });
-  await waitForConnect(connecting, limits, stream.close);
+  await waitForConnect(connectPromise, limits, stream.close);
   return stream;
 };
 

@@ -9,11 +9,11 @@ const BANNER_WAIT_MS = 2_000;
 
 async function showLoginPrompt(script) {
   const { runtime, adapters, getConnection } = await startConnectionHarness({ script });
-  const connecting = getConnection();
+  const connectPromise = getConnection();
   await jest.advanceTimersByTimeAsync(BANNER_WAIT_MS);
   renderWithRuntime(runtime, <ConnectionPromptSheet />);
   await act(() => jest.advanceTimersByTimeAsync(0));
-  return { adapters, connecting };
+  return { adapters, connectPromise };
 }
 
 async function pressButton(name: string) {
@@ -38,12 +38,12 @@ describe('a one-time code', () => {
   });
 
   it('logs in with the typed answer', async () => {
-    const { connecting } = await showLoginPrompt(requireChallenges([round]));
+    const { connectPromise } = await showLoginPrompt(requireChallenges([round]));
 
     fireEvent.changeText(screen.getByLabelText('Code:'), round.expectedAnswer);
     await pressButton('Continue');
 
-    await expect(connecting).resolves.toMatchObject({ route: 'direct' });
+    await expect(connectPromise).resolves.toMatchObject({ route: 'direct' });
   });
 
   it('starts the next round with an empty field', async () => {
@@ -66,10 +66,10 @@ describe('a banner link', () => {
   });
 
   it('ends the login on Cancel', async () => {
-    const { connecting } = await showLoginPrompt(requireLinkVisit(LOGIN_URL));
+    const { connectPromise } = await showLoginPrompt(requireLinkVisit(LOGIN_URL));
 
     await pressButton('Cancel');
 
-    await expect(connecting).rejects.toMatchObject({ code: 'cancelled' });
+    await expect(connectPromise).rejects.toMatchObject({ code: 'cancelled' });
   });
 });

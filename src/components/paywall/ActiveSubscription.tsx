@@ -21,7 +21,7 @@ export function ActiveSubscription({ entitlement }: ActiveSubscriptionProps) {
   const { t, i18n } = useTranslation('pro');
   const { entitlements, externalApps } = useAppRuntime().adapters;
   const now = useNow();
-  const manage = useAction(() => externalApps.openUrl(entitlements.manageUrl));
+  const manageAction = useAction(() => externalApps.openUrl(entitlements.manageUrl));
   const date = expiresAt && !isExpiryEstimated ? formatShortDate(i18n, expiresAt, now) : undefined;
 
   const footer = (
@@ -30,7 +30,7 @@ export function ActiveSubscription({ entitlement }: ActiveSubscriptionProps) {
         variant="secondary"
         icon="external-link"
         label={t('manage')}
-        onPress={manage.runAction}
+        onPress={manageAction.runAction}
       />
       <SubscriptionTerms />
     </>

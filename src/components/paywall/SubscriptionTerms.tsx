@@ -63,7 +63,7 @@ function FooterText(textProps: AppTextProps) {
 }
 
 const styles = StyleSheet.create({
-  // The links' touch area takes the place of the footer's bottom padding.
+  // The links' touch area replaces the footer's bottom padding.
   terms: { marginBottom: -spacing.lg },
   links: {
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useWindowLayout';
-import { parsePort } from '../../services/hosts/hostForm';
+import { parsePort } from '../../services/hosts/parsePort';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';

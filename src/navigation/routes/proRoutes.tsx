@@ -1,8 +1,8 @@
 import type { i18n as I18n } from 'i18next';
 import { Paywall } from '../../components/paywall/Paywall';
 import { ProGate } from '../../components/paywall/ProGate';
-import { BrowserScreen } from '../../screens/pro/BrowserScreen';
 import { MirrorScreen } from '../../screens/pro/MirrorScreen';
+import { PortPreviewScreen } from '../../screens/pro/PortPreviewScreen';
 import { PreviewScreen } from '../../screens/pro/PreviewScreen';
 import { SmartNoticesScreen } from '../../screens/pro/SmartNoticesScreen';
 import { MODAL_OPTIONS, Stack } from '../stack';
@@ -21,7 +21,7 @@ export function renderProRoutes(i18n: I18n) {
           component={PreviewScreen}
           options={{ title: i18n.t('preview:title') }}
         />
-        <Stack.Screen name="Browser" component={BrowserScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="PortPreview" component={PortPreviewScreen} options={MODAL_OPTIONS} />
         <Stack.Screen
           name="Mirror"
           component={MirrorScreen}

@@ -24,9 +24,9 @@ function emitNativeEvent(name, fields = {}) {
 }
 
 async function openStream() {
-  const connecting = connectTcp(OPTIONS);
+  const connectPromise = connectTcp(OPTIONS);
   emitNativeEvent('connect', { connection: ADDRESSES });
-  const stream = await connecting;
+  const stream = await connectPromise;
   const events = [];
   stream.setHandlers({
     onData: (bytes) => events.push(bytes),
@@ -97,24 +97,24 @@ it.each([
   ['isConnected failed: ECONNREFUSED (Connection refused)', 'connectionRefused'],
   ['No route to host', 'hostUnreachable'],
 ])('rejects "%s" with the code %s', async (error, code) => {
-  const connecting = connectTcp(OPTIONS);
+  const connectPromise = connectTcp(OPTIONS);
 
   emitNativeEvent('error', { error });
 
-  await expect(connecting).rejects.toMatchObject({ code });
+  await expect(connectPromise).rejects.toMatchObject({ code });
 });
 
 it('rejects after timeoutMs', async () => {
-  const connecting = connectTcp({ ...OPTIONS, timeoutMs: 1 });
+  const connectPromise = connectTcp({ ...OPTIONS, timeoutMs: 1 });
 
-  await expect(connecting).rejects.toMatchObject({ code: 'connectTimeout' });
+  await expect(connectPromise).rejects.toMatchObject({ code: 'connectTimeout' });
 });
 
 it('ends a connection that completes after it was cancelled', async () => {
   const abortController = new AbortController();
   abortController.abort();
-  const connecting = connectTcp({ ...OPTIONS, signal: abortController.signal });
-  await expect(connecting).rejects.toMatchObject({ code: 'cancelled' });
+  const connectPromise = connectTcp({ ...OPTIONS, signal: abortController.signal });
+  await expect(connectPromise).rejects.toMatchObject({ code: 'cancelled' });
   nativeModule.destroy.mockClear();
 
   emitNativeEvent('connect', { connection: ADDRESSES });

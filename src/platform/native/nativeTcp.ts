@@ -65,12 +65,12 @@ function wrapSocket(socket: InstanceType<typeof TcpSockets.Socket>): ByteStream 
 export const connectTcp: ConnectTcp = async ({ host, port, ...limits }) => {
   const socket = new TcpSockets.Socket();
   const stream = wrapSocket(socket);
-  const connecting = new Promise<void>((resolve, reject) => {
+  const connectPromise = new Promise<void>((resolve, reject) => {
     const connectTimeout = limits.timeoutMs + NATIVE_TIMEOUT_MARGIN_MS;
     socket.once('error', (error) => reject(createConnectError(error.message)));
     socket.connect({ host, port, connectTimeout }, resolve);
   });
-  await waitForConnect(connecting, limits, stream.close);
+  await waitForConnect(connectPromise, limits, stream.close);
   const { remoteAddress = host, localAddress } = socket;
   return { ...stream, remoteAddress, localAddress };
 };

@@ -12,9 +12,9 @@ function emitNativeEvent(name, fields = {}) {
 }
 
 async function openStream() {
-  const connecting = connectWebSocket(OPTIONS);
+  const connectPromise = connectWebSocket(OPTIONS);
   emitNativeEvent('websocketOpen');
-  const stream = await connecting;
+  const stream = await connectPromise;
   const handlers = { onData: jest.fn(), onClose: jest.fn() };
   stream.setHandlers(handlers);
   return { stream, ...handlers };
@@ -58,25 +58,25 @@ it.each([
   ["Expected HTTP 101 response but was '403 Forbidden'", 403],
   ['Received bad response code from server: 302.', 302],
 ])('reads the status from "%s"', async (message, status) => {
-  const connecting = connectWebSocket(OPTIONS);
+  const connectPromise = connectWebSocket(OPTIONS);
 
   emitNativeEvent('websocketFailed', { message });
 
   const expectedError = { code: 'webSocketUpgradeRefused', parameters: { status } };
-  await expect(connecting).rejects.toMatchObject(expectedError);
+  await expect(connectPromise).rejects.toMatchObject(expectedError);
 });
 
 it('reports a failed name lookup', async () => {
-  const connecting = connectWebSocket(OPTIONS);
+  const connectPromise = connectWebSocket(OPTIONS);
 
   emitNativeEvent('websocketFailed', { message: 'Unable to resolve host "tunnel.test"' });
 
-  await expect(connecting).rejects.toMatchObject({ code: 'dnsLookupFailed' });
+  await expect(connectPromise).rejects.toMatchObject({ code: 'dnsLookupFailed' });
 });
 
 it('closes a socket that opens after timeoutMs', async () => {
-  const connecting = connectWebSocket({ ...OPTIONS, timeoutMs: 1 });
-  await expect(connecting).rejects.toMatchObject({ code: 'connectTimeout' });
+  const connectPromise = connectWebSocket({ ...OPTIONS, timeoutMs: 1 });
+  await expect(connectPromise).rejects.toMatchObject({ code: 'connectTimeout' });
   nativeModule.close.mockClear();
 
   emitNativeEvent('websocketOpen');

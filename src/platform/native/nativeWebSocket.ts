@@ -43,13 +43,13 @@ export const connectWebSocket: ConnectWebSocket = async ({ url, headers, ...limi
     }
   };
 
-  const connecting = new Promise<void>((resolve, reject) => {
+  const connectPromise = new Promise<void>((resolve, reject) => {
     socket.onopen = () => resolve();
     socket.onclose = ({ reason }) => {
       reject(createUpgradeError(reason));
       emitClose();
     };
   });
-  await waitForConnect(connecting, limits, stream.close);
+  await waitForConnect(connectPromise, limits, stream.close);
   return stream;
 };

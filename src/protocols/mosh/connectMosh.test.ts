@@ -38,9 +38,9 @@ function buildOptions(overrides: Partial<MoshConnectOptions> = {}): MoshConnectO
 }
 
 async function connectClient(overrides?: Partial<MoshConnectOptions>) {
-  const connecting = connectMosh(buildOptions(overrides));
+  const connectPromise = connectMosh(buildOptions(overrides));
   await jest.advanceTimersByTimeAsync(FAKE_ROUND_TRIP_MS);
-  return connecting;
+  return connectPromise;
 }
 
 async function getConnectError(elapsedMs: number, overrides?: Partial<MoshConnectOptions>) {

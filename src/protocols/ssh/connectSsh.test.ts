@@ -23,12 +23,12 @@ describe('pipelining', () => {
     'starts a PTY within %i round trips of TCP with knownKeyExchange %s',
     async (maxCount, knownKeyExchange) => {
       const startedAtMs = Date.now();
-      const { connecting } = startScriptedHandshake(
+      const { connectPromise } = startScriptedHandshake(
         { roundTripMs: 100 },
         { privateKeyText, knownKeyExchange },
       );
 
-      const elapsedMs = connecting
+      const elapsedMs = connectPromise
         .then((connection) => connection.openSession(PTY_SESSION, { onData: noop, onClose: noop }))
         .then(() => Date.now() - startedAtMs);
       await jest.advanceTimersByTimeAsync(2_000);
@@ -57,23 +57,25 @@ describe('handshake timeout', () => {
   });
 
   it('excludes the time that the user takes', async () => {
-    const { connecting } = startScriptedHandshake(requirePassword('secret'), {
+    const { connectPromise } = startScriptedHandshake(requirePassword('secret'), {
       verifyHostKey: () => delay(USER_DELAY_MS),
       getPassword: () => delay(USER_DELAY_MS).then(() => 'secret'),
     });
 
     await jest.advanceTimersByTimeAsync(2 * USER_DELAY_MS);
 
-    await expect(connecting).resolves.toBeDefined();
+    await expect(connectPromise).resolves.toBeDefined();
   });
 
   it('waits while the user visits the link of a banner', async () => {
-    const { peer, connecting } = startScriptedHandshake(requireLinkVisit('https://login.test/a/1'));
+    const { peer, connectPromise } = startScriptedHandshake(
+      requireLinkVisit('https://login.test/a/1'),
+    );
 
     await jest.advanceTimersByTimeAsync(USER_DELAY_MS);
     peer.sendMessage(MessageType.userAuthSuccess);
 
-    await expect(connecting).resolves.toBeDefined();
+    await expect(connectPromise).resolves.toBeDefined();
   });
 });
 
@@ -125,9 +127,9 @@ describe('keepalives', () => {
 
   it('reports the round-trip time', async () => {
     const onRoundTrip = jest.fn();
-    const { connecting } = startScriptedHandshake({ roundTripMs: 80 });
+    const { connectPromise } = startScriptedHandshake({ roundTripMs: 80 });
 
-    connecting.then((connection) => connection.onRoundTrip(onRoundTrip));
+    connectPromise.then((connection) => connection.onRoundTrip(onRoundTrip));
     await jest.advanceTimersByTimeAsync(6_000);
 
     expect(onRoundTrip).toHaveBeenCalledWith(80);

@@ -95,8 +95,8 @@ it.each([
   { hostname: 'ws://ssh.example.test' },
 ])('refuses %j without connecting', async (overrides) => {
   const connectWebSocket = jest.fn();
-  const connecting = connectTunnel({ ...SETTINGS, ...overrides, connectWebSocket });
-  await expect(connecting).rejects.toMatchObject({ code: 'tunnelSettingsInvalid' });
+  const connectPromise = connectTunnel({ ...SETTINGS, ...overrides, connectWebSocket });
+  await expect(connectPromise).rejects.toMatchObject({ code: 'tunnelSettingsInvalid' });
   expect(connectWebSocket).not.toHaveBeenCalled();
 });
 

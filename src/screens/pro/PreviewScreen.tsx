@@ -26,7 +26,8 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>) {
     Promise.all([ports.refetch(), devices.refetch()]),
   );
   const error = useOfflineError() ?? ports.error ?? devices.error;
-  const openPort = (port: number) => navigation.navigate('Browser', { hostId, port, path: '/' });
+  const openPort = (port: number) =>
+    navigation.navigate('PortPreview', { hostId, port, path: '/' });
 
   useLayoutEffect(() => {
     navigation.setOptions({

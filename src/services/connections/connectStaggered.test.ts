@@ -7,12 +7,12 @@ afterEach(() => jest.useRealTimers());
 async function startConnecting(elapsedMs: number) {
   const controller = new AbortController();
   const attempts = [];
-  const connecting = connectStaggered(
+  const connectPromise = connectStaggered(
     ({ signal }) => new Promise((resolve, reject) => attempts.push({ signal, resolve, reject })),
     { host: 'example.test', port: 22, timeoutMs: 10_000, signal: controller.signal },
   );
   await jest.advanceTimersByTimeAsync(elapsedMs);
-  return { controller, attempts, connecting };
+  return { controller, attempts, connectPromise };
 }
 
 it('opens one socket to a host that answers within the interval', async () => {
@@ -25,31 +25,31 @@ it('opens one socket to a host that answers within the interval', async () => {
 });
 
 it('resolves with a later socket that connects first, and cancels the earlier one', async () => {
-  const { attempts, connecting } = await startConnecting(ATTEMPT_INTERVAL_MS);
+  const { attempts, connectPromise } = await startConnecting(ATTEMPT_INTERVAL_MS);
   const stream = {};
 
   attempts[1].resolve(stream);
 
-  expect(await connecting).toBe(stream);
+  expect(await connectPromise).toBe(stream);
   expect(attempts[0].signal.aborted).toBe(true);
 });
 
 it('closes only the second of two sockets that connect at once', async () => {
-  const { attempts, connecting } = await startConnecting(ATTEMPT_INTERVAL_MS);
+  const { attempts, connectPromise } = await startConnecting(ATTEMPT_INTERVAL_MS);
   const streams = [{ close: jest.fn() }, { close: jest.fn() }];
 
   attempts.forEach(({ resolve }, index) => resolve(streams[index]));
-  await connecting;
+  await connectPromise;
 
   expect(streams.map(({ close }) => close.mock.calls.length)).toEqual([0, 1]);
 });
 
 it('rejects with the first failure, and starts no more attempts', async () => {
-  const { attempts, connecting } = await startConnecting(ATTEMPT_INTERVAL_MS);
+  const { attempts, connectPromise } = await startConnecting(ATTEMPT_INTERVAL_MS);
 
   attempts[0].reject(new AppError('connectTimeout', 'set by the test'));
 
-  await expect(connecting).rejects.toMatchObject({ code: 'connectTimeout' });
+  await expect(connectPromise).rejects.toMatchObject({ code: 'connectTimeout' });
   expect(jest.getTimerCount()).toBe(0);
 });
 

@@ -216,13 +216,13 @@ describe('network changes', () => {
     const { getConnection, adapters, script } = await startConnectionHarness({
       script: createStalledScript(),
     });
-    const connecting = getConnection();
+    const connectPromise = getConnection();
     await jest.advanceTimersByTimeAsync(1_000);
 
     script.handlers = {};
     adapters.network.setOnline(true);
 
-    await expect(connecting).resolves.toMatchObject({ route: 'direct' });
+    await expect(connectPromise).resolves.toMatchObject({ route: 'direct' });
   });
 
   it('does not restart an attempt whose prompt is open', async () => {

@@ -84,11 +84,11 @@ describe('tunnel fallback', () => {
   it("verifies the host's pin on the tunnel too", async () => {
     const script = { hostSecretKey: OTHER_SECRET_KEY };
     const { getConnection, waitForPrompt } = await startTunnelHarness('hostUnreachable', script);
-    const connecting = getConnection();
+    const connectPromise = getConnection();
 
     (await waitForPrompt('changedHostKey')).cancel();
 
-    await expect(connecting).rejects.toMatchObject({ code: 'hostKeyChanged' });
+    await expect(connectPromise).rejects.toMatchObject({ code: 'hostKeyChanged' });
   });
 
   it('reports a missing tunnel secret', async () => {

@@ -25,7 +25,7 @@ async function startLogin(script = requirePassword('secret'), savedPassword?: st
       credentialService.listCredentials().map(({ id }) => credentialService.readSecret(id)),
     );
   }
-  return { ...harness, readSavedSecrets, connecting: harness.getConnection() };
+  return { ...harness, readSavedSecrets, connectPromise: harness.getConnection() };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -39,9 +39,9 @@ describe('passwords', () => {
       requireChallenges([{ prompt: 'Password: ', expectedAnswer: 'secret' }, {}]),
     ],
   ])('answers %s with the saved password', async (_title, script) => {
-    const { connecting } = await startLogin(script, 'secret');
+    const { connectPromise } = await startLogin(script, 'secret');
 
-    await expect(connecting).resolves.toMatchObject({ route: 'direct' });
+    await expect(connectPromise).resolves.toMatchObject({ route: 'direct' });
   });
 
   it.each([
@@ -66,9 +66,9 @@ describe('passwords', () => {
   });
 
   it('reconnects with a password that was typed but not saved', async () => {
-    const { waitForPrompt, connecting, getConnection, peers } = await startLogin();
+    const { waitForPrompt, connectPromise, getConnection, peers } = await startLogin();
     (await waitForPrompt('password')).submit({ password: 'secret', shouldSave: false });
-    await connecting;
+    await connectPromise;
 
     peers[0]?.close();
     await jest.advanceTimersByTimeAsync(0);
@@ -77,11 +77,11 @@ describe('passwords', () => {
   });
 
   it('ends the attempt when the user cancels', async () => {
-    const { waitForPrompt, connecting } = await startLogin();
+    const { waitForPrompt, connectPromise } = await startLogin();
 
     (await waitForPrompt('password')).cancel();
 
-    await expect(connecting).rejects.toMatchObject({ code: 'cancelled' });
+    await expect(connectPromise).rejects.toMatchObject({ code: 'cancelled' });
   });
 });
 
@@ -112,23 +112,23 @@ describe('banners', () => {
   });
 
   it('withdraws the link when the server accepts the login', async () => {
-    const { waitForPrompt, connecting, peers, runtime } = await startLogin(
+    const { waitForPrompt, connectPromise, peers, runtime } = await startLogin(
       requireLinkVisit(LOGIN_URL),
     );
     await waitForPrompt('banner', BANNER_WAIT_MS);
 
     peers[0]?.sendMessage(MessageType.userAuthSuccess);
-    await connecting;
+    await connectPromise;
 
     expect(runtime.connectionStore.getState().prompts).toEqual([]);
   });
 
   it('ends the attempt when the user cancels', async () => {
-    const { waitForPrompt, connecting } = await startLogin(requireLinkVisit(LOGIN_URL));
+    const { waitForPrompt, connectPromise } = await startLogin(requireLinkVisit(LOGIN_URL));
 
     (await waitForPrompt('banner', BANNER_WAIT_MS)).cancel();
 
-    await expect(connecting).rejects.toMatchObject({ code: 'cancelled' });
+    await expect(connectPromise).rejects.toMatchObject({ code: 'cancelled' });
   });
 
   it('shows no prompt for a notice that the server does not wait on', async () => {

@@ -10,9 +10,9 @@ async function startWithEditedHost() {
   });
   const { runtime, host, getConnection, waitForPrompt } = harness;
   await runtime.hostService.saveHost({ host, password: 'secret' });
-  const connecting = getConnection();
+  const connectPromise = getConnection();
   (await waitForPrompt('unknownHostKey')).accept();
-  await connecting;
+  await connectPromise;
   await runtime.hostService.saveHost({ host: { ...host, hostname: 'other.invalid' } });
   return harness;
 }

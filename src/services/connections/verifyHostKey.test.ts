@@ -21,10 +21,10 @@ describe.each([
 ] as const)('$kind', ({ kind, isPinned, code }) => {
   it('pins the key that the user accepts', async () => {
     const { getConnection, waitForPrompt, runtime } = await startHarness(isPinned);
-    const connecting = getConnection();
+    const connectPromise = getConnection();
 
     (await waitForPrompt(kind)).accept();
-    await connecting;
+    await connectPromise;
 
     expect(runtime.knownHostRepository.getAll()).toMatchObject([
       { publicKeyLine: formatPublicKeyLine(presentedBlob) },
@@ -33,11 +33,11 @@ describe.each([
 
   it('sends no credential when the user cancels', async () => {
     const { getConnection, waitForPrompt, peers } = await startHarness(isPinned);
-    const connecting = getConnection();
+    const connectPromise = getConnection();
 
     (await waitForPrompt(kind)).cancel();
 
-    await expect(connecting).rejects.toMatchObject({ code });
+    await expect(connectPromise).rejects.toMatchObject({ code });
     expect(peers[0]?.listMessages(MessageType.userAuthRequest)).toEqual([]);
   });
 
@@ -65,20 +65,20 @@ it('shows both fingerprints of a changed key', async () => {
 it('still prompts for a caller that joined a background attempt', async () => {
   const { getConnection, waitForPrompt } = await startHarness(false);
   getConnection({ canPrompt: false });
-  const connecting = getConnection();
+  const connectPromise = getConnection();
 
   (await waitForPrompt('unknownHostKey')).accept();
 
-  await expect(connecting).resolves.toMatchObject({ route: 'direct' });
+  await expect(connectPromise).resolves.toMatchObject({ route: 'direct' });
 });
 
 it('withdraws the prompt when the server closes the connection', async () => {
   const { getConnection, waitForPrompt, runtime, peers } = await startHarness(false);
-  const connecting = getConnection();
+  const connectPromise = getConnection();
   await waitForPrompt('unknownHostKey');
 
   peers[0]?.close();
 
-  await expect(connecting).rejects.toMatchObject({ code: 'connectionLost' });
+  await expect(connectPromise).rejects.toMatchObject({ code: 'connectionLost' });
   expect(runtime.connectionStore.getState().prompts).toEqual([]);
 });

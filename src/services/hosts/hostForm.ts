@@ -7,9 +7,9 @@ import {
   DEFAULT_SSH_PORT,
   hostSchema,
   INHERITED_FONT_NAME,
-  portSchema,
 } from '../../types/host.types';
 import type { HostDraft } from '../connections/connection.types';
+import { parsePort, parsePortRange } from './parsePort';
 
 const MAX_FIELD_LENGTH = 255;
 /** A DNS name, an IPv4 address, or an IPv6 address with an optional zone. */
@@ -51,17 +51,6 @@ const hostFormFieldsSchema = hostSchema
 
 /** An empty string stands for an absent value. An empty secret keeps the saved one. */
 export type HostFormValues = z.infer<typeof hostFormFieldsSchema>;
-
-export function parsePort(text: string): number | undefined {
-  return /^\d+$/.test(text) ? portSchema.safeParse(Number(text)).data : undefined;
-}
-
-function parsePortRange(text: string): Host['moshPortRange'] {
-  const ports = text.split(/[-–:]/).map((part) => parsePort(part.trim()));
-  const [firstPort, lastPort] = [ports[0], ports.at(-1)];
-  const isValid = ports.length <= 2 && firstPort && lastPort && firstPort <= lastPort;
-  return isValid ? { firstPort, lastPort } : undefined;
-}
 
 export function createHostFormSchema(t: TFunction<'hosts'>) {
   return hostFormFieldsSchema.superRefine((values, context) => {

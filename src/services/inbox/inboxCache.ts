@@ -30,7 +30,7 @@ export interface InboxCache {
   /** Resets the cursor if an item was quarantined, since the relay may still have it. */
   rewindAfterQuarantine: () => Promise<void>;
   removeQuarantined: () => Promise<void>;
-  /** Removes the item, and makes the next poll start over. */
+  /** Removes the item, and resets the cursor so that the next poll fetches it again. */
   discardItem: (itemId: string) => Promise<void>;
   /** Removes what exceeds the cache's limits, and what removed pairings have left behind. */
   pruneItems: () => Promise<void>;

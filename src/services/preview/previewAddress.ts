@@ -1,4 +1,4 @@
-import { parsePort } from '../hosts/hostForm';
+import { parsePort } from '../hosts/parsePort';
 
 const LOOPBACK_HOST = String.raw`(?:localhost|127\.0\.0\.1|0\.0\.0\.0|\[?::1\]?)`;
 const LOOPBACK_HOSTNAME = new RegExp(`^${LOOPBACK_HOST}$`, 'i');

@@ -26,7 +26,7 @@ function getRemoteHost(hostId) {
   return {
     async runCommand(_command, { stdin }) {
       computer.attemptCount += 1;
-      await computer.connecting;
+      await computer.connectPromise;
       if (computer.errorCode) {
         throw new AppError(computer.errorCode, 'test');
       }
@@ -188,7 +188,7 @@ it('erases the key from the computer before its host is deleted', async () => {
 
 it('deletes a host whose computer does not respond', async () => {
   const { phone, computer } = await startEnabledPhone();
-  computer.connecting = new Promise(noop);
+  computer.connectPromise = new Promise(noop);
 
   const deletion = phone.hostService.deleteHost(computer.hostId);
   await jest.advanceTimersByTimeAsync(ERASE_TIMEOUT_MS);

@@ -10,15 +10,15 @@ export function startScriptedHandshake(script?: SshScript, overrides?: Partial<S
   let onClose!: (error: AppError) => void;
   const ended = new Promise<AppError>((resolve) => (onClose = resolve));
   const target = { host: 'scripted.invalid', port: 22, username: 'dev' };
-  const connecting = connectToSshServer(target, { stream: peer.stream, onClose, ...overrides });
-  connecting.catch(onClose);
-  return { peer, connecting, ended };
+  const connectPromise = connectToSshServer(target, { stream: peer.stream, onClose, ...overrides });
+  connectPromise.catch(onClose);
+  return { peer, connectPromise, ended };
 }
 
 export async function connectToScriptedPeer(
   script?: SshScript,
   overrides?: Partial<SshConnectOptions>,
 ) {
-  const { peer, connecting, ended } = startScriptedHandshake(script, overrides);
-  return { peer, connection: await connecting, ended };
+  const { peer, connectPromise, ended } = startScriptedHandshake(script, overrides);
+  return { peer, connection: await connectPromise, ended };
 }

@@ -40,9 +40,9 @@ export async function startConnectionHarness(options: HarnessOptions = {}) {
 
   /** The result may be awaited later: its rejection counts as handled. */
   function getConnection(connectOptions?: Parameters<typeof connectionService.getConnection>[1]) {
-    const connecting = connectionService.getConnection(host.id, connectOptions);
-    connecting.catch(noop);
-    return connecting;
+    const connectPromise = connectionService.getConnection(host.id, connectOptions);
+    connectPromise.catch(noop);
+    return connectPromise;
   }
 
   return {

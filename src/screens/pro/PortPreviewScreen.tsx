@@ -6,7 +6,7 @@ import { PortBrowser } from '../../components/preview/PortBrowser';
 import { useHost } from '../../hooks/useHostStore';
 import type { ScreenProps } from '../../types/navigation.types';
 
-export function BrowserScreen({ navigation, route }: ScreenProps<'Browser'>) {
+export function PortPreviewScreen({ navigation, route }: ScreenProps<'PortPreview'>) {
   const { hostId, ...address } = route.params;
   const title = useHost(hostId)?.name;
 
