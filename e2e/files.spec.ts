@@ -65,3 +65,14 @@ test('opens a file from the tree', async ({ page, terminal }) => {
 
   await expect(page.getByText('A sliding window for each client address.')).toBeVisible();
 });
+
+test('keeps a directory expanded across a change of tabs', async ({ page, terminal }) => {
+  await terminal.chooseMenuItem('Changes');
+  await page.getByRole('radio', { name: 'Files' }).tap();
+  await getButton(page, 'src').tap();
+
+  await page.getByRole('radio', { name: 'Changes' }).tap();
+  await page.getByRole('radio', { name: 'Files' }).tap();
+
+  await expect(getButton(page, 'routes')).toBeVisible();
+});

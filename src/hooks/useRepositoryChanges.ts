@@ -7,6 +7,7 @@ import type { SessionTarget } from '../types/session.types';
 import { abbreviatePath } from '../utils/abbreviatePath';
 import { useAction } from './useAction';
 import { useAppRuntime } from './useAppRuntime';
+import { useOfflineError } from './useOfflineError';
 import { getFilesQueryKey, useRemoteLocation } from './useRemoteFiles';
 import { useListedDirectory } from './useSessionListingStore';
 
@@ -26,6 +27,7 @@ export function useRepositoryChanges(target: SessionTarget) {
   const { runCommand } = useAppRuntime().connectionService.getRemoteHost(target.hostId);
   const queryClient = useQueryClient();
   const filesQueryKey = getFilesQueryKey(target.hostId);
+  const offlineError = useOfflineError();
   const listedDirectory = useListedDirectory(target);
   const { data: location, error: locationError } = useRemoteLocation(target);
   // git starts in the last known directory; its result is hidden until `location` confirms that.
@@ -39,8 +41,8 @@ export function useRepositoryChanges(target: SessionTarget) {
   const refresh = useAction(() => queryClient.invalidateQueries({ queryKey: filesQueryKey }));
 
   if (!location) {
-    return { error: locationError, refresh };
+    return { directory, error: offlineError ?? locationError, refresh };
   }
   const changes = error && data?.isPartial ? undefined : data;
-  return { location, changes, error: locationError ?? error, refresh };
+  return { directory, location, changes, error: offlineError ?? locationError ?? error, refresh };
 }

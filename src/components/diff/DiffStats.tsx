@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DiffFile } from '../../services/diff/diff.types';
-import { spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+
+const COUNT_PROPS = {
+  isMono: true,
+  variant: 'footnote',
+  maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+} as const;
 
 type DiffStatsProps = Pick<DiffFile, 'addedCount' | 'removedCount'>;
 
@@ -17,12 +23,12 @@ export function DiffStats({ addedCount, removedCount }: DiffStatsProps) {
       style={styles.stats}
     >
       {addedCount > 0 && (
-        <AppText isMono variant="footnote" color="success">
+        <AppText {...COUNT_PROPS} color="success">
           +{addedCount}
         </AppText>
       )}
       {removedCount > 0 && (
-        <AppText isMono variant="footnote" color="danger">
+        <AppText {...COUNT_PROPS} color="danger">
           -{removedCount}
         </AppText>
       )}

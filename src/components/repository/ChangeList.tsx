@@ -18,13 +18,23 @@ import { ChangeSummary } from './ChangeSummary';
 interface ChangeListProps {
   target: SessionTarget;
   changes: RepositoryChanges;
+  /** Absent until the user expands or collapses a file. */
+  expandedKeys?: string[];
+  onExpandedKeysChange: (keys: string[]) => void;
   refresh: Action<[]>;
 }
 
-export function ChangeList({ target, changes, refresh }: ChangeListProps) {
+export function ChangeList({
+  target,
+  changes,
+  expandedKeys: chosenKeys,
+  onExpandedKeysChange,
+  refresh,
+}: ChangeListProps) {
   const { t } = useTranslation('files');
   const navigation = useAppNavigation();
-  const [expandedKeys, setExpandedKeys] = useState(() => getDefaultExpandedKeys(changes));
+  const [defaultKeys] = useState(() => getDefaultExpandedKeys(changes));
+  const expandedKeys = chosenKeys ?? defaultKeys;
   const rows = useMemo(() => buildChangeRows(changes, expandedKeys), [changes, expandedKeys]);
 
   function quoteFiles(files: DiffFile[]): void {
@@ -52,7 +62,7 @@ export function ChangeList({ target, changes, refresh }: ChangeListProps) {
         renderItem={({ item: row }) => (
           <ChangeRowView
             row={row}
-            onToggle={() => setExpandedKeys((keys) => xor(keys, [row.key]))}
+            onToggle={() => onExpandedKeysChange(xor(expandedKeys, [row.key]))}
             onOpenFile={openFile}
             canQuote={!changes.isPartial}
             onQuote={quoteFiles}

@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -11,19 +12,26 @@ import { TreeRowView } from './TreeRowView';
 
 interface FileTreeProps {
   hostId: string;
-  /** Read once: give the tree a new key for another directory. */
   directory: string;
+  expandedPaths: string[];
+  onExpandedPathsChange: (paths: string[]) => void;
   refresh: Action<[]>;
 }
 
-export function FileTree({ hostId, directory, refresh }: FileTreeProps) {
+export function FileTree({
+  hostId,
+  directory,
+  expandedPaths,
+  onExpandedPathsChange,
+  refresh,
+}: FileTreeProps) {
   const { t } = useTranslation('files');
   const navigation = useAppNavigation();
-  const { rootListing, rows, toggleDirectory } = useFileTree(hostId, directory);
+  const { rootListing, rows } = useFileTree(hostId, directory, expandedPaths);
 
   function openEntry({ kind, path }: DirectoryEntry): void {
     if (kind === 'directory') {
-      toggleDirectory(path);
+      onExpandedPathsChange(xor(expandedPaths, [path]));
     } else {
       navigation.navigate('FileViewer', { hostId, path });
     }

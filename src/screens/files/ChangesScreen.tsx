@@ -14,18 +14,19 @@ import { useRepositoryChanges } from '../../hooks/useRepositoryChanges';
 import { listChangedFiles } from '../../services/repository/readChanges';
 import { spacing } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/navigation.types';
-import { abbreviatePath } from '../../utils/abbreviatePath';
 
 export function ChangesScreen({ navigation, route }: ScreenProps<'Changes'>) {
   const { target } = route.params;
   const { t } = useTranslation('files');
   const { paddingHorizontal } = useContentStyle();
   const [tab, setTab] = useState<'changes' | 'files'>('changes');
-  const { location, changes, error, refresh } = useRepositoryChanges(target);
+  // Only one tab is mounted, so the screen keeps what is expanded in each.
+  const [expandedFileKeys, setExpandedFileKeys] = useState<string[]>();
+  const [expandedPaths, setExpandedPaths] = useState<string[]>([]);
+  const { directory: path = '…', location, changes, error, refresh } = useRepositoryChanges(target);
   const total = changes ? listChangedFiles(changes).length : 0;
   const hasTotal = total > 0 && !changes?.isPartial;
   const title = t(tab === 'changes' ? 'changes.title' : 'changes.filesTab');
-  const path = location ? abbreviatePath(location.directory, location.homeDirectory) : '…';
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -44,9 +45,14 @@ export function ChangesScreen({ navigation, route }: ScreenProps<'Changes'>) {
 
   function renderTab() {
     if (tab === 'files' && location) {
-      const { directory } = location;
       return (
-        <FileTree key={directory} hostId={target.hostId} directory={directory} refresh={refresh} />
+        <FileTree
+          hostId={target.hostId}
+          directory={location.directory}
+          expandedPaths={expandedPaths}
+          onExpandedPathsChange={setExpandedPaths}
+          refresh={refresh}
+        />
       );
     }
     if (changes === undefined || (changes?.isPartial && total === 0)) {
@@ -55,7 +61,15 @@ export function ChangesScreen({ navigation, route }: ScreenProps<'Changes'>) {
     if (changes === null || total === 0) {
       return <NoChanges branch={changes?.branch} onBrowseFiles={() => setTab('files')} />;
     }
-    return <ChangeList target={target} changes={changes} refresh={refresh} />;
+    return (
+      <ChangeList
+        target={target}
+        changes={changes}
+        expandedKeys={expandedFileKeys}
+        onExpandedKeysChange={setExpandedFileKeys}
+        refresh={refresh}
+      />
+    );
   }
 
   return (
