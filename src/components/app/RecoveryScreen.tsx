@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { Button } from '../ui/Button';
@@ -22,15 +24,21 @@ export function RecoveryScreen({ error, onRecover }: RecoveryScreenProps) {
   }, [error, telemetryService, errorReporter]);
 
   return (
-    <Screen footer={<Button label={t('recovery.action')} onPress={onRecover} />}>
-      <EmptyState
-        icon="life-buoy"
-        tone="warning"
-        title={t('recovery.title')}
-        message={t('recovery.message')}
-      >
-        <ErrorDetails error={error} isCentered />
-      </EmptyState>
-    </Screen>
+    <SafeAreaView edges={['top']} style={styles.screen}>
+      <Screen footer={<Button label={t('recovery.action')} onPress={onRecover} />}>
+        <EmptyState
+          icon="life-buoy"
+          tone="warning"
+          title={t('recovery.title')}
+          message={t('recovery.message')}
+        >
+          <ErrorDetails error={error} isCentered />
+        </EmptyState>
+      </Screen>
+    </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

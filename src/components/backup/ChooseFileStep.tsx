@@ -30,13 +30,13 @@ export function ChooseFileStep({ onChosen }: ChooseFileStepProps) {
         />
       }
     >
+      {filePick.error && <ErrorNotice error={filePick.error} />}
       <EmptyState
         icon="archive"
         tone="cyan"
         title={t('restore.open')}
         message={t('restore.chooseMessage')}
       />
-      {filePick.error && <ErrorNotice error={filePick.error} />}
     </Screen>
   );
 }

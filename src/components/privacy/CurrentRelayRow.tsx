@@ -12,14 +12,15 @@ interface CurrentRelayRowProps {
 }
 
 export function CurrentRelayRow({ relayUrl }: CurrentRelayRowProps) {
-  const { t } = useTranslation('privacy');
+  const { t } = useTranslation(['privacy', 'errors']);
   const { relayService } = useAppRuntime();
+  const isOnline = useIsOnline();
   const { status } = useQuery({
-    queryKey: ['relayHealth', relayUrl, useIsOnline()],
+    queryKey: ['relayHealth', relayUrl, isOnline],
     queryFn: relayService.fetchHealth,
     refetchInterval: HEALTH_CHECK_INTERVAL_MS,
   });
-  const tone = STATUS_TONES[status];
+  const tone = isOnline ? STATUS_TONES[status] : 'warning';
 
   return (
     <ListRow
@@ -28,7 +29,7 @@ export function CurrentRelayRow({ relayUrl }: CurrentRelayRowProps) {
       isLoading={status === 'pending'}
       title={relayUrl}
       titleProps={{ isMono: true }}
-      subtitle={t(`relay.health.${status}`)}
+      subtitle={isOnline ? t(`relay.health.${status}`) : t('errors:noNetwork.title')}
       subtitleProps={{ color: tone }}
     />
   );

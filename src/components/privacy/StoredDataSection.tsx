@@ -18,6 +18,10 @@ interface StoredDeviceRowsProps {
   device: StoredDevice;
 }
 
+interface RecordCountProps {
+  count: number;
+}
+
 export function StoredDataSection() {
   const { t } = useTranslation(['privacy', 'common']);
   const { data: device, error, isPending, refetch } = useStoredDevice();
@@ -74,7 +78,7 @@ function StoredDeviceRows({ device }: StoredDeviceRowsProps) {
         icon="monitor"
         tone="violet"
         title={t('stored.pairings')}
-        value={String(device.pairings.length)}
+        trailing={<RecordCount count={device.pairings.length} />}
         hasChevron
         onPress={() => navigation.navigate('StoredRecords', { group: 'pairings' })}
       />
@@ -83,10 +87,19 @@ function StoredDeviceRows({ device }: StoredDeviceRowsProps) {
         tone="warning"
         title={t('stored.items')}
         subtitle={t('stored.itemsHint')}
-        value={String(device.items.length)}
+        trailing={<RecordCount count={device.items.length} />}
         hasChevron
         onPress={() => navigation.navigate('StoredRecords', { group: 'items' })}
       />
     </ListGroup>
+  );
+}
+
+function RecordCount({ count }: RecordCountProps) {
+  const { i18n } = useTranslation();
+  return (
+    <AppText variant="footnote" color="textSecondary">
+      {count.toLocaleString(i18n.language)}
+    </AppText>
   );
 }
