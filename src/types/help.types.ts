@@ -7,7 +7,10 @@ export type GuideId = keyof HelpTexts['guides'];
 export interface GuideStep {
   /** Selects the step's title and text in the `help` namespace. */
   id: keyof HelpTexts['steps'];
-  /** Copyable commands. `platform` is a product name, and is not translated. */
+  /**
+   * One command each, so that a wrapped line cannot be mistaken for another command. `platform` is an
+   * untranslated product name, which also covers the commands that follow without one.
+   */
   commands?: readonly { platform?: string; text: string }[];
 }
 

@@ -40,8 +40,10 @@ export const GUIDE_STEPS: Record<GuideId, readonly GuideStep[]> = {
       commands: [
         {
           platform: 'WSL',
-          text: 'sudo apt update\nsudo apt install openssh-server\nsudo service ssh start',
+          text: 'sudo apt update',
         },
+        { text: 'sudo apt install openssh-server' },
+        { text: 'sudo service ssh start' },
       ],
     },
     {
@@ -76,7 +78,10 @@ export const GUIDE_STEPS: Record<GuideId, readonly GuideStep[]> = {
   ],
   mosh: [
     { id: 'installMosh', commands: getInstallCommands('mosh') },
-    { id: 'openMoshPorts', commands: [{ text: 'sudo ufw allow 60001:60999/udp' }] },
+    {
+      id: 'openMoshPorts',
+      commands: [{ platform: 'Ubuntu', text: 'sudo ufw allow 60001:60999/udp' }],
+    },
     { id: 'checkLocale', commands: [{ text: 'locale -a | grep -i utf' }] },
     { id: 'chooseMosh' },
   ],
@@ -84,14 +89,18 @@ export const GUIDE_STEPS: Record<GuideId, readonly GuideStep[]> = {
     {
       id: 'installEt',
       commands: [
-        { platform: 'macOS', text: 'brew install et\nsudo brew services start et' },
+        { platform: 'macOS', text: 'brew install et' },
+        { text: 'sudo brew services start et' },
         {
           platform: 'Ubuntu',
-          text: 'sudo add-apt-repository ppa:jgmath2000/et\nsudo apt update\nsudo apt install et\nsudo systemctl enable --now et',
+          text: 'sudo add-apt-repository ppa:jgmath2000/et',
         },
+        { text: 'sudo apt update' },
+        { text: 'sudo apt install et' },
+        { text: 'sudo systemctl enable --now et' },
       ],
     },
-    { id: 'openEtPort', commands: [{ text: 'sudo ufw allow 2022/tcp' }] },
+    { id: 'openEtPort', commands: [{ platform: 'Ubuntu', text: 'sudo ufw allow 2022/tcp' }] },
     { id: 'chooseEt' },
   ],
   multiplexers: [
@@ -112,8 +121,9 @@ export const GUIDE_STEPS: Record<GuideId, readonly GuideStep[]> = {
       commands: [
         {
           platform: 'Linux',
-          text: 'curl -fsSL https://tailscale.com/install.sh | sh\nsudo tailscale up',
+          text: 'curl -fsSL https://tailscale.com/install.sh | sh',
         },
+        { text: 'sudo tailscale up' },
       ],
     },
     { id: 'joinTailscale' },
@@ -130,7 +140,8 @@ export const GUIDE_STEPS: Record<GuideId, readonly GuideStep[]> = {
     {
       id: 'createTunnel',
       commands: [
-        { text: 'cloudflared tunnel login\ncloudflared tunnel create home' },
+        { text: 'cloudflared tunnel login' },
+        { text: 'cloudflared tunnel create home' },
         { text: 'cloudflared tunnel route dns home ssh.example.com' },
       ],
     },
