@@ -19,9 +19,14 @@ export type DemoEnvironment = ReturnType<typeof createEnvironment>;
 function createEnvironment(rootDirectory: string, hostName: string) {
   const programPaths = [process.execPath, ...['tmux', 'mosh-server', 'git'].map(findProgram)];
   const directories = compact(programPaths).map((programPath) => path.dirname(programPath));
-  const searchPath = uniq([...directories, ...SYSTEM_DIRECTORIES]).join(path.delimiter);
+  const homeDirectory = path.join(rootDirectory, 'home');
+  const searchPath = uniq([
+    path.join(homeDirectory, 'bin'),
+    ...directories,
+    ...SYSTEM_DIRECTORIES,
+  ]).join(path.delimiter);
   return {
-    HOME: path.join(rootDirectory, 'home'),
+    HOME: homeDirectory,
     USER: DEMO_USERNAME,
     LOGNAME: DEMO_USERNAME,
     SHELL: findProgram('bash') ?? '/bin/bash',

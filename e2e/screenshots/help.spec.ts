@@ -1,17 +1,29 @@
+import { kebabCase } from 'es-toolkit';
+import { GUIDE_STEPS } from '../../src/services/help/guideSteps';
+import type { GuideId } from '../../src/types/help.types';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/hostSteps';
+import { LARGE_TEXT } from '../support/presentation';
 import { getRow, openSettings } from '../support/settingsSteps';
 
-test('help and about', async ({ app, page, t, captureScreen, captureVariants }) => {
-  await app.openFresh();
+test.beforeEach(({ app }) => app.openFresh());
+
+test('about', async ({ page, t, captureScreen, captureVariants }) => {
   await openSettings(page, t, t('help:about.title'));
   await captureVariants('about');
-  await page.getByRole('button', { name: /MIT$/ }).first().tap();
-  await captureScreen('about-license');
-  await getButton(page, t('done')).tap();
-  await getButton(page, t('back')).tap();
-  await getRow(page, t('help:title')).tap();
+  await getRow(page, '@azurity/pure-nerd-font').tap();
+  await captureScreen('about-license', LARGE_TEXT);
+});
+
+test('guides', async ({ page, t, captureScreen, captureVariants }) => {
+  await openSettings(page, t, t('help:title'));
   await captureVariants('help');
-  await getRow(page, t('help:guides.macHost.title')).tap();
-  await captureVariants('guide');
+  let guideId: GuideId;
+  for (guideId in GUIDE_STEPS) {
+    await getRow(page, t(`help:guides.${guideId}.title`)).tap();
+    await (guideId === 'tailscale' ? captureVariants : captureScreen)(
+      `guide-${kebabCase(guideId)}`,
+    );
+    await getButton(page, t('back')).tap();
+  }
 });

@@ -53,6 +53,14 @@ async function launchApp(page: Page): Promise<void> {
   ]);
 }
 
+function waitForTransitions(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    const transitions = document.getAnimations().filter((item) => item instanceof CSSTransition);
+    await Promise.allSettled(transitions.map(({ finished }) => finished));
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1_000 }));
+  });
+}
+
 /** Operates the phone around the app. `defaultSettings` are stored with every install. */
 export async function createAppDriver(page: Page, defaultSettings: Partial<Settings>) {
   const devTools = await page.context().newCDPSession(page);
@@ -99,8 +107,10 @@ export async function createAppDriver(page: Page, defaultSettings: Partial<Setti
       runInPage(({ runtime }, value) => runtime.settingsService.updateSettings(value), changes),
     async setViewport(viewportName: Presentation['viewportName']) {
       const { insets, ...size } = VIEWPORTS[viewportName];
-      await page.setViewportSize(size);
+      // An open sheet reads the insets only on a resize, and a CSS transition reports them.
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      await waitForTransitions(page);
+      await page.setViewportSize(size);
     },
   };
 }

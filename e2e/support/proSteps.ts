@@ -29,11 +29,11 @@ export function getPreviewedPage(page: Page, t: Translate) {
 }
 
 export async function enableSmartNotices(page: Page, t: Translate, baseUrl: string) {
+  await page.getByRole('switch').tap();
   await getField(page, t('provider:address')).fill(baseUrl);
   await getField(page, t('provider:model')).fill('small-model');
   await getField(page, t('provider:key')).fill('sk-test');
   await getButton(page, t('save')).tap();
-  await page.getByRole('switch').tap();
 }
 
 export const test = terminalTest.extend<{

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-/** The elements that react-native-web renders for `Text` and `TextInput`. */
-const TEXT_SELECTOR = '[dir=auto], input, textarea';
+/** Each `Text` and `TextInput`, except the navigation bar's title, which a phone does not scale. */
+const TEXT_SELECTOR = '[dir=auto]:not([aria-level]), input, textarea';
 
 /** react-native-web fixes `fontScale` at 1, so this sets the state of each `useWindowDimensions`. */
 function setWindowFontScale(page: Page, fontScale: number): Promise<void> {
