@@ -14,9 +14,13 @@ interface SessionState extends SessionServiceState {
 }
 
 function hasVisibleChange(previous: OpenSession, current: OpenSession): boolean {
-  return current.state === 'live'
-    ? !isEqual(omit(previous, KEEPALIVE_FIELDS), omit(current, KEEPALIVE_FIELDS))
-    : previous !== current;
+  if (previous === current) {
+    return false;
+  }
+  return (
+    current.state !== 'live' ||
+    !isEqual(omit(previous, KEEPALIVE_FIELDS), omit(current, KEEPALIVE_FIELDS))
+  );
 }
 
 export function createSessionStore(sessionService: SessionService) {
