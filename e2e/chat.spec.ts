@@ -120,6 +120,23 @@ test.describe('without the host helper', () => {
     await expect(getField(page, 'Message')).toHaveValue('No, do not run that');
   });
 
+  test('an approval stays in view when the composer grows', async ({
+    app,
+    page,
+    t,
+    terminal,
+    backend,
+  }) => {
+    await app.setViewport('small');
+    await startDemoAgent(backend.hosts.studio);
+    await openChat({ page, t, terminal }, backend.hosts.studio, 'api');
+    await getButton(page, 'Approve').tap({ trial: true });
+
+    await getField(page, 'Message').fill('Line\n'.repeat(6));
+
+    await expect(getButton(page, 'Approve')).toBeInViewport();
+  });
+
   test('Approve answers the dialog in the pane', async ({ page, t, terminal, backend }) => {
     const agent = await startDemoAgent(backend.hosts.studio);
     await openChat({ page, t, terminal }, backend.hosts.studio, 'api');

@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { getButton, getField, getHostCard } from './support/hostSteps';
 import {
+  MULTIPLE_QUESTIONS_HOOK_FIELDS,
   openInbox,
   pairDemoHost,
   raiseRequest,
@@ -67,6 +68,20 @@ test('the chosen options answer a question', async ({ page, backend }) => {
 
   expect(await decision).toMatchObject({
     updatedInput: { answers: { 'Which targets?': 'Linux, Windows' } },
+  });
+});
+
+test('each of several questions gets its own typed answer', async ({ page, backend }) => {
+  const { decision } = raiseRequest(backend.hosts.studio, MULTIPLE_QUESTIONS_HOOK_FIELDS);
+
+  await getButton(page, 'Reply').tap();
+  await getField(page, 'Your reply').first().fill('MariaDB');
+  await getField(page, 'Your reply').last().fill('FreeBSD');
+  await getButton(page, 'Send answer').tap();
+
+  expect(await decision).toHaveProperty('updatedInput.answers', {
+    'Which database should the API use?': 'MariaDB',
+    'Which systems should CI test?': 'FreeBSD',
   });
 });
 

@@ -6,16 +6,39 @@ import type { DemoScenarioName } from '../../dev/demo/startDemoAgents';
 import { getDemoAgentScript } from '../../dev/demo/startDemoAgents';
 import type { DemoHost } from '../../dev/demo/startDemoHost';
 import { quoteShellWord } from '../../src/services/remoteCommand/commandLine';
-import { buildHookInput } from '../../test/builders/buildHookInput';
+import { buildHookInput, DATABASE_QUESTION } from '../../test/builders/buildHookInput';
 import { waitUntil } from '../../test/support/waitUntil';
 import type { AppDriver } from './createAppDriver';
 import type { Translate } from './fixtures';
+
+export const LONG_HOST_NAME = 'Continuous integration runner in the Frankfurt data centre 2';
+
+export const MULTIPLE_QUESTIONS_HOOK_FIELDS = {
+  tool_name: 'AskUserQuestion',
+  tool_input: {
+    questions: [
+      DATABASE_QUESTION,
+      {
+        question: 'Which systems should CI test?',
+        options: [{ label: 'Linux' }, { label: 'macOS' }],
+        multiSelect: true,
+      },
+    ],
+  },
+};
 
 /** Pairs `host` through the real services, without the screens. Resolves with the `pairingId`. */
 export function pairDemoHost(app: AppDriver, host: DemoHost): Promise<string> {
   return app.runInPage(
     async ({ runtime }, hostId) => (await runtime.pairingService.pairOverSsh(hostId)).pairingId,
     host.config.id,
+  );
+}
+
+export function renameHost(app: AppDriver, host: DemoHost, name: string) {
+  return app.runInPage(
+    ({ runtime }, { id, ...changes }) => runtime.hostRepository.updateRecord(id, changes),
+    { id: host.config.id, name },
   );
 }
 

@@ -21,6 +21,8 @@ export function useSendDraft(chat: Chat, target: SessionTarget) {
   async function deliverText(text: string): Promise<void> {
     if (isAnswer) {
       await inboxService.answerItem(question.id, { action: 'reply', text: text.trim() });
+    } else if (question) {
+      throw new AppError('composerNotFocused', `item ${question.id} has multiple open questions`);
     } else if (chat.pane) {
       await sendMessage(chat.runCommand, chat.pane, text);
     } else {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Chat } from '../../hooks/useChat';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { isRetryableSessionError } from '../../services/sessions/sessionErrors';
@@ -31,9 +31,9 @@ export function ChatContent({ chat, onOpenTerminal }: ChatContentProps) {
   return (
     <>
       {hasNotice && (
-        <View style={[styles.notice, { paddingHorizontal }]}>
+        <ScrollView style={styles.noticeArea} contentContainerStyle={{ paddingHorizontal }}>
           <ChatNotice chat={chat} />
-        </View>
+        </ScrollView>
       )}
       {rows.length > 0 ? (
         <ChatList rows={rows} onAnswered={chat.refresh.runAction} />
@@ -82,6 +82,6 @@ function ChatNotice({ chat: { error, items, refresh } }: ChatNoticeProps) {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingVertical: spacing.sm },
+  noticeArea: { flexGrow: 0, maxHeight: '45%', marginVertical: spacing.sm },
   placeholder: { flexGrow: 1 },
 });

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Chat } from '../../hooks/useChat';
 import { useColors } from '../../hooks/useColors';
@@ -35,7 +36,7 @@ export function ChatHeader({ chat, session, onOpenTerminal }: ChatHeaderProps) {
   useAnnouncement(state && t(`state.${state}`));
 
   return (
-    <View style={[styles.header, { borderColor }]}>
+    <SafeAreaView edges={['left', 'right']} style={[styles.header, { borderColor }]}>
       <View style={styles.bar}>
         <BackButton />
         <View style={styles.titles}>
@@ -55,15 +56,15 @@ export function ChatHeader({ chat, session, onOpenTerminal }: ChatHeaderProps) {
           onPress={onOpenTerminal}
         />
       </View>
-      {tabPanes.some(({ agent }) => agent) && (
+      {tabPanes.some((pane) => pane !== selectedPane) && (
         <AgentTabs panes={tabPanes} selectedPane={selectedPane} onSelect={chat.selectPane} />
       )}
-    </View>
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: 2, borderBottomWidth: 1 },
+  header: { paddingBottom: spacing.xs, borderBottomWidth: 1 },
   bar: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
   titles: { flex: 1 },
   status: { maxWidth: '40%', marginLeft: spacing.sm },

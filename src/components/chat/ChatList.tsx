@@ -16,6 +16,7 @@ import type { ChatRow } from './buildChatRows';
 import { isRequestRow } from './buildChatRows';
 import { ChatRowView } from './ChatRowView';
 import { OpenLinkContext } from './MarkdownSpans';
+import { useEndAnchor } from './useEndAnchor';
 
 /** Within this fraction of its height from the end, the list follows new rows. */
 const FOLLOW_THRESHOLD = 0.15;
@@ -60,6 +61,7 @@ export function ChatList({ rows, onAnswered }: ChatListProps) {
   const [isFollowing, setIsFollowing] = useState(true);
   const requestKeys = rows.filter(isRequestRow).map(({ key }) => key);
   const tapGuardStyle = useTapGuard(requestKeys.join());
+  const endAnchorProps = useEndAnchor(listRef, isFollowing, requestKeys.join());
   const { listKey, keepList } = useListKey(rows.length > requestKeys.length);
 
   /** The list starts at its end, which hides the top of a request that is taller than the list. */
@@ -87,7 +89,7 @@ export function ChatList({ rows, onAnswered }: ChatListProps) {
   }
 
   return (
-    <View onTouchStart={keepList} style={styles.fill}>
+    <View {...endAnchorProps} onTouchStart={keepList} style={styles.fill}>
       <OpenLinkContext value={link.onOpen}>
         <FlashList
           key={listKey}

@@ -52,7 +52,7 @@ export function ChatRowView({ row, isExpanded, onToggle, onAnswered }: ChatRowVi
       return (
         <View style={styles.working}>
           <Spinner />
-          <AppText variant="footnote" color="textSecondary">
+          <AppText variant="footnote" color="textSecondary" style={styles.workingText}>
             {t('agentIsWorking', { agent: row.agentName })}
           </AppText>
         </View>
@@ -64,4 +64,5 @@ export function ChatRowView({ row, isExpanded, onToggle, onAnswered }: ChatRowVi
 
 const styles = StyleSheet.create({
   working: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  workingText: { flex: 1 },
 });

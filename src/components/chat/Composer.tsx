@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Chat } from '../../hooks/useChat';
 import { useAppendToDraft, useChatDraft } from '../../hooks/useChatDraft';
@@ -36,6 +36,14 @@ export function Composer({ chat, target }: ComposerProps) {
   const messagePlaceholder = chat.agentName
     ? t('composer.placeholder', { agent: chat.agentName })
     : t('composer.label');
+  const notice = dictation.error ? (
+    <DictationNotice
+      error={dictation.error}
+      onOpenSettings={() => navigation.navigate('Dictation')}
+    />
+  ) : (
+    send.error && <ErrorNotice error={send.error} />
+  );
 
   function handleChangeText(text: string): void {
     draft.setText(text);
@@ -45,13 +53,10 @@ export function Composer({ chat, target }: ComposerProps) {
 
   return (
     <View style={[styles.composer, { borderColor, paddingHorizontal }]}>
-      {dictation.error ? (
-        <DictationNotice
-          error={dictation.error}
-          onOpenSettings={() => navigation.navigate('Dictation')}
-        />
-      ) : (
-        send.error && <ErrorNotice error={send.error} />
+      {notice && (
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.noticeArea}>
+          {notice}
+        </ScrollView>
       )}
       {dictation.status === 'idle' ? (
         <View style={styles.row}>
@@ -87,7 +92,8 @@ export function Composer({ chat, target }: ComposerProps) {
 }
 
 const styles = StyleSheet.create({
-  composer: { gap: spacing.sm, paddingVertical: spacing.sm, borderTopWidth: 1 },
+  composer: { flexShrink: 1, gap: spacing.sm, paddingVertical: spacing.sm, borderTopWidth: 1 },
+  noticeArea: { flexGrow: 0, marginHorizontal: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   attach: { marginLeft: -spacing.sm },
 });

@@ -10,11 +10,11 @@ import type { ChatPane } from '../../services/chat/chatPanes';
 import { spacing } from '../../theme/tokens';
 import type { PaneDialog } from '../../types/chat.types';
 import { QuestionForm } from '../inbox/QuestionForm';
+import { WaitingLabel } from '../inbox/WaitingLabel';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { CodeBox } from '../ui/CodeBox';
-import { Icon } from '../ui/Icon';
 import { RevealedText } from '../ui/RevealedText';
 
 interface DialogCardProps {
@@ -52,12 +52,7 @@ export function DialogCard({ pane, dialog, onAnswered }: DialogCardProps) {
 
   return (
     <Card borderTone="warning">
-      <View style={styles.row}>
-        <Icon name="help-circle" size={16} color="warning" />
-        <AppText variant="footnote" weight="semibold" color="warning">
-          {t(isApproval ? 'dialog.approval' : 'inbox:waitingForAnswer')}
-        </AppText>
-      </View>
+      <WaitingLabel text={t(isApproval ? 'dialog.approval' : 'inbox:waitingForAnswer')} />
       <CodeBox>
         <AppText isMono selectable variant="footnote">
           <RevealedText text={dialog.text} />

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import type { TextSpan } from '../../services/chat/parseMarkdown';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -6,19 +7,27 @@ import { ListGroup } from '../ui/ListGroup';
 import { MarkdownSpans } from './MarkdownSpans';
 
 const MIN_COLUMN_WIDTH = 112;
+const LARGE_TEXT_MIN_COLUMN_WIDTH = 160;
 
 interface MarkdownTableProps {
   rows: TextSpan[][][];
 }
 
 export function MarkdownTable({ rows }: MarkdownTableProps) {
+  const width = useIsLargeText() ? LARGE_TEXT_MIN_COLUMN_WIDTH : MIN_COLUMN_WIDTH;
+
   return (
     <ScrollView horizontal contentContainerStyle={styles.table}>
       <ListGroup>
         {rows.map((cells, rowIndex) => (
           <View key={rowIndex} style={styles.row}>
             {cells.map((spans, columnIndex) => (
-              <AppText key={columnIndex} selectable variant="footnote" style={styles.cell}>
+              <AppText
+                key={columnIndex}
+                selectable
+                variant="footnote"
+                style={[styles.cell, { width }]}
+              >
                 <MarkdownSpans spans={spans} />
               </AppText>
             ))}
@@ -34,7 +43,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   cell: {
     flexGrow: 1,
-    width: MIN_COLUMN_WIDTH,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },

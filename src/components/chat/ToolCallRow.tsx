@@ -4,7 +4,7 @@ import { useColors } from '../../hooks/useColors';
 import { toDiffLines } from '../../services/diff/codeLines';
 import { getLanguage } from '../../services/diff/highlightSyntax';
 import type { ColorName } from '../../theme/tokens';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import type { ToolCall } from '../../types/chat.types';
 import { CodeLineRow } from '../diff/CodeLineRow';
 import { DiffStats } from '../diff/DiffStats';
@@ -68,7 +68,7 @@ export function ToolCallRow({ toolCall, isExpanded, onToggle }: ToolCallRowProps
 function ToolSummary({ toolCall: { status, lineChanges, lineCount, testResult } }: ToolCallProps) {
   const { t } = useTranslation('chat');
   const renderLabel = (label: string, color: ColorName) => (
-    <AppText isMono variant="caption" color={color}>
+    <AppText isMono variant="caption" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
       {label}
     </AppText>
   );

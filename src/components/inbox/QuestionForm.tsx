@@ -14,10 +14,10 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DiscardChangesGuard } from '../ui/DiscardChangesGuard';
-import { Icon } from '../ui/Icon';
 import { RevealedText } from '../ui/RevealedText';
 import { TextField } from '../ui/TextField';
 import { QuestionOption } from './QuestionOption';
+import { WaitingLabel } from './WaitingLabel';
 
 interface QuestionFormProps {
   questions: Question[];
@@ -49,21 +49,18 @@ export function QuestionForm({
 
   return (
     <Card borderTone="warning">
-      <View style={styles.status}>
-        <Icon name="help-circle" size={16} color="warning" />
-        <AppText variant="footnote" weight="semibold" color="warning">
-          {t('waitingForAnswer')}
-        </AppText>
+      <WaitingLabel text={t('waitingForAnswer')} />
+      <View style={styles.fields}>
+        {questions.map((question, index) => (
+          <QuestionField
+            key={index}
+            question={question}
+            input={getInput(index)}
+            allowsTypedAnswer={allowsTypedAnswers}
+            onChange={(input) => setInputsByIndex({ ...inputsByIndex, [index]: input })}
+          />
+        ))}
       </View>
-      {questions.map((question, index) => (
-        <QuestionField
-          key={index}
-          question={question}
-          input={getInput(index)}
-          allowsTypedAnswer={allowsTypedAnswers}
-          onChange={(input) => setInputsByIndex({ ...inputsByIndex, [index]: input })}
-        />
-      ))}
       <Button
         label={t('actions.sendAnswer')}
         isDisabled={selections.some((selection) => selection.length === 0)}
@@ -108,6 +105,7 @@ function QuestionField({ question, input, allowsTypedAnswer, onChange }: Questio
           value={input.typedText}
           onChangeText={(typedText) => onChange(setTypedText(question, input, typedText))}
           multiline={!hasOptions}
+          style={hasOptions && styles.alignedWithOptions}
           autoCorrect
           autoCapitalize="sentences"
         />
@@ -117,6 +115,7 @@ function QuestionField({ question, input, allowsTypedAnswer, onChange }: Questio
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  fields: { gap: spacing.xl },
   field: { gap: spacing.sm },
+  alignedWithOptions: { paddingLeft: 18 },
 });

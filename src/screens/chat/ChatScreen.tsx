@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
-import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChatContent } from '../../components/chat/ChatContent';
 import { ChatHeader } from '../../components/chat/ChatHeader';
 import { Composer } from '../../components/chat/Composer';
@@ -54,9 +54,7 @@ function ChatView({ target, itemId }: ChatViewProps) {
   return (
     <>
       {!(isShort && isKeyboardVisible) && (
-        <SafeAreaView edges={['left', 'right']}>
-          <ChatHeader chat={chat} session={session} onOpenTerminal={() => openSession(session)} />
-        </SafeAreaView>
+        <ChatHeader chat={chat} session={session} onOpenTerminal={() => openSession(session)} />
       )}
       <ChatContent chat={chat} onOpenTerminal={() => openSession(session)} />
       <Composer chat={chat} target={target} />
