@@ -1,13 +1,18 @@
+import { noop } from 'es-toolkit';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getHostCard } from '../support/hostSteps';
 import {
+  LONG_HOST_NAME,
+  MULTIPLE_QUESTIONS_HOOK_FIELDS,
   openInbox,
   pairDemoHost,
   raiseRequest,
+  renameHost,
   requestScriptApproval,
   startDemoAgent,
   waitForItems,
 } from '../support/inboxSteps';
+import { LARGE_TEXT } from '../support/presentation';
 
 const EDIT_INPUT = {
   file_path: 'src/limit.ts',
@@ -15,6 +20,8 @@ const EDIT_INPUT = {
   new_string:
     "    if (hits.length > limit.max) {\n      res.set('Retry-After', '60');\n      res.sendStatus(429);",
 };
+const FINAL_MESSAGE =
+  'The limiter is in place.\n\n- `POST /login` allows **5 attempts** a minute\n- All 14 tests pass';
 const LONG_COMMAND = [
   'git fetch origin &&',
   'git checkout -B release origin/main &&',
@@ -27,6 +34,7 @@ test.describe('with open sessions', () => {
   test.use({ shouldOpenSessions: true });
 
   test('waiting requests', async ({ app, page, t, backend, captureScreen, captureVariants }) => {
+    test.slow();
     const { studio, buildBox } = backend.hosts;
     await app.openDemo();
     await pairDemoHost(app, studio);
@@ -50,11 +58,11 @@ test.describe('with open sessions', () => {
     await captureVariants('inbox');
     await getButton(page, t('inbox:actions.choose')).tap();
     await page.getByRole('radio', { name: 'Apply them' }).tap();
-    await captureScreen('request-question');
+    await captureVariants('request-question');
     await getButton(page, t('inbox:actions.sendAnswer')).tap();
     await getButton(page, t('back')).tap();
     await page.getByRole('radio', { name: t('inbox:tabs.history') }).tap();
-    await captureScreen('inbox-history');
+    await captureVariants('inbox-history');
     await getButton(page, t('pairing:computers.title')).tap();
     await captureVariants('paired-computers');
   });
@@ -76,21 +84,32 @@ test('a session that needs an answer', async ({ app, page, t, backend, captureSc
 test('an edit', async ({ app, page, t, backend, captureScreen, captureVariants }) => {
   await app.openDemo();
   await openInbox(page, t);
-  await captureScreen('inbox-unpaired');
+  await captureScreen('inbox-unpaired', LARGE_TEXT);
   await pairDemoHost(app, backend.hosts.studio);
   await expect(page.getByText(t('inbox:empty.waitingTitle'))).toBeVisible();
   await captureScreen('inbox-empty');
+  await page.getByRole('radio', { name: t('inbox:tabs.history') }).tap();
+  await captureScreen('inbox-history-empty');
+  await page.getByRole('radio', { name: t('inbox:tabs.waiting') }).tap();
   raiseRequest(backend.hosts.studio, { tool_name: 'Edit', tool_input: EDIT_INPUT });
   await getButton(page, t('inbox:actions.review')).tap();
   await captureVariants('request-edit');
   await app.setOnline(false);
   await getButton(page, t('inbox:actions.approve')).tap();
-  await captureScreen('request-offline');
+  await captureScreen('request-offline', LARGE_TEXT);
   await getButton(page, t('back')).tap();
   await captureScreen('inbox-offline');
 });
 
-test('long and truncated requests', async ({ app, page, t, backend, relay, captureScreen }) => {
+test('long and truncated requests', async ({
+  app,
+  page,
+  t,
+  backend,
+  relay,
+  captureScreen,
+  captureVariants,
+}) => {
   const { studio } = backend.hosts;
   await app.openDemo();
   await pairDemoHost(app, studio);
@@ -105,7 +124,7 @@ test('long and truncated requests', async ({ app, page, t, backend, relay, captu
   await captureScreen('request-command');
   await getButton(page, t('inbox:actions.reply')).tap();
   await getField(page, t('inbox:reply.fieldLabel')).fill('Leave out --delete');
-  await captureScreen('request-reply');
+  await captureVariants('request-reply');
   await getButton(page, t('inbox:reply.denyAndSend')).tap();
   await approval;
   await captureScreen('request-confirmed');
@@ -115,4 +134,74 @@ test('long and truncated requests', async ({ app, page, t, backend, relay, captu
   await captureScreen('inbox-relay-unreachable');
   await getButton(page, t('inbox:actions.review')).tap();
   await captureScreen('request-truncated');
+});
+
+test('several questions', async ({ app, page, t, backend, captureScreen }) => {
+  await app.openDemo();
+  await pairDemoHost(app, backend.hosts.studio);
+  const { decision } = raiseRequest(backend.hosts.studio, MULTIPLE_QUESTIONS_HOOK_FIELDS);
+  await openInbox(page, t);
+  await getButton(page, t('inbox:actions.choose')).tap();
+  await getField(page, t('inbox:reply.fieldLabel')).first().fill('MariaDB, as in production');
+  await page.getByRole('checkbox', { name: 'Linux' }).tap();
+  await captureScreen('request-questions');
+  await getButton(page, t('back')).tap();
+  await captureScreen('request-discard');
+  await getButton(page, t('discard.cancel')).tap();
+  await getButton(page, t('inbox:actions.sendAnswer')).tap();
+  await decision;
+  await captureScreen('request-answered', LARGE_TEXT);
+});
+
+test('long names', async ({ app, page, t, backend, captureScreen }) => {
+  const { studio } = backend.hosts;
+  const cwd = '/srv/customer-billing-and-subscription-management-service';
+  await app.openDemo();
+  await renameHost(app, studio, LONG_HOST_NAME);
+  await pairDemoHost(app, studio);
+  raiseRequest(studio, { cwd, hook_event_name: 'Stop', last_assistant_message: FINAL_MESSAGE });
+  await waitForItems(app, 1);
+  await studio.runCommand('~/.holdfast/helper request-approval --timeout 5 "make deploy" || true');
+  raiseRequest(studio, {
+    cwd,
+    tool_name: 'mcp__issue_tracker__create_pull_request_review_comment',
+    tool_input: { pullRequest: 418, body: 'The limiter needs a test.' },
+  });
+  await waitForItems(app, 3);
+  await openInbox(page, t);
+  await captureScreen('inbox-long-names', LARGE_TEXT);
+  await page.getByText('mcp__issue_tracker').tap();
+  await captureScreen('request-tool');
+  await getButton(page, t('back')).tap();
+  await page.getByText('make deploy').tap();
+  await captureScreen('request-expired');
+  await getButton(page, t('back')).tap();
+  await page.getByText('The limiter is in place').tap();
+  await captureScreen('request-finished');
+});
+
+test('a request that is not cached', async ({ app, page, t, backend, relay, captureScreen }) => {
+  const openMissingRequest = (itemId: string) =>
+    app.runInPage(
+      ({ runtime }, id) =>
+        runtime.notificationService.handleAction(id, { id, type: 'open', shownText: '' }),
+      itemId,
+    );
+  await app.openDemo();
+  await pairDemoHost(app, backend.hosts.studio);
+  await openMissingRequest('item-1');
+  await page.getByText(t('inbox:empty.missingTitle')).waitFor();
+  await captureScreen('request-missing', LARGE_TEXT);
+  await getButton(page, t('inbox:empty.openInbox')).tap();
+  await relay.kill();
+  await openMissingRequest('item-2');
+  await page.getByRole('heading', { name: t('errors:relayUnreachable.title') }).waitFor();
+  await captureScreen('request-error');
+
+  await page.route(`${relay.url}/**`, noop);
+  await getButton(page, t('retry')).tap();
+  await captureScreen('request-loading');
+  await app.relaunch();
+  await openInbox(page, t);
+  await captureScreen('inbox-loading');
 });

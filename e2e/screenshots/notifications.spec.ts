@@ -9,6 +9,7 @@ import {
   QUESTION_HOOK_FIELDS,
   setNotificationPermission,
 } from '../support/notificationSteps';
+import { LARGE_TEXT } from '../support/presentation';
 
 test.beforeEach(async ({ app, backend }) => {
   await app.openDemo();
@@ -32,7 +33,9 @@ test('notification settings', async ({ app, page, t, captureScreen, captureVaria
   await page.getByText(t('notifications:noGateway.title')).waitFor();
   await captureVariants('notifications');
   await setNotificationPermission(app, 'undetermined');
-  await captureScreen('notifications-permission');
+  await captureScreen('notifications-permission', LARGE_TEXT);
+  await setNotificationPermission(app, 'denied');
+  await captureScreen('notifications-refused');
   await getButton(page, t('notifications:permission.keepOff')).tap();
   await captureScreen('notifications-off');
 });
