@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { ViewStyle } from 'react-native';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,13 +7,12 @@ import { MAX_CONTENT_WIDTH, spacing } from '../theme/tokens';
 export function useContentStyle() {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const paddingHorizontal = Math.max(
-    spacing.screen + Math.max(insets.left, insets.right),
-    (width - MAX_CONTENT_WIDTH) / 2,
-  );
-  const paddingBottom = insets.bottom + spacing.lg;
-  return useMemo(
-    () => ({ paddingHorizontal, paddingTop: spacing.sm, paddingBottom }) satisfies ViewStyle,
-    [paddingHorizontal, paddingBottom],
-  );
+  return {
+    paddingHorizontal: Math.max(
+      spacing.screen + Math.max(insets.left, insets.right),
+      (width - MAX_CONTENT_WIDTH) / 2,
+    ),
+    paddingTop: spacing.sm,
+    paddingBottom: insets.bottom + spacing.lg,
+  } satisfies ViewStyle;
 }

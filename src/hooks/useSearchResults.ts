@@ -18,5 +18,6 @@ export function useSearchResults(query: string) {
     [buildSearchIndex, hosts, listingsByHostId, openSessions],
   );
   const terms = useMemo(() => parseQuery(query), [query]);
-  return useMemo(() => ({ terms, entries: findMatches(index, terms) }), [index, terms]);
+  const entries = useMemo(() => findMatches(index, terms), [index, terms]);
+  return { terms, entries };
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -26,10 +26,7 @@ export function SearchPanel() {
   const screenContentStyle = useContentStyle();
   const contentStyle = isPalette ? styles.paletteContent : screenContentStyle;
   const [query, setQuery] = useState('');
-  const results = useSearchResults(query);
-  const { entries, terms } = results;
-  // The rows render at a lower priority than the field, so they never delay a keystroke.
-  const shownResults = useDeferredValue(results);
+  const { entries, terms } = useSearchResults(query);
   const { selectedIndex, hasMoved, resetSelection } = useArrowSelection(entries);
   const selectedEntry = entries[selectedIndex];
   const openEntry = useOpenSearchEntry();
@@ -70,12 +67,14 @@ export function SearchPanel() {
         </View>
         {!isOnline && <Notice icon="wifi-off" message={t('offline')} />}
       </View>
-      {shownResults.entries.length > 0 ? (
+      {entries.length > 0 ? (
         <SearchResultList
-          {...shownResults}
+          entries={entries}
+          terms={terms}
           selectedIndex={selectedIndex}
           isSelectionVisible={isPalette || hasMoved}
           contentStyle={contentStyle}
+          onOpen={openEntry}
         />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>

@@ -1,18 +1,20 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useColors } from '../../hooks/useColors';
 import { useHostStore } from '../../hooks/useHostStore';
 import { useNow } from '../../hooks/useNow';
-import { useOpenSearchEntry } from '../../hooks/useOpenSearchEntry';
 import type { SearchEntry } from '../../services/search/searchIndex';
 import { spacing } from '../../theme/tokens';
 import { ListGroupItem } from '../ui/ListGroup';
 import { HostGroupTitle } from './HostGroupTitle';
 import { SearchResultRow } from './SearchResultRow';
+
+/** Every keystroke renders all mounted rows again, so few are kept off screen. */
+const DRAW_DISTANCE = 100;
 
 interface SearchResultListProps {
   entries: readonly SearchEntry[];
@@ -20,20 +22,21 @@ interface SearchResultListProps {
   selectedIndex: number;
   isSelectionVisible: boolean;
   contentStyle: ViewStyle;
+  onOpen: (entry: SearchEntry) => void;
 }
 
-export const SearchResultList = memo(function SearchResultList({
+export function SearchResultList({
   entries,
   terms,
   selectedIndex,
   isSelectionVisible,
   contentStyle,
+  onOpen,
 }: SearchResultListProps) {
   const { surfaceRaised } = useColors();
   const { errorReporter } = useAppRuntime();
   const hostsById = useHostStore((state) => state.hostsById);
   const now = useNow();
-  const openEntry = useOpenSearchEntry();
   const listRef = useRef<FlashListRef<SearchEntry>>(null);
 
   useEffect(() => {
@@ -65,7 +68,7 @@ export const SearchResultList = memo(function SearchResultList({
               host={host}
               terms={terms}
               now={now}
-              onPress={() => openEntry(entry)}
+              onPress={() => onOpen(entry)}
             />
           </View>
         </ListGroupItem>
@@ -78,13 +81,14 @@ export const SearchResultList = memo(function SearchResultList({
     <FlashList
       ref={listRef}
       data={entries}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderEntry}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentStyle}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   groupEnd: { paddingBottom: spacing.md },

@@ -40,6 +40,9 @@ export function parseQuery(query: string): string[] {
 
 /** Splits `text` where an occurrence of one of the folded `terms` starts or ends. */
 export function splitAtMatches(text: string, terms: readonly string[]): TextSegment[] {
+  if (!terms.some((term) => foldText(text).includes(term))) {
+    return [{ text, isMatch: false }];
+  }
   const characters = Array.from(text, (original) => ({ original, folded: foldText(original) }));
   const foldedText = characters.map(({ folded }) => folded).join('');
   const isMatchAt = new Array<boolean>(foldedText.length).fill(false);
