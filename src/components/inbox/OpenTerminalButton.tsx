@@ -5,7 +5,10 @@ import type { OpenedItem } from '../../types/inbox.types';
 import type { ButtonProps } from '../ui/Button';
 import { Button } from '../ui/Button';
 
-interface OpenTerminalButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
+interface OpenTerminalButtonProps extends Pick<
+  ButtonProps,
+  'variant' | 'maxFontSizeMultiplier' | 'style'
+> {
   item: OpenedItem;
 }
 

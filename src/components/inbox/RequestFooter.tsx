@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { getQuestionCount } from '../../protocols/envelope/payloads';
-import { spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import type { OpenedItem } from '../../types/inbox.types';
 import { OpenChatButton } from '../chat/OpenChatButton';
 import { ScreenFooter } from '../ui/Screen';
@@ -19,6 +19,7 @@ export function RequestFooter({ item, onReply }: RequestFooterProps) {
   const linkProps = {
     item,
     variant: hasActions ? 'plain' : 'secondary',
+    maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
     style: styles.link,
   } as const;
 

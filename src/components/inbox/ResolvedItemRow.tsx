@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../hooks/useWindowLayout';
 import type { EventContent } from '../../protocols/envelope/payloads';
 import { canUndoAnswer } from '../../services/inbox/itemTransitions';
 import { getPreview } from '../../services/inbox/requestPreview';
@@ -34,13 +35,14 @@ export function ResolvedItemRow({ item }: ResolvedItemRowProps) {
   const navigation = useAppNavigation();
   const { id, kind, status, decision, event } = item;
   const statusAppearance = STATUS_APPEARANCES[decision?.delivery === 'queued' ? 'pending' : status];
+  const numberOfLines = useIsLargeText() ? 2 : 1;
   const canUndo = canUndoAnswer(item);
 
   return (
     <ListRow
       {...(kind === 'done' ? CONTENT_APPEARANCES[event.content.type] : statusAppearance)}
       title={getPreview(getTitle(t, event.content)).text}
-      titleProps={{ numberOfLines: 1, ...(kind === 'approval' && CODE_TITLE_PROPS) }}
+      titleProps={{ numberOfLines, ...(kind === 'approval' && CODE_TITLE_PROPS) }}
       subtitle={describeResult(t, item)}
       subtitleProps={{ numberOfLines: 2 }}
       trailing={!canUndo && <Timestamp date={item.createdAt} />}

@@ -28,6 +28,7 @@ export interface ButtonProps {
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +41,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   style,
+  ...labelProps
 }: ButtonProps) {
   const colors = useColors();
   const { fill, content } = VARIANT_COLORS[variant];
@@ -58,7 +60,13 @@ export function Button({
       ]}
     >
       {isLoading ? <Spinner color={content} /> : icon && <Icon name={icon} color={content} />}
-      <AppText weight="semibold" color={content} align="center" style={styles.label}>
+      <AppText
+        weight="semibold"
+        color={content}
+        align="center"
+        style={styles.label}
+        {...labelProps}
+      >
         {label}
       </AppText>
     </Touchable>
