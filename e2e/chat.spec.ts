@@ -41,7 +41,7 @@ test.describe('with the host helper', () => {
     await app.runInPage(
       async ({ runtime }, { hostId, port }) => {
         await runtime.hostRepository.updateRecord(hostId, { port });
-        await runtime.connectionService.forgetHost(hostId);
+        await runtime.connectionService.removeHostState(hostId);
       },
       { hostId: backend.hosts.studio.config.id, port: backend.closedPort },
     );
@@ -100,24 +100,27 @@ test.describe('without the host helper', () => {
     await expect(getField(page, 'Message')).toHaveValue('');
   });
 
-  test('a message is refused while an approval is open, and its draft survives a relaunch', async ({
-    app,
-    page,
-    t,
-    terminal,
-    backend,
-  }) => {
-    await startDemoAgent(backend.hosts.studio);
-    await openChat({ page, t, terminal }, backend.hosts.studio, 'api');
-    await expect(page.getByText('Waiting for your approval')).toBeVisible();
-    await getField(page, 'Message').fill('No, do not run that');
+  test.describe('a message that is sent while an approval is open', () => {
+    test.beforeEach(async ({ page, t, terminal, backend }) => {
+      await startDemoAgent(backend.hosts.studio);
+      await openChat({ page, t, terminal }, backend.hosts.studio, 'api');
+      await expect(page.getByText('Waiting for your approval')).toBeVisible();
+      await getField(page, 'Message').fill('No, do not run that');
+      await getButton(page, 'Send').tap();
+    });
 
-    await getButton(page, 'Send').tap();
-    await expect(page.getByText('The agent isn’t ready for a message')).toBeVisible();
-    await app.relaunch();
-    await getButton(page, 'Chat View').tap();
+    test('is refused', async ({ page }) => {
+      await expect(page.getByText('The agent isn’t ready for a message')).toBeVisible();
+    });
 
-    await expect(getField(page, 'Message')).toHaveValue('No, do not run that');
+    test('stays in the draft across a relaunch', async ({ app, page }) => {
+      await page.getByText('The agent isn’t ready for a message').waitFor();
+
+      await app.relaunch();
+      await getButton(page, 'Chat View').tap();
+
+      await expect(getField(page, 'Message')).toHaveValue('No, do not run that');
+    });
   });
 
   test('an approval stays in view when the composer grows', async ({

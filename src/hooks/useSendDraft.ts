@@ -34,7 +34,7 @@ export function useSendDraft(chat: Chat, target: SessionTarget) {
     async mutationFn() {
       const text = draftService.getDraft(target);
       await deliverText(text);
-      // Keeps whatever was typed in the meantime.
+      // Keeps any text that was typed during `deliverText`.
       draftService.setDraft(target, draftService.getDraft(target).replace(text, ''));
       playHaptic('success');
       chat.refresh.runAction();

@@ -31,7 +31,7 @@ export function Composer({ chat, target }: ComposerProps) {
   const draft = useChatDraft(target);
   const appendToDraft = useAppendToDraft(target);
   const dictation = useDictation(appendToDraft);
-  const send = useSendDraft(chat, target);
+  const draftSender = useSendDraft(chat, target);
   const hasText = draft.text.trim() !== '';
   const messagePlaceholder = chat.agentName
     ? t('composer.placeholder', { agent: chat.agentName })
@@ -42,13 +42,13 @@ export function Composer({ chat, target }: ComposerProps) {
       onOpenSettings={() => navigation.navigate('Dictation')}
     />
   ) : (
-    send.error && <ErrorNotice error={send.error} />
+    draftSender.error && <ErrorNotice error={draftSender.error} />
   );
 
   function handleChangeText(text: string): void {
     draft.setText(text);
     dictation.failure.onClose();
-    send.clearError();
+    draftSender.clearError();
   }
 
   return (
@@ -68,7 +68,9 @@ export function Composer({ chat, target }: ComposerProps) {
           </View>
           <MessageField
             text={draft.text}
-            placeholder={send.isAnswer ? t('composer.answerPlaceholder') : messagePlaceholder}
+            placeholder={
+              draftSender.isAnswer ? t('composer.answerPlaceholder') : messagePlaceholder
+            }
             onChangeText={handleChangeText}
             accessory={<DictationButton dictation={dictation} />}
           />
@@ -76,11 +78,11 @@ export function Composer({ chat, target }: ComposerProps) {
             icon="arrow-up"
             label={t('composer.send')}
             isPrimary={hasText}
-            isDisabled={!hasText || (chat.isLoading && !send.isAnswer)}
-            isLoading={send.isPending}
+            isDisabled={!hasText || (chat.isLoading && !draftSender.isAnswer)}
+            isLoading={draftSender.isPending}
             onPress={() => {
               dictation.failure.onClose();
-              send.sendDraft();
+              draftSender.sendDraft();
             }}
           />
         </View>

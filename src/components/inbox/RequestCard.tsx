@@ -16,8 +16,8 @@ import { CONTENT_APPEARANCES } from './itemAppearance';
 import { describeSource, getHeading } from './itemLabels';
 import { OpenTerminalButton } from './OpenTerminalButton';
 import { RequestActions } from './RequestActions';
+import { RequestDescription } from './RequestDescription';
 import { RequestPreview } from './RequestPreview';
-import { RequestRemarks } from './RequestRemarks';
 
 interface RequestCardProps {
   item: OpenedItem;
@@ -80,7 +80,7 @@ export function RequestCard({ item, now, borderTone, onReply }: RequestCardProps
           </View>
         </View>
         <RequestPreview event={event} />
-        <RequestRemarks event={event} numberOfLines={3} />
+        <RequestDescription event={event} numberOfLines={3} />
         {warningKey && (
           <AppText variant="footnote" color="warning">
             {t(warningKey)}

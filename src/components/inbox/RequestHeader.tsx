@@ -11,7 +11,7 @@ import type { OpenedItem } from '../../types/inbox.types';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { describeSource, getHeading, joinLabels } from './itemLabels';
-import { RequestRemarks } from './RequestRemarks';
+import { RequestDescription } from './RequestDescription';
 
 interface RequestHeaderProps {
   item: OpenedItem;
@@ -43,7 +43,7 @@ export function RequestHeader({ item }: RequestHeaderProps) {
         <AppText variant="footnote" color="textSecondary">
           {joinLabels([describeSource(t, item), expiry])}
         </AppText>
-        <RequestRemarks event={event} />
+        <RequestDescription event={event} />
       </View>
       {isPending && !event.isAnswerable && <Notice icon="terminal" message={t('terminalOnly')} />}
       {kind === 'approval' && event.isTruncated && (

@@ -24,8 +24,8 @@ export function ChangesScreen({ navigation, route }: ScreenProps<'Changes'>) {
   const [expandedFileKeys, setExpandedFileKeys] = useState<string[]>();
   const [expandedPaths, setExpandedPaths] = useState<string[]>([]);
   const { directory: path = '…', location, changes, error, refresh } = useRepositoryChanges(target);
-  const total = changes ? listChangedFiles(changes).length : 0;
-  const hasTotal = total > 0 && !changes?.isPartial;
+  const fileCount = changes ? listChangedFiles(changes).length : 0;
+  const hasTotal = fileCount > 0 && !changes?.isPartial;
   const title = t(tab === 'changes' ? 'changes.title' : 'changes.filesTab');
 
   useLayoutEffect(() => {
@@ -55,10 +55,10 @@ export function ChangesScreen({ navigation, route }: ScreenProps<'Changes'>) {
         />
       );
     }
-    if (changes === undefined || (changes?.isPartial && total === 0)) {
+    if (changes === undefined || (changes?.isPartial && fileCount === 0)) {
       return <QueryPlaceholder error={error} retry={refresh} />;
     }
-    if (changes === null || total === 0) {
+    if (changes === null || fileCount === 0) {
       return <NoChanges branch={changes?.branch} onBrowseFiles={() => setTab('files')} />;
     }
     return (
@@ -82,7 +82,9 @@ export function ChangesScreen({ navigation, route }: ScreenProps<'Changes'>) {
           options={[
             {
               value: 'changes',
-              label: hasTotal ? t('changes.tabWithTotal', { total }) : t('changes.title'),
+              label: hasTotal
+                ? t('changes.tabWithTotal', { total: fileCount })
+                : t('changes.title'),
             },
             { value: 'files', label: t('changes.filesTab') },
           ]}

@@ -161,7 +161,7 @@ export function createConnectionService(
     discardDraftPin: draftPins.discardPin,
     readSavedPassword: (host) => readSavedPassword(dependencies, host),
 
-    forgetHost(hostId) {
+    removeHostState(hostId) {
       closePool(hostId);
       return hostKeyService.removeKnownHost(hostId);
     },

@@ -123,7 +123,7 @@ export interface ConnectionService {
   /** Omits a password that was typed for another computer before the host was edited. */
   readSavedPassword: (host: Host) => Promise<string | undefined>;
   /** Closes the host's connections and removes its pinned key. */
-  forgetHost: (hostId: string) => Promise<void>;
+  removeHostState: (hostId: string) => Promise<void>;
   /** Oldest first. */
   getPrompts: () => readonly ConnectionPrompt[];
   getStatusByHostId: () => ReadonlyMap<string, HostConnectionStatus>;

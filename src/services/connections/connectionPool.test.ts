@@ -136,7 +136,7 @@ describe('closing', () => {
     const { getConnection, runtime, host, peers } = await startConnectionHarness();
     await getConnection();
 
-    await runtime.connectionService.forgetHost(host.id);
+    await runtime.connectionService.removeHostState(host.id);
 
     expect(peers[0]?.isClosedByClient()).toBe(true);
   });
@@ -145,7 +145,7 @@ describe('closing', () => {
     const { getConnection, runtime, host } = await startConnectionHarness();
     await getConnection();
 
-    await runtime.connectionService.forgetHost(host.id);
+    await runtime.connectionService.removeHostState(host.id);
 
     expect(runtime.knownHostRepository.getAll()).toEqual([]);
   });

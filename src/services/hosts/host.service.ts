@@ -12,7 +12,10 @@ type DeletionListener = (hostId: string) => Promise<void>;
 interface HostServiceDependencies {
   hostRepository: Repository<Host>;
   credentialService: CredentialService;
-  connectionService: Pick<ConnectionService, 'forgetHost' | 'readSavedPassword' | 'saveDraftPin'>;
+  connectionService: Pick<
+    ConnectionService,
+    'removeHostState' | 'readSavedPassword' | 'saveDraftPin'
+  >;
 }
 
 export interface HostService {
@@ -98,7 +101,7 @@ export function createHostService({
       await removeSecret(hostId, 'password');
       await removeSecret(hostId, 'tunnelSecret');
       await hostRepository.removeRecord(hostId);
-      await connectionService.forgetHost(hostId);
+      await connectionService.removeHostState(hostId);
     },
     onBeforeDelete(listener) {
       deletionListeners.add(listener);

@@ -43,7 +43,7 @@ async function startPhone(adapters = createFakeAdapters()) {
   const statusByHostId = new Map();
   const connectionService = {
     getRemoteHost,
-    forgetHost: (hostId) => computersByHostId.delete(hostId),
+    removeHostState: (hostId) => computersByHostId.delete(hostId),
     getStatusByHostId: () => new Map(statusByHostId),
     onChange: (listener) => events.on('change', listener),
   };
