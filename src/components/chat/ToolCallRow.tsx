@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   output: { paddingVertical: spacing.md },
   text: { paddingHorizontal: spacing.card },
 });

@@ -46,7 +46,7 @@ export function InboxList({ tab, onReply }: InboxListProps) {
       data={rows}
       windowSize={MOUNTED_SCREEN_COUNT}
       keyExtractor={({ type, item }) => `${type}/${item.id}`}
-      contentContainerStyle={{ ...contentStyle, flexGrow: 1, paddingTop: 0 }}
+      contentContainerStyle={{ ...contentStyle, flexGrow: 1, paddingTop: spacing.xs }}
       ListHeaderComponentStyle={rows.length === 0 && styles.fill}
       refreshControl={refreshControl}
       ListHeaderComponent={

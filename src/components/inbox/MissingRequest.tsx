@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
-import { SkeletonRows } from '../ui/Skeleton';
+import { SkeletonBlock } from '../ui/Skeleton';
 
 interface MissingRequestProps {
   itemId: string;
@@ -12,7 +14,7 @@ interface MissingRequestProps {
 
 /** Fetches an item that is not cached, as when a notification opens it before the poll has run. */
 export function MissingRequest({ itemId }: MissingRequestProps) {
-  const { t } = useTranslation('inbox');
+  const { t } = useTranslation(['inbox', 'common']);
   const navigation = useAppNavigation();
   const { inboxService, errorReporter } = useAppRuntime();
   const { isFetching, error, refetch } = useQuery({
@@ -25,7 +27,13 @@ export function MissingRequest({ itemId }: MissingRequestProps) {
   }
 
   if (isFetching) {
-    return <SkeletonRows rowCount={3} />;
+    return (
+      <View accessible role="progressbar" aria-label={t('common:loading')} style={styles.skeleton}>
+        <SkeletonBlock width="45%" height={24} />
+        <SkeletonBlock width="75%" height={12} />
+        <SkeletonBlock width="100%" height={180} />
+      </View>
+    );
   }
   if (error) {
     return <ErrorState error={error} onRetry={retryFetch} />;
@@ -40,3 +48,7 @@ export function MissingRequest({ itemId }: MissingRequestProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md, paddingTop: spacing.xs },
+});

@@ -25,6 +25,8 @@ function getTitle(t: TFunction<'inbox'>, content: EventContent): string {
       return content.filePaths.join(', ');
     case 'tool':
       return content.toolName;
+    case 'finished':
+      return content.text.trim().replace(/\n[^]*/, '') || getHeading(t, content);
     default:
       return content.text.trim() || getHeading(t, content);
   }

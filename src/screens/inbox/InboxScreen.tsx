@@ -39,5 +39,5 @@ export function InboxScreen() {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  tabs: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

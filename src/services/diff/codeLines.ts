@@ -4,6 +4,7 @@ import type { CodeLine } from './diff.types';
 const MAX_ROW_LENGTH = 2_000;
 const ROW_PATTERN = new RegExp(`[^]{1,${MAX_ROW_LENGTH}}`, 'gu');
 
+const FILE_HEADER_PATTERN = /^--- .*\n\+\+\+ /;
 const DIFF_LINE_KINDS: Record<string, CodeLine['kind']> = {
   '+': 'added',
   '-': 'removed',
@@ -32,11 +33,10 @@ export function toCodeLines(text: string): CodeLine[] {
 
 /** Returns unnumbered rows, for a diff that cannot be parsed because it is partial. */
 export function toDiffLines(diffText: string): CodeLine[] {
-  return diffText
-    .trimEnd()
-    .split('\n')
-    .flatMap((line) => {
-      const kind = DIFF_LINE_KINDS[line.charAt(0)];
-      return splitLongLine(kind ? { kind, text: line.slice(1) } : { kind: 'note', text: line });
-    });
+  const lines = diffText.trimEnd().split('\n');
+  const headerLineCount = FILE_HEADER_PATTERN.test(diffText) ? 2 : 0;
+  return lines.flatMap((line, index) => {
+    const kind = index >= headerLineCount && DIFF_LINE_KINDS[line.charAt(0)];
+    return splitLongLine(kind ? { kind, text: line.slice(1) } : { kind: 'note', text: line });
+  });
 }

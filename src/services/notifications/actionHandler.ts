@@ -68,7 +68,9 @@ export function createActionHandler(
     { type, shownText, replyText = '' }: NotificationAction,
   ): Promise<void> {
     if (type === 'open') {
-      await fetchItem(itemId).finally(() => openItem(itemId));
+      // The Request screen repeats a failed fetch and shows its error.
+      await Promise.allSettled([fetchItem(itemId)]);
+      openItem(itemId);
     } else if (notificationResponder?.getDecisions()[itemId] !== undefined) {
       await importNativeDecisions(dependencies);
     } else {
