@@ -116,6 +116,7 @@ test('mirroring', async ({
   const { studio } = backend.hosts;
   await grantPro(app);
   await openPreview(studio.config.id);
+  await getRow(page, 'Demo phone').waitFor();
   await withStalledSockets(page, async () => {
     await getRow(page, 'Demo phone').tap();
     await captureScreen('mirror-loading');
@@ -151,8 +152,8 @@ test('smart notices', async ({ app, page, t, backend, captureScreen, captureVari
   await pairDemoHost(app, backend.hosts.studio);
   await enableSmartNotices(page, t, `http://127.0.0.1:${backend.closedPort}/v1`);
   await page.getByText(`Studio${t('smartNotices:computers.on')}`).waitFor();
-  await page.getByRole('switch').scrollIntoViewIfNeeded();
-  await page.getByText(t('provider:saved')).waitFor({ state: 'hidden' });
+  await page.getByRole('switch').evaluate((element) => element.scrollIntoView(false));
+  await page.locator('[aria-hidden=true]').getByText(t('provider:saved')).waitFor();
   await captureVariants('smart-notices-on');
   await app.setOnline(false);
   await app.relaunch();

@@ -8,7 +8,11 @@ export function renderHelpRoutes(i18n: I18n) {
   return (
     <Stack.Group>
       <Stack.Screen name="Help" component={HelpScreen} options={{ title: i18n.t('help:title') }} />
-      <Stack.Screen name="Guide" component={GuideScreen} options={{ headerTitle: '' }} />
+      <Stack.Screen
+        name="Guide"
+        component={GuideScreen}
+        options={{ title: i18n.t('help:title') }}
+      />
       <Stack.Screen
         name="About"
         component={AboutScreen}
