@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   content: { gap: 10 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   headingLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  titles: { flex: 1 },
+  titles: { flex: 1, minWidth: 0 },
 });
