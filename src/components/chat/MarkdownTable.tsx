@@ -39,7 +39,7 @@ export function MarkdownTable({ rows }: MarkdownTableProps) {
 }
 
 const styles = StyleSheet.create({
-  table: { flexGrow: 1, flexDirection: 'column' },
+  table: { flexGrow: 1, flexDirection: 'column', paddingTop: 1 },
   row: { flexDirection: 'row' },
   cell: {
     flexGrow: 1,
