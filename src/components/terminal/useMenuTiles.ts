@@ -3,14 +3,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { pickSessionTarget } from '../../services/sessions/sessionTarget';
 import type { OpenSession } from '../../types/session.types';
-import type { IconName } from '../ui/Icon';
-
-interface MenuTile {
-  label: string;
-  icon: IconName;
-  badge?: string;
-  onPress: () => void;
-}
+import type { MenuTileProps } from './MenuTile';
 
 export interface MenuTileOptions {
   session: OpenSession;
@@ -33,7 +26,7 @@ export function useMenuTiles({
   onCompose,
   onSelectText,
   onChooseTheme,
-}: MenuTileOptions): MenuTile[] {
+}: MenuTileOptions): MenuTileProps[] {
   const { t } = useTranslation(['terminal', 'chat', 'search', 'themes', 'files', 'preview', 'pro']);
   const { searchService } = useAppRuntime();
   const navigation = useAppNavigation();
