@@ -1,5 +1,6 @@
 import bash from 'refractor/bash';
 import c from 'refractor/c';
+import type { Syntax } from 'refractor/core';
 import { refractor } from 'refractor/core';
 import cpp from 'refractor/cpp';
 import css from 'refractor/css';
@@ -23,7 +24,7 @@ import type { CodeSegment, TokenKind } from './diff.types';
 
 type SyntaxNode = ReturnType<typeof refractor.highlight>['children'][number];
 
-const GRAMMARS = [
+const GRAMMARS: Syntax[] = [
   bash,
   c,
   cpp,

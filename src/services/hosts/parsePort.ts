@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import type { Host } from '../../types/host.types';
 import { portSchema } from '../../types/host.types';
 

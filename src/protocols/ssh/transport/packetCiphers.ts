@@ -2,7 +2,7 @@ import { poly1305 } from '@noble/ciphers/_poly1305.js';
 import { chacha20orig } from '@noble/ciphers/chacha.js';
 import { equalBytes } from '@noble/ciphers/utils.js';
 import { concatBytes, createView } from '@noble/hashes/utils.js';
-import type { CryptoProvider, HashAlgorithm } from '../../cryptoProvider.types';
+import type { CryptoProvider } from '../../cryptoProvider.types';
 import { createProtocolError } from '../sshErrors';
 import { encodeFields, UINT32_BYTES } from '../wire';
 import type { CipherSuite, MacAlgorithm } from './cipherAlgorithms';
