@@ -1,8 +1,10 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Chat } from '../../hooks/useChat';
 import { useContentStyle } from '../../hooks/useContentStyle';
+import type { InputsByIndex } from '../../hooks/useQuestionInputs';
+import { QuestionDraftsContext } from '../../hooks/useQuestionInputs';
 import { isRetryableSessionError } from '../../services/sessions/sessionErrors';
 import { spacing } from '../../theme/tokens';
 import { ErrorNotice } from '../ui/ErrorNotice';
@@ -26,10 +28,11 @@ export function ChatContent({ chat, onOpenTerminal }: ChatContentProps) {
     () => buildChatRows({ conversation, items, dialog, pane, state, agentName }),
     [conversation, items, dialog, pane, state, agentName],
   );
+  const [questionDrafts] = useState(() => new Map<string, InputsByIndex>());
   const hasNotice = error ? rows.length > 0 : pane?.isAddressable === false;
 
   return (
-    <>
+    <QuestionDraftsContext value={questionDrafts}>
       {hasNotice && (
         <ScrollView style={styles.noticeArea} contentContainerStyle={{ paddingHorizontal }}>
           <ChatNotice chat={chat} />
@@ -45,7 +48,7 @@ export function ChatContent({ chat, onOpenTerminal }: ChatContentProps) {
           <ChatPlaceholder chat={chat} onOpenTerminal={onOpenTerminal} />
         </ScrollView>
       )}
-    </>
+    </QuestionDraftsContext>
   );
 }
 

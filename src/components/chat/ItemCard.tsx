@@ -37,6 +37,7 @@ export function ItemCard({ item }: ItemCardProps) {
     return (
       <QuestionForm
         questions={content.questions}
+        itemId={item.id}
         // The composer is the text field of a single question.
         allowsTypedAnswers={hasMultipleQuestions(item.event)}
         isSubmitting={answer.isPending}

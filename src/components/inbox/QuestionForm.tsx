@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useQuestionInputs } from '../../hooks/useQuestionInputs';
 import type { Question } from '../../protocols/envelope/payloads';
 import type { QuestionInput } from '../../services/inbox/questionInput';
 import {
@@ -21,6 +21,8 @@ import { WaitingLabel } from './WaitingLabel';
 
 interface QuestionFormProps {
   questions: Question[];
+  /** The inbox item that asks them, if there is one. */
+  itemId?: string;
   /** Adds a text field under each question's options. A question without options always has one. */
   allowsTypedAnswers?: boolean;
   isSubmitting: boolean;
@@ -37,12 +39,13 @@ interface QuestionFieldProps {
 
 export function QuestionForm({
   questions,
+  itemId,
   allowsTypedAnswers = false,
   isSubmitting,
   onSubmit,
 }: QuestionFormProps) {
   const { t } = useTranslation('inbox');
-  const [inputsByIndex, setInputsByIndex] = useState<Record<number, QuestionInput>>({});
+  const { inputsByIndex, setInput } = useQuestionInputs(itemId);
   const getInput = (index: number) => inputsByIndex[index] ?? EMPTY_QUESTION_INPUT;
   const selections = questions.map((_question, index) => getSelection(getInput(index)));
   const hasTypedText = Object.values(inputsByIndex).some(({ typedText }) => typedText !== '');
@@ -57,7 +60,7 @@ export function QuestionForm({
             question={question}
             input={getInput(index)}
             allowsTypedAnswer={allowsTypedAnswers}
-            onChange={(input) => setInputsByIndex({ ...inputsByIndex, [index]: input })}
+            onChange={(input) => setInput(index, input)}
           />
         ))}
       </View>
