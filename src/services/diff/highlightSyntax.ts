@@ -80,7 +80,7 @@ const TOKEN_KINDS = new Map<unknown, TokenKind>([
 
 const GRAMMARS_BY_LANGUAGE = new Map(
   GRAMMARS.flatMap((grammar) => {
-    const { displayName, aliases } = grammar;
+    const { displayName, aliases = [] } = grammar;
     const languages = [displayName, ...aliases, ...(EXTENSION_ALIASES[displayName] ?? [])];
     return languages.map((language) => [language, grammar]);
   }),
