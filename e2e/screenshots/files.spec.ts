@@ -163,6 +163,14 @@ test.describe('files tab', () => {
     await captureScreen('file-viewer-offline');
   });
 
+  test('500 files', async ({ backend, captureScreen, page }) => {
+    await backend.hosts.studio.runCommand('touch ~/code/api/dist/chunk-{001..500}.js');
+    await getButton(page, 'dist').tap();
+    await page.getByText('chunk-001.js').hover();
+    await page.mouse.wheel(0, 20_000);
+    await captureScreen('file-tree-long');
+  });
+
   test('viewer', async ({ captureScreen, captureVariants, page, t }) => {
     await withStalledSockets(page, async () => {
       await page.getByRole('button', { name: '.gitignore' }).tap();

@@ -4,6 +4,7 @@ import { getErrorText } from '../../i18n/getErrorText';
 import type { DirectoryEntry } from '../../services/files/remoteFiles';
 import type { TreeRow } from '../../services/repository/buildTreeRows';
 import { spacing } from '../../theme/tokens';
+import { hasErrorCode } from '../../utils/appError';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Spinner } from '../ui/Spinner';
@@ -23,10 +24,11 @@ export function TreeRowView({ row, onPress }: TreeRowViewProps) {
   const indent = { marginLeft: Math.min(row.depth, MAX_INDENT_DEPTH) * spacing.lg };
 
   if (row.type === 'placeholder') {
+    const errorColor = hasErrorCode(row.error, 'noNetwork') ? 'warning' : 'danger';
     return (
       <AppText
         variant="footnote"
-        color={row.error ? 'danger' : 'textTertiary'}
+        color={row.error ? errorColor : 'textTertiary'}
         style={[styles.placeholder, indent]}
       >
         {row.error ? getErrorText(i18n, row.error).title : t('emptyDirectory')}
