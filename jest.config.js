@@ -36,6 +36,8 @@ const nodeProject = {
 module.exports = {
   // The first component test of a cold run transforms React Native itself.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...nodeProject,
