@@ -7,6 +7,10 @@ interface SectionTitleProps {
   title: string;
 }
 
+interface SectionFooterProps {
+  text: string;
+}
+
 interface SectionProps extends Partial<SectionTitleProps> {
   footer?: string;
   children: ReactNode;
@@ -17,12 +21,16 @@ export function Section({ title, footer, children }: SectionProps) {
     <View>
       {title !== undefined && <SectionTitle title={title} />}
       <View style={styles.content}>{children}</View>
-      {footer !== undefined && (
-        <AppText variant="caption" color="textTertiary" style={styles.footer}>
-          {footer}
-        </AppText>
-      )}
+      {footer !== undefined && <SectionFooter text={footer} />}
     </View>
+  );
+}
+
+export function SectionFooter({ text }: SectionFooterProps) {
+  return (
+    <AppText variant="caption" color="textTertiary" style={styles.footer}>
+      {text}
+    </AppText>
   );
 }
 
