@@ -15,6 +15,8 @@ import { ScreenFooter } from '../ui/Screen';
 import { ChangeRowView } from './ChangeRowView';
 import { ChangeSummary } from './ChangeSummary';
 
+const DRAW_DISTANCE = 250;
+
 interface ChangeListProps {
   target: SessionTarget;
   changes: RepositoryChanges;
@@ -55,6 +57,8 @@ export function ChangeList({
     <>
       <RefreshableList
         data={rows}
+        // Rows beyond the screen would delay its first paint, and are about to be replaced.
+        drawDistance={changes.isPartial ? 0 : DRAW_DISTANCE}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         refresh={refresh}
