@@ -21,6 +21,7 @@ const UNTRACEABLE_PACKAGES = [
   'expo-image-loader',
   'expo-keep-awake',
   'expo-modules-jsi',
+  'flow-enums-runtime',
   'memoize-one',
   'metro-runtime',
   'nullthrows',
