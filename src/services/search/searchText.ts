@@ -40,7 +40,8 @@ export function parseQuery(query: string): string[] {
 
 /** Splits `text` where an occurrence of one of the folded `terms` starts or ends. */
 export function splitAtMatches(text: string, terms: readonly string[]): TextSegment[] {
-  if (!terms.some((term) => foldText(text).includes(term))) {
+  const searchableText = foldText(text);
+  if (!terms.some((term) => searchableText.includes(term))) {
     return [{ text, isMatch: false }];
   }
   const characters = Array.from(text, (original) => ({ original, folded: foldText(original) }));
