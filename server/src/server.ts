@@ -35,7 +35,7 @@ export async function startServer(options: AppOptions) {
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   services.retention.startCleanups();
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     logger.info({ pollCount: services.longPolls.countPolls() }, 'relay stopping');
     services.longPolls.close();
     await drainConnections(httpServer);
@@ -43,5 +43,5 @@ export async function startServer(options: AppOptions) {
     await database.sequelize.close();
   }
 
-  return { httpServer, database, services, stop };
+  return { httpServer, database, services, stop: stopServer };
 }

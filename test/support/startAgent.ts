@@ -59,7 +59,7 @@ export async function startAgent(agent: keyof typeof PROFILES, helper: HostHelpe
     });
   }
 
-  async function stop(): Promise<void> {
+  async function stopAgent(): Promise<void> {
     await runTmux('kill-server');
     if (profile.stopArgs) {
       await helper.startProcess(agent, profile.stopArgs, { stdin: '', environment }).result;
@@ -97,7 +97,7 @@ export async function startAgent(agent: keyof typeof PROFILES, helper: HostHelpe
     }
     await waitForText(profile.composerText);
   } catch (error) {
-    await stop();
+    await stopAgent();
     throw error;
   }
 
@@ -108,7 +108,7 @@ export async function startAgent(agent: keyof typeof PROFILES, helper: HostHelpe
     capturePane,
     sendKeys,
     waitForText,
-    stop,
+    stop: stopAgent,
     waitForDialog: (isOpen = true) => waitForText(profile.approvalDialog.text, isOpen),
     approveLocally: () => sendKeys(profile.approvalDialog.approveKey),
     hasModelReceived: (text: string) => model.requests.some(({ body }) => body.includes(text)),

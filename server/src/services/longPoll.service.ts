@@ -29,12 +29,12 @@ export function createLongPollService() {
     signal.addEventListener('abort', stopWaiting);
     const timer = setTimeout(stopWaiting, timeoutMs);
 
-    function unsubscribe(): void {
+    function removeSubscription(): void {
       emitter.off(topic, handlePublication);
       signal.removeEventListener('abort', stopWaiting);
       clearTimeout(timer);
     }
-    return { wakeup, unsubscribe };
+    return { wakeup, unsubscribe: removeSubscription };
   }
 
   /** Calls `readResult` now and after each publication, until it is not null or the poll ends. */
@@ -78,7 +78,7 @@ export function createLongPollService() {
   }
 
   /** Ends every current and future poll as if it had timed out. */
-  function close(): void {
+  function closePolls(): void {
     isClosed = true;
     for (const topic of emitter.eventNames()) {
       emitter.emit(topic);
@@ -91,5 +91,5 @@ export function createLongPollService() {
       .reduce((listenerCount, topic) => listenerCount + emitter.listenerCount(topic), 0);
   }
 
-  return { waitForResult, publishChange, rejectPolls, countPolls, close };
+  return { waitForResult, publishChange, rejectPolls, countPolls, close: closePolls };
 }

@@ -53,17 +53,17 @@ export function createInputSender(options: InputSenderOptions) {
     }
   }
 
-  function dispose(): void {
+  function disposeSender(): void {
     isStopped = true;
     clearTimeout(timer);
   }
 
   /** Replaces every other transmission with the shutdown request, until `dispose`. */
   function sendShutdown(): void {
-    dispose();
+    disposeSender();
     timer = setTimeout(sendShutdown, SHUTDOWN_INTERVAL_MS);
     sendUpdate(inputStates.createShutdownUpdate());
   }
 
-  return { sendState, scheduleState, sendShutdown, dispose };
+  return { sendState, scheduleState, sendShutdown, dispose: disposeSender };
 }

@@ -82,10 +82,10 @@ export function createLinkMonitor({
     return PROBE_SCHEDULE.find(({ untilMs }) => elapsedMs < untilMs)?.intervalMs ?? Infinity;
   }
 
-  function dispose(): void {
+  function disposeMonitor(): void {
     isDisposed = true;
     clearTimeout(timer);
   }
 
-  return { startProbing, recordInstruction, getProbeIntervalMs, dispose };
+  return { startProbing, recordInstruction, getProbeIntervalMs, dispose: disposeMonitor };
 }

@@ -69,7 +69,7 @@ export function createMoshClient(options: MoshClientOptions) {
     resolveClosed = resolve;
   });
 
-  function dispose(): void {
+  function disposeClient(): void {
     phase = 'closed';
     clearTimeout(closeTimer);
     sender.dispose();
@@ -80,7 +80,7 @@ export function createMoshClient(options: MoshClientOptions) {
 
   function endTransport(end: TransportEnd): void {
     const isEndExpected = phase === 'closing' || phase === 'closed';
-    dispose();
+    disposeClient();
     onConnect();
     if (!isEndExpected) {
       display.setPaused(false);
@@ -166,7 +166,7 @@ export function createMoshClient(options: MoshClientOptions) {
     }
   }
 
-  function write(bytes: Uint8Array): void {
+  function writeInput(bytes: Uint8Array): void {
     if (phase === 'open') {
       const stateNumber = inputStates.getNextNumber();
       inputStates.queueKeystrokes(bytes);
@@ -175,7 +175,7 @@ export function createMoshClient(options: MoshClientOptions) {
     }
   }
 
-  function resize(size: TerminalSize): void {
+  function resizeTerminal(size: TerminalSize): void {
     if (phase === 'open') {
       display.setSize(clampSize(size));
       inputStates.queueResize(display.getSize());
@@ -190,14 +190,14 @@ export function createMoshClient(options: MoshClientOptions) {
     }
   }
 
-  function close(): Promise<void> {
+  function closeSession(): Promise<void> {
     if (phase === 'open') {
       phase = 'closing';
-      closeTimer = setTimeout(dispose, SHUTDOWN_TIMEOUT_MS);
+      closeTimer = setTimeout(disposeClient, SHUTDOWN_TIMEOUT_MS);
       linkMonitor.dispose();
       sender.sendShutdown();
     } else if (phase !== 'closing') {
-      dispose();
+      disposeClient();
     }
     return closePromise;
   }
@@ -209,11 +209,11 @@ export function createMoshClient(options: MoshClientOptions) {
   }
 
   const transport: MoshTransport = {
-    write,
-    resize,
+    write: writeInput,
+    resize: resizeTerminal,
     probeLink,
-    close,
-    dispose,
+    close: closeSession,
+    dispose: disposeClient,
     pauseOutput: () => display.setPaused(true),
     resumeOutput: () => display.setPaused(false),
     repaintScreen: display.repaintScreen,

@@ -33,7 +33,7 @@ export function createRoamingSocket(options: RoamingSocketOptions) {
     openSocket().catch(noop);
   }
 
-  function close(): void {
+  function closeSockets(): void {
     isClosed = true;
     previousSocket?.close();
     currentSocket?.close();
@@ -45,6 +45,6 @@ export function createRoamingSocket(options: RoamingSocketOptions) {
     openSocket,
     replaceSocket,
     send: (datagram: Uint8Array) => currentSocket?.send(datagram),
-    close,
+    close: closeSockets,
   };
 }

@@ -32,7 +32,7 @@ export async function openSshTerminal(
       throw error;
     });
 
-  function dispose(): void {
+  function disposeTerminal(): void {
     stopRoundTripUpdates();
     channel.close();
   }
@@ -47,9 +47,9 @@ export async function openSshTerminal(
       connection.probeConnection(PROBE_TIMEOUT_MS).catch(noop);
     },
     close() {
-      dispose();
+      disposeTerminal();
       return Promise.resolve();
     },
-    dispose,
+    dispose: disposeTerminal,
   };
 }

@@ -140,7 +140,7 @@ export function createConnectionPool(poolOptions: ConnectionPoolOptions) {
     return attempt.isRunning() ? { state: 'connecting' } : undefined;
   }
 
-  function dispose(error: AppError): void {
+  function disposePool(error: AppError): void {
     closeError = error;
     attempt.rejectWaiters(error);
     connections.splice(0).forEach((pooledConnection) => pooledConnection.close());
@@ -152,6 +152,6 @@ export function createConnectionPool(poolOptions: ConnectionPoolOptions) {
     probeConnections,
     handleNetworkChange,
     getStatus,
-    dispose,
+    dispose: disposePool,
   };
 }

@@ -29,7 +29,7 @@ export async function openPooledConnection(
     handlers.onClose();
   }
 
-  function close(): void {
+  function closeConnection(): void {
     handleClose();
     result.connection.close();
   }
@@ -39,7 +39,7 @@ export async function openPooledConnection(
     clearTimeout(idleTimer);
     if (newChannelCount === 0 && isOpen) {
       idleTimer = setTimeout(() => {
-        close();
+        closeConnection();
         handlers.onIdle();
       }, IDLE_TIMEOUT_MS);
     }
@@ -69,7 +69,7 @@ export async function openPooledConnection(
 
   return {
     ...result,
-    close,
+    close: closeConnection,
     probeConnection,
     isOpen: () => isOpen,
     hasChannels: () => channelCount > 0,

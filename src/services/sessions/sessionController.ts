@@ -119,7 +119,7 @@ export function createSessionController(options: SessionControllerOptions) {
   }
 
   /** Releases every local resource, and leaves a resumable server running. */
-  function dispose(): void {
+  function disposeController(): void {
     scroller.dispose();
     dispatchEvent({ type: 'detached', reason: 'disconnected', transportId: state.transportId });
   }
@@ -129,7 +129,7 @@ export function createSessionController(options: SessionControllerOptions) {
     const transport = slot.takeTransport();
     const isLinkUp = transport !== undefined && state.session.state === 'live';
     const closedProtocol = isLinkUp ? state.session.activeProtocol : undefined;
-    dispose();
+    disposeController();
     const closePromise = Promise.resolve(transport?.close())
       .then(() => backend.releaseServers(closedProtocol))
       .catch(options.reportError);
@@ -154,6 +154,6 @@ export function createSessionController(options: SessionControllerOptions) {
       }
     },
     closeSession,
-    dispose,
+    dispose: disposeController,
   };
 }

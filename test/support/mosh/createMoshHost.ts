@@ -77,7 +77,7 @@ export function createMoshHost() {
     return isMoshServerRunning(runCommand, record.serverProcess);
   }
 
-  async function dispose(): Promise<void> {
+  async function disposeHost(): Promise<void> {
     transports.forEach((transport) => transport.dispose());
     for (const record of records) {
       // After SIGTERM, a server waits several seconds for a client that has exited.
@@ -97,7 +97,7 @@ export function createMoshHost() {
     connectClient,
     startSession,
     isServerRunning,
-    dispose,
+    dispose: disposeHost,
   };
 }
 

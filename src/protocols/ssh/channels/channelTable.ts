@@ -60,11 +60,11 @@ export function createChannelTable(
     channel.handleMessage(message);
   }
 
-  function dispose(error: AppError): void {
+  function disposeChannels(error: AppError): void {
     closeError = error;
     channelsById.forEach((channel) => channel.endChannel(error));
     channelsById.clear();
   }
 
-  return { openChannel, handleMessage, dispose };
+  return { openChannel, handleMessage, dispose: disposeChannels };
 }
