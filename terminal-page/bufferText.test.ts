@@ -5,7 +5,7 @@ import {
   findWordRange,
   readPreviewLines,
   readRange,
-  readRows,
+  readRow,
 } from './bufferText';
 
 async function createGrid(output: string) {
@@ -42,7 +42,7 @@ describe('after the alternate screen became narrower', () => {
   }
 
   it('reads no cell beyond the width', async () => {
-    expect(readRows(await createNarrowedGrid(), 0)[0]).toBe('first');
+    expect(readRow(await createNarrowedGrid(), 0)).toBe('first');
   });
 
   it('copies no cell beyond the width', async () => {

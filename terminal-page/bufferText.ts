@@ -20,13 +20,11 @@ export interface CellRange {
 }
 
 /**
- * Returns one screen of text, starting at `firstRow` of the buffer. Every reader stops at `cols`,
- * because the alternate buffer's lines keep the cells that a resize cut off.
+ * Returns the text of one row of the buffer. Every reader stops at `cols`, because the alternate
+ * buffer's lines keep the cells that a resize cut off.
  */
-export function readRows({ buffer, cols, rows }: TextGrid, firstRow: number): string[] {
-  return range(firstRow, firstRow + rows).map(
-    (row) => buffer.active.getLine(row)?.translateToString(false, 0, cols).trimEnd() ?? '',
-  );
+export function readRow({ buffer, cols }: TextGrid, rowIndex: number): string {
+  return buffer.active.getLine(rowIndex)?.translateToString(false, 0, cols).trimEnd() ?? '';
 }
 
 /** Returns the text of a selection, with wrapped rows joined. `end.x` is exclusive. */
@@ -47,7 +45,8 @@ export function readRange({ buffer, cols }: TextGrid, { start, end }: IBufferRan
 
 /** Returns the last lines that have a letter or a digit, without a multiplexer's status bars. */
 export function readPreviewLines(grid: TextGrid, multiplexerKind?: MultiplexerKind): string[] {
-  return readRows(grid, grid.buffer.active.baseY)
+  return range(grid.rows)
+    .map((index) => readRow(grid, grid.buffer.active.baseY + index))
     .slice(multiplexerKind === 'zellij' ? 2 : 0, multiplexerKind ? -1 : undefined)
     .map((line) => line.replace(FRAME_PATTERN, '').replace(SYMBOL_PATTERN, '').trimEnd())
     .filter((line) => /[\p{L}\p{N}$%]/u.test(line))

@@ -1,10 +1,10 @@
 import type { Terminal } from '@xterm/xterm';
 import { throttle } from 'es-toolkit';
 import { appendElement } from './appendElement';
-import { readRows } from './bufferText';
+import { readRow } from './bufferText';
 import { measureGrid } from './gridGeometry';
 
-const UPDATE_INTERVAL_MS = 250;
+const FULL_UPDATE_INTERVAL_MS = 250;
 
 /**
  * Mirrors the visible rows as transparent text for screen readers. xterm.js's `screenReaderMode`
@@ -14,7 +14,19 @@ export function createScreenText(terminal: Terminal) {
   const list = appendElement('div', 'screen-text');
   list.role = 'list';
 
-  function updateRows(): void {
+  function updateRows(firstIndex: number, lastIndex: number): void {
+    for (let index = firstIndex; index <= lastIndex; index += 1) {
+      const text = `${readRow(terminal, terminal.buffer.active.viewportY + index)}\n`;
+      // Reusing a row keeps the screen reader's position.
+      const row = list.children[index] ?? list.appendChild(document.createElement('div'));
+      row.role = 'listitem';
+      if (row.textContent !== text) {
+        row.textContent = text;
+      }
+    }
+  }
+
+  function updateScreen(): void {
     const { left, top, cellHeight } = measureGrid(terminal);
     const { fontSize = 0, fontFamily = '' } = terminal.options;
     list.style.font = `${fontSize}px/${cellHeight}px ${fontFamily}`;
@@ -22,22 +34,24 @@ export function createScreenText(terminal: Terminal) {
     while (list.children.length > terminal.rows) {
       list.lastElementChild?.remove();
     }
-    readRows(terminal, terminal.buffer.active.viewportY).forEach((text, index) => {
-      // Reusing a row keeps the screen reader's position.
-      const row = list.children[index] ?? list.appendChild(document.createElement('div'));
-      row.role = 'listitem';
-      if (row.textContent !== `${text}\n`) {
-        row.textContent = `${text}\n`;
-      }
-    });
+    updateRows(0, terminal.rows - 1);
   }
 
-  // A leading update would lengthen the frame that shows an echo.
-  const scheduleUpdate = throttle(updateRows, UPDATE_INTERVAL_MS, { edges: ['trailing'] });
+  const scheduleUpdate = throttle(updateScreen, FULL_UPDATE_INTERVAL_MS, { edges: ['trailing'] });
+  const subscription = terminal.onRender(({ start, end }) => {
+    const isPartial = end - start + 1 < terminal.rows;
+    // A scheduled update takes a frame of its own, which would delay the next key's echo.
+    if (isPartial && list.children.length === terminal.rows) {
+      updateRows(start, end);
+    } else {
+      scheduleUpdate();
+    }
+  });
+  scheduleUpdate();
 
   return {
-    scheduleUpdate,
     dispose(): void {
+      subscription.dispose();
       scheduleUpdate.cancel();
       list.remove();
     },

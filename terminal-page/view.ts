@@ -43,7 +43,6 @@ export function createView(
       postToApp({ type: 'viewState', state });
     }
     selection.updateHandles();
-    screenText.scheduleUpdate();
   }
 
   function getFontSize(): number {
