@@ -36,6 +36,26 @@ it('delivers the file in order despite short reads and reordering', async () => 
   );
 });
 
+it('sends no further read after a short read that ends at sizeBytes', async () => {
+  const content = randomBytes(100);
+  const readBytes = jest.fn(async (offset, length) => content.subarray(offset, offset + length));
+  await downloadFile(createClient(readBytes), { path: 'file', sizeBytes: 100, onChunk: noop });
+  expect(readBytes).not.toHaveBeenCalledWith(100, expect.anything());
+});
+
+it.each([0, 100, 32_768, 90_000])(
+  'delivers all 70,000 bytes with sizeBytes %i',
+  async (sizeBytes) => {
+    const content = randomBytes(70_000);
+    const client = createClient(async (offset, length) =>
+      content.subarray(offset, offset + length),
+    );
+    const chunks = [];
+    await downloadFile(client, { path: 'file', sizeBytes, onChunk: (chunk) => chunks.push(chunk) });
+    expect(Buffer.concat(chunks).equals(content)).toBe(true);
+  },
+);
+
 it('requests one window and no more while the consumer is busy', async () => {
   let requestedBytes = 0;
   const client = createClient(async (_offset, length) => {

@@ -13,13 +13,19 @@ const BATCH_BLOCK_COUNT = 8;
 export interface DownloadOptions {
   path: string;
   startOffset?: number;
+  /** The reported size. A short read that ends there is the last, which saves a round trip. */
+  sizeBytes?: number;
   /** Receives the file in order. A returned promise delays further reads; an error ends them. */
   onChunk: (bytes: Uint8Array) => void | Promise<void>;
   signal?: AbortSignal;
 }
 
 /** Returns chunks that total MAX_DATA_BYTES, or less at the end of the file. */
-async function readBlock(file: SftpFile, offset: number): Promise<Uint8Array[]> {
+async function readBlock(
+  file: SftpFile,
+  offset: number,
+  sizeBytes?: number,
+): Promise<Uint8Array[]> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   while (byteCount < MAX_DATA_BYTES) {
@@ -29,6 +35,9 @@ async function readBlock(file: SftpFile, offset: number): Promise<Uint8Array[]> 
     }
     chunks.push(chunk);
     byteCount += chunk.length;
+    if (offset + byteCount === sizeBytes) {
+      break;
+    }
   }
   if (byteCount > MAX_DATA_BYTES) {
     throw new AppError('sftpProtocolError', `read at offset ${offset} returned ${byteCount} bytes`);
@@ -36,10 +45,10 @@ async function readBlock(file: SftpFile, offset: number): Promise<Uint8Array[]> 
   return chunks;
 }
 
-/** Streams `path` from `startOffset` to its end, whatever size the server reports for it. */
+/** Streams `path` from `startOffset` to its end, which may differ from `sizeBytes`. */
 export async function downloadFile(
   client: Pick<SftpClient, 'openFile'>,
-  { path, startOffset = 0, onChunk, signal }: DownloadOptions,
+  { path, startOffset = 0, sizeBytes, onChunk, signal }: DownloadOptions,
 ): Promise<void> {
   const openPromise = client.openFile(path);
   const pendingBlocks: Promise<Uint8Array[]>[] = [];
@@ -47,7 +56,7 @@ export async function downloadFile(
 
   function fillWindow(file: SftpFile): void {
     while (pendingBlocks.length < WINDOW_BLOCK_COUNT) {
-      const block = readBlock(file, nextOffset);
+      const block = readBlock(file, nextOffset, sizeBytes);
       // A failure is thrown when its block is due, and is irrelevant once the download has ended.
       block.catch(noop);
       pendingBlocks.push(block);

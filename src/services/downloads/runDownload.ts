@@ -41,11 +41,11 @@ async function receiveFile(job: DownloadJob, checksumStart: Promise<unknown>) {
   async function receiveRemainder(): Promise<void> {
     try {
       await runWithSftp(host, signal, async (sftp) => {
-        const totalBytes = await rejectOnAbort(readFileSize(sftp, path), signal);
+        const sizeBytes = await rejectOnAbort(readFileSize(sftp, path), signal);
         await checksumStart;
         const startOffset = tracker.getProgress().receivedBytes;
-        tracker.startPhase('transferring', totalBytes);
-        await downloadFile(sftp, { path, startOffset, onChunk: writeChunk, signal });
+        tracker.startPhase('transferring', sizeBytes);
+        await downloadFile(sftp, { path, startOffset, sizeBytes, onChunk: writeChunk, signal });
       });
     } catch (error) {
       if (tracker.getProgress().phase === 'transferring' && isRetryableConnectError(error)) {

@@ -68,7 +68,7 @@ export function readFilePreview(
     if (sizeBytes > maxBytes) {
       return { kind: 'tooLarge', sizeBytes };
     }
-    await downloadFile(sftp, { path, onChunk: appendChunk, signal });
+    await downloadFile(sftp, { path, sizeBytes, onChunk: appendChunk, signal });
     return toPreview(concatBytes(...chunks), imageMimeType);
   });
 }
