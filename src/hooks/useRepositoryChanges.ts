@@ -17,8 +17,8 @@ function fetchChanges(
   directory: string,
   { client, queryKey, signal }: QueryFunctionContext,
 ) {
-  const onPartialChanges = (changes: RepositoryChanges) =>
-    client.setQueryData<RepositoryChanges>(queryKey, (cachedChanges) => cachedChanges ?? changes);
+  const cacheChanges = (changes: RepositoryChanges) => client.setQueryData(queryKey, changes);
+  const onPartialChanges = client.getQueryData(queryKey) ? undefined : cacheChanges;
   return readChanges(runCommand, directory, { onPartialChanges, signal });
 }
 

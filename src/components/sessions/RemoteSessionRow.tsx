@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useHasWaitingRequest } from '../../hooks/useInboxStore';
 import { useSessionStore } from '../../hooks/useSessionStore';
 import { formatRelativeTime } from '../../i18n/formatters';
-import { toSessionTarget } from '../../services/sessions/sessionTarget';
+import { isSameTarget, toSessionTarget } from '../../services/sessions/sessionTarget';
 import type { RemoteSession } from '../../types/session.types';
 import { WaitingRequestPill } from '../inbox/WaitingRequestPill';
 import type { ListRowProps } from '../ui/ListRow';
@@ -33,17 +33,12 @@ export function describeRemoteSession(t: TFunction<'sessions'>, session: RemoteS
 
 export function RemoteSessionRow({ hostId, session, now, ...rowProps }: RemoteSessionRowProps) {
   const { t, i18n } = useTranslation('sessions');
-  const { name, multiplexerKind, lastActivityAt } = session;
+  const { name, lastActivityAt } = session;
+  const target = toSessionTarget(hostId, session);
   const openSession = useSessionStore(({ sessions }) =>
-    sessions.find(
-      (candidate) =>
-        candidate.hostId === hostId &&
-        candidate.multiplexerKind === multiplexerKind &&
-        candidate.multiplexerName === name &&
-        candidate.state !== 'detached',
-    ),
+    sessions.find((candidate) => isSameTarget(candidate, target) && candidate.state !== 'detached'),
   );
-  const hasWaitingRequest = useHasWaitingRequest(toSessionTarget(hostId, session));
+  const hasWaitingRequest = useHasWaitingRequest(target);
 
   return (
     <ListRow

@@ -43,7 +43,7 @@ function parseSessions(
 export async function listMultiplexers(
   runCommand: RunCommand,
   options?: RunCommandOptions,
-): Promise<Pick<SessionListing, 'multiplexers' | 'sessions'>> {
+): Promise<Pick<SessionListing, 'multiplexers' | 'sessions'> & { homeDirectory: string }> {
   const output = requireSuccess(
     await runCommand({ script: buildListScript(multiplexerAdapters) }, options),
   );
@@ -53,6 +53,7 @@ export async function listMultiplexers(
     return versionLine ? [{ kind, version: versionLine.replace(`${kind} `, ''), lines }] : [];
   });
   return {
+    homeDirectory,
     multiplexers: sections.map(({ kind, version }) => ({ kind, version })),
     sessions: sections.flatMap(({ kind, lines }) => parseSessions(kind, lines, homeDirectory)),
   };

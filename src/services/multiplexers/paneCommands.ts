@@ -4,6 +4,7 @@ import { multiplexerKindSchema } from '../../types/host.types';
 import type { SessionTarget } from '../../types/session.types';
 import type { RemoteLocation } from '../files/remotePath';
 import { requireSuccess } from '../remoteCommand/requireSuccess';
+import { findRemoteSession } from '../sessions/sessionTarget';
 import { buildListScript, listMultiplexers } from './listMultiplexers';
 import { buildFindScript } from './multiplexerCommands';
 import type { PaneAddress, RemotePane } from './pane.types';
@@ -51,15 +52,10 @@ while [ $# -gt 0 ]; do "capture_$1" "$2" "$3" ${historyLineCount}; printf '\\000
 /** `directory` is the home directory if no multiplexer reports another. */
 export async function readActivePaneLocation(
   runCommand: RunCommand,
-  { multiplexerKind, multiplexerName }: SessionTarget,
+  target: SessionTarget,
   options?: RunCommandOptions,
 ): Promise<RemoteLocation> {
-  const [homeDirectory, { sessions }] = await Promise.all([
-    runCommand({ script: 'printf %s "$HOME"' }, options).then(requireSuccess),
-    listMultiplexers(runCommand, options),
-  ]);
-  const directory = sessions.find(
-    (session) => session.multiplexerKind === multiplexerKind && session.name === multiplexerName,
-  )?.directory;
+  const { homeDirectory, sessions } = await listMultiplexers(runCommand, options);
+  const directory = findRemoteSession({ id: target.hostId, sessions }, target)?.directory;
   return { directory: (directory ?? '~').replace(/^~/, () => homeDirectory), homeDirectory };
 }

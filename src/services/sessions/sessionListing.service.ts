@@ -57,8 +57,9 @@ export function createSessionListingService({
   }
 
   async function refreshListing(hostId: string, options?: RemoteHostOptions) {
-    const contents = await listMultiplexers(getRemoteHost(hostId, options).runCommand);
-    const listing = { id: hostId, listedAt: new Date().toISOString(), ...contents };
+    const { runCommand } = getRemoteHost(hostId, options);
+    const { multiplexers, sessions } = await listMultiplexers(runCommand);
+    const listing = { id: hostId, listedAt: new Date().toISOString(), multiplexers, sessions };
     await cacheListing(listing);
     return listing;
   }

@@ -13,7 +13,7 @@ export function toSessionTarget(hostId: string, session: RemoteSession): Session
 }
 
 export function findRemoteSession(
-  listing: SessionListing | undefined,
+  listing: Pick<SessionListing, 'id' | 'sessions'> | undefined,
   target: SessionTarget,
 ): RemoteSession | undefined {
   return listing?.sessions.find((session) =>
