@@ -39,6 +39,15 @@ test('inserts the quoted path of a file when photos are refused', async ({
   await terminal.waitForLine('attached text');
 });
 
+test("names the pane's current directory in the menu", async ({ page, terminal }) => {
+  await terminal.runCommand('cd src && echo changed');
+  await terminal.waitForLine('changed');
+
+  await getButton(page, 'Terminal menu').tap();
+
+  await expect(page.getByRole('dialog').getByText(/api\/src$/)).toBeVisible();
+});
+
 test("shows the changes of the pane's directory", async ({ page, terminal }) => {
   await terminal.chooseMenuItem('Changes');
 

@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useListingRefresh } from '../../hooks/useListingRefresh';
 import { useOpenHost } from '../../hooks/useOpenHost';
 import { useSessionListingStore } from '../../hooks/useSessionListingStore';
 import { useSessionStore } from '../../hooks/useSessionStore';
@@ -22,7 +21,6 @@ interface SidebarHostProps {
 
 export function SidebarHost({ host, onLongPress }: SidebarHostProps) {
   const { t } = useTranslation('sidebar');
-  const { sessionListingService } = useAppRuntime();
   const openHost = useOpenHost();
   const listing = useSessionListingStore((state) => state.listingsByHostId.get(host.id));
   const openSessions = useSessionStore(
@@ -30,12 +28,10 @@ export function SidebarHost({ host, onLongPress }: SidebarHostProps) {
   );
   const { targets, omittedCount } = listSidebarTargets(listing, openSessions);
 
-  // The result arrives through the store. After a failure, the cached listing stays.
-  useQuery({
-    queryKey: ['sidebarListing', host.id],
-    queryFn: () => sessionListingService.refreshListing(host.id, { canPrompt: false }),
-    enabled: openSessions.some(({ state, multiplexerKind }) => state === 'live' && multiplexerKind),
-  });
+  useListingRefresh(
+    host.id,
+    openSessions.some(({ state, multiplexerKind }) => state === 'live' && multiplexerKind),
+  );
 
   return (
     <View style={styles.group}>

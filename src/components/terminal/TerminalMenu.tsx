@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useHost } from '../../hooks/useHostStore';
+import { useListingRefresh } from '../../hooks/useListingRefresh';
 import { useListedDirectory } from '../../hooks/useSessionListingStore';
 import { isSessionStopped } from '../../services/sessions/isSessionStopped';
 import { spacing } from '../../theme/tokens';
@@ -28,6 +29,8 @@ export function TerminalMenu({ isOpen, onClose, ...tileOptions }: TerminalMenuPr
   const tiles = useMenuTiles(tileOptions);
   const disconnectAction = useAction(() => sessionService.disconnectSession(session.id));
   const isStopped = isSessionStopped(session);
+  const isAttached = session.state === 'live' && session.multiplexerKind !== undefined;
+  useListingRefresh(session.hostId, isOpen && isAttached);
 
   function closeAndRun(action: () => void): void {
     onClose();
