@@ -1,6 +1,6 @@
 type EmbeddedWork = [name: string, license: string, githubRepository: string];
 
-/** The works that a package contains under a licence other than its own, by package name. */
+/** The works that a package contains, or links through CocoaPods or Gradle, by package name. */
 export const EMBEDDED_WORKS: Record<string, EmbeddedWork[]> = {
   '@azurity/pure-nerd-font': [
     ['Nerd Fonts', 'MIT AND OFL-1.1', 'ryanoasis/nerd-fonts'],
@@ -20,10 +20,62 @@ export const EMBEDDED_WORKS: Record<string, EmbeddedWork[]> = {
     ['Weather Icons', 'OFL-1.1', 'erikflowers/weather-icons'],
   ],
   '@expo/vector-icons': [['Feather', 'MIT', 'feathericons/feather']],
+  expo: [
+    ['Brotli', 'MIT', 'google/brotli'],
+    ['Zstandard', 'BSD-3-Clause', 'facebook/zstd'],
+    ['zstd-kmp', 'Apache-2.0', 'square/zstd-kmp'],
+  ],
+  'expo-camera': [['ZXingObjC', 'Apache-2.0', 'zxingify/zxingify-objc']],
+  'expo-device': [['Device Year Class', 'BSD-3-Clause', 'facebookarchive/device-year-class']],
+  'expo-file-system': [
+    ['Apache Commons Codec', 'Apache-2.0', 'apache/commons-codec'],
+    ['Apache Commons IO', 'Apache-2.0', 'apache/commons-io'],
+  ],
+  'expo-image': [
+    ['AndroidSVG', 'Apache-2.0', 'BigBadaboom/androidsvg'],
+    ['APNG4Android', 'Apache-2.0', 'penfeizhou/APNG4Android'],
+    ['dav1d', 'BSD-2-Clause', 'videolan/dav1d'],
+    ['Glide', 'BSD-2-Clause AND MIT AND Apache-2.0', 'bumptech/glide'],
+    ['Glide Transformations', 'Apache-2.0', 'wasabeef/glide-transformations'],
+    ['libavif', 'BSD-2-Clause', 'AOMediaCodec/libavif'],
+    ['libwebp', 'BSD-3-Clause', 'webmproject/libwebp'],
+    ['SDWebImage', 'MIT', 'SDWebImage/SDWebImage'],
+  ],
+  'expo-image-picker': [['Android Image Cropper', 'Apache-2.0', 'CanHub/Android-Image-Cropper']],
+  'expo-notifications': [
+    ['Firebase Android SDK', 'Apache-2.0', 'firebase/firebase-android-sdk'],
+    ['ShortcutBadger', 'Apache-2.0', 'leolin310148/ShortcutBadger'],
+  ],
+  'react-native': [
+    ['AndroidX', 'Apache-2.0', 'androidx/androidx'],
+    ['Boost', 'BSL-1.0', 'boostorg/boost'],
+    ['double-conversion', 'BSD-3-Clause', 'google/double-conversion'],
+    ['fast_float', 'MIT', 'fastfloat/fast_float'],
+    ['fbjni', 'Apache-2.0', 'facebookincubator/fbjni'],
+    ['fmt', 'MIT', 'fmtlib/fmt'],
+    ['Folly', 'Apache-2.0', 'facebook/folly'],
+    ['Fresco', 'MIT', 'facebook/fresco'],
+    ['glog', 'BSD-3-Clause', 'google/glog'],
+    ['Hermes', 'MIT', 'facebook/hermes'],
+    ['Kotlin', 'Apache-2.0', 'JetBrains/kotlin'],
+    ['OkHttp', 'Apache-2.0', 'square/okhttp'],
+    ['Okio', 'Apache-2.0', 'square/okio'],
+    ['SocketRocket', 'BSD-3-Clause', 'facebookincubator/SocketRocket'],
+    ['SoLoader', 'Apache-2.0', 'facebook/SoLoader'],
+    ['Yoga', 'MIT', 'facebook/yoga'],
+  ],
   'react-native-quick-crypto': [
     ['BLAKE3', 'Apache-2.0', 'BLAKE3-team/BLAKE3'],
+    ['fastpbkdf2', 'CC0-1.0', 'ctz/fastpbkdf2'],
     ['ncrypto', 'MIT', 'nodejs/ncrypto'],
     ['OpenSSL', 'Apache-2.0', 'openssl/openssl'],
     ['simdutf', 'MIT', 'simdutf/simdutf'],
+  ],
+  'react-native-screens': [
+    ['Material Components', 'Apache-2.0', 'material-components/material-components-android'],
+  ],
+  'react-native-tcp-socket': [
+    ['Bouncy Castle', 'MIT', 'bcgit/bc-java'],
+    ['CocoaAsyncSocket', 'BSD-Source-Code', 'robbiehanson/CocoaAsyncSocket'],
   ],
 };
