@@ -27,13 +27,15 @@ export function IconButton({
   badgeCount = 0,
   isDisabled,
 }: IconButtonProps) {
+  const isCountCapped = badgeCount > MAX_BADGE_COUNT;
+
   return (
     <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.button}>
       <Icon name={icon} size={size} color={color} />
       {badgeCount > 0 && (
-        <View style={styles.badge}>
+        <View style={[styles.badge, isCountCapped && styles.wideBadge]}>
           <AppText variant="caption" weight="bold" allowFontScaling={false} style={styles.count}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            {isCountCapped ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </AppText>
         </View>
       )}
@@ -60,5 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: darkColors.warning,
   },
+  wideBadge: { right: -spacing.sm },
   count: { fontSize: 11, color: darkColors.background },
 });
