@@ -140,6 +140,15 @@ test('changes', async ({ app, backend, captureScreen, captureVariants, page, ter
   await captureScreen('changes-offline');
 });
 
+test('a long diff in transit', async ({ backend, captureScreen, page, terminal, t }) => {
+  const { studio } = backend.hosts;
+  await studio.runCommand(`seq -f 'export const limit%g = 5;' 2000 >>code/api/src/sessions.ts`);
+  await replaceProgram(studio, 'head', 'exec sleep 60');
+  await terminal.chooseMenuItem(t('files:changes.title'));
+  await expect(getButton(page, t('files:changes.askAgent'))).toBeDisabled();
+  await captureScreen('changes-partial');
+});
+
 test.describe('files tab', () => {
   test.beforeEach(async ({ backend, page, terminal, t }) => {
     await backend.hosts.studio.runCommand(

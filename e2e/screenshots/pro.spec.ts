@@ -136,6 +136,10 @@ test('mirroring', async ({
   await page.getByText(t('errors:captureFailed.title')).waitFor();
   await captureScreen('mirror-interrupted', LARGE_TEXT);
   await getButton(page, t('back')).tap();
+  await getRow(page, 'Demo phone').tap();
+  await page.getByText(t('errors:captureFailed.title')).waitFor();
+  await captureScreen('mirror-error');
+  await getButton(page, t('back')).tap();
   await getButton(page, t('preview:refresh')).tap();
   await openTypedPort(page, t, 70_000);
   await page.getByText(t('preview:devices.emptyTitle')).waitFor();

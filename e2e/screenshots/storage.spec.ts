@@ -1,9 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { STUDIO } from '../../dev/demo/demoHostDefinitions';
+import { createPairingSecret } from '../../src/protocols/envelope/pairingKeys';
 import { encodeFields } from '../../src/protocols/ssh/wire';
 import { encodeBase64 } from '../../src/utils/encoding';
+import { createScriptedComputer } from '../../test/support/inbox/pairRuntime';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/hostSteps';
+import { openInbox, waitForItems } from '../support/inboxSteps';
 import { openSettings } from '../support/settingsSteps';
 
 const ROW_COUNT = 500;
@@ -41,6 +45,30 @@ test('500 downloads', async ({ app, page, t, captureScreen }) => {
   await app.openFresh({ records: { downloads } });
   await openSettings(page, t, t('files:downloads.title'));
   await captureScreen('downloads-long');
+});
+
+test('500 requests', async ({ app, page, t, relay, captureScreen }) => {
+  const pairing = { secret: createPairingSecret(), hostId: STUDIO.id, computerName: STUDIO.name };
+  await app.openDemo();
+  await app.runInPage(async ({ runtime }, { secret, ...computer }) => {
+    await runtime.relayService.ensureRegistered();
+    const { id } = await runtime.pairingRegistry.addPairing(secret, computer);
+    await runtime.pairingRegistry.updatePairing(id, { state: 'active' });
+    await runtime.pairingService.refreshPairings();
+  }, pairing);
+  const { postEvent } = createScriptedComputer(relay.url, pairing.secret);
+  for (const rowNumber of range(1, ROW_COUNT + 1)) {
+    await postEvent({ content: { type: 'command', text: `npm test -- --shard ${rowNumber}/500` } });
+  }
+  await waitForItems(app, ROW_COUNT);
+  await captureScreen('hosts-many-requests');
+  await openInbox(page, t);
+  await page.getByText('--shard 499/500').hover();
+  await page.mouse.wheel(0, 20_000);
+  await captureScreen('inbox-many-requests');
+  await getButton(page, t('back')).tap();
+  await openSettings(page, t, t('privacy:title'), t('privacy:stored.items'));
+  await captureScreen('privacy-items-long');
 });
 
 test('storage that fails at launch', async ({ app, page, t, captureScreen }) => {

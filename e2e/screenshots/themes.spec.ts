@@ -6,7 +6,13 @@ import { buildGhosttyTheme } from '../../test/builders/buildThemeFile';
 import { getButton, getField } from '../support/hostSteps';
 import { getRow, openSettings } from '../support/settingsSteps';
 import { expect, test } from '../support/terminalFixtures';
-import { chooseThemeAction, getRadio, importFont, importTheme } from '../support/themeSteps';
+import {
+  chooseThemeAction,
+  getRadio,
+  importFont,
+  importTheme,
+  pickFile,
+} from '../support/themeSteps';
 
 test.describe('from Settings', () => {
   test.beforeEach(async ({ app, page, t }) => {
@@ -48,6 +54,10 @@ test.describe('from Settings', () => {
     await captureScreen('fonts-imported');
     await getButton(page, t('themes:deleteFont', { name: 'Inter' })).tap();
     await captureScreen('fonts-delete');
+    await getButton(page, t('cancel')).tap();
+    await pickFile(page, t('themes:importFont'), 'font.ttf', Buffer.from('not a font'));
+    await page.getByText(t('errors:fontFileInvalid.title')).waitFor();
+    await captureScreen('fonts-import-error');
   });
 });
 

@@ -9,7 +9,7 @@ export function getRadio(page: Page, name: string) {
   return page.getByRole('radio', { name, exact: true });
 }
 
-async function pickFile(page: Page, buttonLabel: string, name: string, buffer: Buffer) {
+export async function pickFile(page: Page, buttonLabel: string, name: string, buffer: Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, buttonLabel).tap();
   await (await fileChooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });

@@ -19,7 +19,7 @@ import { buildHost } from '../../builders/buildHost';
 import type { HostHelper } from '../createHostHelper';
 
 /** The computer's side of the relay protocol, one step at a time. */
-function createScriptedComputer(relayUrl: string, pairingSecret: string) {
+export function createScriptedComputer(relayUrl: string, pairingSecret: string) {
   const keys = derivePairingKeys(pairingSecret);
   const headers = { Authorization: `Bearer ${keys.helperToken}` };
   const client = createClient<paths>({ baseUrl: relayUrl, headers });
