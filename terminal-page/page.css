@@ -54,6 +54,13 @@ body {
   display: none;
 }
 
+/* An echo then lays out and paints one row. The selection's fill has z-index 1. */
+.screen .xterm-rows > div {
+  position: relative;
+  z-index: 2;
+  contain: strict;
+}
+
 .screen .scrollbar.vertical .slider {
   left: 2px !important;
   width: 3px !important;
@@ -65,6 +72,11 @@ body {
   white-space: pre;
   color: transparent;
   pointer-events: none;
+}
+
+.screen-text > div {
+  height: var(--row-height);
+  contain: strict;
 }
 
 /* iOS zooms to a focused field whose font is smaller than 16px. */

@@ -30,6 +30,7 @@ export function createScreenText(terminal: Terminal) {
     const { left, top, cellHeight } = measureGrid(terminal);
     const { fontSize = 0, fontFamily = '' } = terminal.options;
     list.style.font = `${fontSize}px/${cellHeight}px ${fontFamily}`;
+    list.style.setProperty('--row-height', `${cellHeight}px`);
     list.style.translate = `${left}px ${top}px`;
     while (list.children.length > terminal.rows) {
       list.lastElementChild?.remove();
