@@ -134,7 +134,7 @@ describe('SFTP', () => {
   let sftp;
 
   beforeAll(async () => {
-    sftp = await openSftpClient(await connection.openSubsystem('sftp'));
+    sftp = openSftpClient(await connection.openSubsystem('sftp'));
   });
 
   it('starts in the home directory', async () => {

@@ -18,9 +18,9 @@ describeWithPrograms("SFTP against OpenSSH's sftp-server", ['sshd'], () => {
 
   const getPath = (name) => path.join(directory, name);
 
-  async function restartServer(args) {
+  function restartServer(args) {
     client.close();
-    client = await openSftpClient(spawnSftpServer(directory, args));
+    client = openSftpClient(spawnSftpServer(directory, args));
   }
 
   async function downloadBytes(options) {
@@ -34,9 +34,9 @@ describeWithPrograms("SFTP against OpenSSH's sftp-server", ['sshd'], () => {
     return uploadFile(client, { path: 'file', readBytes, ...options });
   }
 
-  beforeEach(async () => {
+  beforeEach(() => {
     directory = fs.realpathSync(fs.mkdtempSync(path.join(os.tmpdir(), 'sftp-')));
-    client = await openSftpClient(spawnSftpServer(directory));
+    client = openSftpClient(spawnSftpServer(directory));
   });
 
   afterEach(() => {
@@ -79,7 +79,7 @@ describeWithPrograms("SFTP against OpenSSH's sftp-server", ['sshd'], () => {
   });
 
   it('rejects a write to a read-only server with sftpPermissionDenied', async () => {
-    await restartServer(['-R']);
+    restartServer(['-R']);
     await expect(uploadBytes(randomBytes(1))).rejects.toMatchObject({
       code: 'sftpPermissionDenied',
     });
@@ -135,7 +135,7 @@ describeWithPrograms("SFTP against OpenSSH's sftp-server", ['sshd'], () => {
   });
 
   it('removes an upload whose writes fail', async () => {
-    await restartServer(['-P', 'write']);
+    restartServer(['-P', 'write']);
     await expect(uploadBytes(randomBytes(100_000))).rejects.toMatchObject({
       code: 'sftpPermissionDenied',
     });

@@ -13,15 +13,23 @@ function createServer() {
   return { ...createByteStream({ write, pause: noop, resume: noop, close: noop }), requestIds };
 }
 
-async function openClient() {
+function openClient() {
   const server = createServer();
-  const openPromise = openSftpClient(server.stream);
+  const client = openSftpClient(server.stream);
   server.emitData(encodePacket(RESPONSE_TYPE.version, [3]));
-  return { server, client: await openPromise };
+  return { server, client };
 }
 
+it('sends a request before the version response arrives', () => {
+  const server = createServer();
+  const client = openSftpClient(server.stream);
+  client.statPath('a').catch(noop);
+  client.close();
+  expect(server.requestIds).toHaveLength(2);
+});
+
 it('matches responses that arrive in reverse order', async () => {
-  const { server, client } = await openClient();
+  const { server, client } = openClient();
   const paths = Promise.all([client.resolvePath('a'), client.resolvePath('b')]);
   for (const name of ['/b', '/a']) {
     server.emitData(encodePacket(RESPONSE_TYPE.name, [server.requestIds.pop(), 1, name, '', 0]));
@@ -32,18 +40,27 @@ it('matches responses that arrive in reverse order', async () => {
 it('rejects with sftpProtocolError when a startup file prints text', async () => {
   const server = createServer();
   server.emitData(encodeUtf8('Welcome back\n'));
-  await expect(openSftpClient(server.stream)).rejects.toMatchObject({ code: 'sftpProtocolError' });
+  const request = openSftpClient(server.stream).statPath('a');
+  await expect(request).rejects.toMatchObject({ code: 'sftpProtocolError' });
+});
+
+it('rejects a request when the handshake times out', async () => {
+  jest.useFakeTimers();
+  const request = openSftpClient(createServer().stream).statPath('a');
+  jest.runAllTimers();
+  jest.useRealTimers();
+  await expect(request).rejects.toMatchObject({ code: 'connectTimeout' });
 });
 
 it('rejects a pending request when the stream ends', async () => {
-  const { server, client } = await openClient();
+  const { server, client } = openClient();
   const request = client.statPath('a');
   server.emitClose();
   await expect(request).rejects.toMatchObject({ code: 'connectionLost' });
 });
 
 it('rejects a request after close()', async () => {
-  const { client } = await openClient();
+  const { client } = openClient();
   client.close();
   await expect(client.statPath('a')).rejects.toMatchObject({ code: 'cancelled' });
 });

@@ -116,18 +116,19 @@ async function resolvePath(requests: TypedRequests, path: string): Promise<strin
   return entry.name;
 }
 
-/** Speaks SFTP version 3 (draft-ietf-secsh-filexfer-02) on `stream`, and takes ownership of it. */
-export async function openSftpClient(
-  stream: ByteStream,
-  signal?: AbortSignal,
-): Promise<SftpClient> {
+/**
+ * Speaks SFTP version 3 (draft-ietf-secsh-filexfer-02) on `stream`, and takes ownership of it.
+ * Requests do not wait for the handshake, which saves a round trip. Its failure rejects them.
+ */
+export function openSftpClient(stream: ByteStream, signal?: AbortSignal): SftpClient {
   const channel = createRequestChannel(stream);
   const handshake = channel.sendRequest('init', []).then((response) => {
     if (response.kind !== 'version') {
       throwResponseError('init', response);
     }
   });
-  await waitForConnect(handshake, { timeoutMs: HANDSHAKE_TIMEOUT_MS, signal }, channel.close);
+  const limits = { timeoutMs: HANDSHAKE_TIMEOUT_MS, signal };
+  waitForConnect(handshake, limits, noop).catch(channel.closeWithError);
 
   const requests = createTypedRequests(channel);
   return {

@@ -17,6 +17,7 @@ interface PendingRequest {
 export interface RequestChannel {
   /** The first request must be `init`. */
   sendRequest: (name: RequestName, fields: readonly SftpField[]) => Promise<SftpResponse>;
+  closeWithError: (error: unknown) => void;
   close: () => void;
 }
 
@@ -27,7 +28,8 @@ export function createRequestChannel(stream: ByteStream): RequestChannel {
   let nextRequestId = PROTOCOL_VERSION;
   let closeError: AppError | undefined;
 
-  function closeChannel(error: AppError): void {
+  function closeWithError(cause: unknown): void {
+    const error = toAppError(cause);
     closeError ??= error;
     stream.close();
     pendingRequests.forEach(({ reject }) => reject(error));
@@ -54,14 +56,16 @@ export function createRequestChannel(stream: ByteStream): RequestChannel {
           packet = frameReader.readFrame(SFTP_FRAME_FORMAT);
         }
       } catch (error) {
-        closeChannel(toAppError(error));
+        closeWithError(error);
       }
     },
-    onClose: (error) => closeChannel(error ?? new AppError('connectionLost', 'SFTP stream ended')),
+    onClose: (error) =>
+      closeWithError(error ?? new AppError('connectionLost', 'SFTP stream ended')),
   });
 
   return {
-    close: () => closeChannel(new AppError('cancelled', 'SFTP client closed')),
+    closeWithError,
+    close: () => closeWithError(new AppError('cancelled', 'SFTP client closed')),
     sendRequest: (name, fields) =>
       new Promise((resolve, reject) => {
         if (closeError) {
