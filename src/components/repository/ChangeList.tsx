@@ -16,6 +16,8 @@ import { ChangeRowView } from './ChangeRowView';
 import { ChangeSummary } from './ChangeSummary';
 
 const DRAW_DISTANCE = 250;
+/** With FlashList's default of 2, a screen of code lines takes about ten layout passes. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 32 };
 
 interface ChangeListProps {
   target: SessionTarget;
@@ -59,6 +61,7 @@ export function ChangeList({
         data={rows}
         // Rows beyond the screen would delay its first paint, and are about to be replaced.
         drawDistance={changes.isPartial ? 0 : DRAW_DISTANCE}
+        overrideProps={OVERRIDE_PROPS}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         refresh={refresh}
