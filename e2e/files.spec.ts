@@ -1,6 +1,7 @@
 import { STUDIO } from '../dev/demo/demoHostDefinitions';
 import { chooseFile, copyScreenshot } from './support/fileSteps';
 import { getButton } from './support/hostSteps';
+import { replaceProgram } from './support/replaceProgram';
 import { expect, test } from './support/terminalFixtures';
 
 test.beforeEach(async ({ app, terminal }) => {
@@ -53,6 +54,18 @@ test("shows the changes of the pane's directory", async ({ page, terminal }) => 
 
   await expect(page.getByRole('radio', { name: 'Changes · 3' })).toBeVisible();
   await expect(page.getByText('const SESSION_TTL_MS = 30 * 60_000;')).toBeVisible();
+});
+
+test('starts git before a press on Changes is released', async ({ backend, page, terminal }) => {
+  const { studio } = backend.hosts;
+  await replaceProgram(studio, 'git', 'touch ~/git-started');
+  await getButton(page, 'Terminal menu').tap();
+  await page.getByRole('dialog').getByText('~/code/api').waitFor();
+
+  await getButton(page, 'Changes').hover();
+  await page.mouse.down();
+
+  await expect.poll(() => studio.runCommand('ls')).toContain('git-started');
 });
 
 test('quotes a hunk into Chat View', async ({ page, terminal }) => {

@@ -11,17 +11,17 @@ export function getFilesQueryKey(hostId: string): string[] {
 }
 
 /** Reads the directory of the session's active pane, and the home directory. */
-export function useRemoteLocation(target: SessionTarget) {
-  const { connectionService } = useAppRuntime();
+export function createLocationQuery(connectionService: ConnectionService, target: SessionTarget) {
   const { hostId, multiplexerKind, multiplexerName } = target;
-
-  return useQuery({
+  const { runCommand } = connectionService.getRemoteHost(hostId);
+  return queryOptions({
     queryKey: [...getFilesQueryKey(hostId), 'location', multiplexerKind, multiplexerName],
-    queryFn: ({ signal }) =>
-      readActivePaneLocation(connectionService.getRemoteHost(hostId).runCommand, target, {
-        signal,
-      }),
+    queryFn: ({ signal }) => readActivePaneLocation(runCommand, target, { signal }),
   });
+}
+
+export function useRemoteLocation(target: SessionTarget) {
+  return useQuery(createLocationQuery(useAppRuntime().connectionService, target));
 }
 
 export function createDirectoryQuery(

@@ -12,16 +12,21 @@ export interface MenuTileProps {
   label: string;
   icon: IconName;
   badge?: string;
+  onPressIn?: () => void;
   onPress: () => void;
 }
 
 /** A cell of the terminal menu's grid, which has three columns, or two with large text. */
-export function MenuTile({ label, icon, badge, onPress }: MenuTileProps) {
+export function MenuTile({ label, icon, badge, onPressIn, onPress }: MenuTileProps) {
   const { surfaceRaised: backgroundColor } = useColors();
   const flexBasis = useIsLargeText() ? '45%' : '30%';
 
   return (
-    <Touchable onPress={onPress} style={[styles.tile, { flexBasis, backgroundColor }]}>
+    <Touchable
+      onPressIn={onPressIn}
+      onPress={onPress}
+      style={[styles.tile, { flexBasis, backgroundColor }]}
+    >
       <Icon name={icon} size={22} color="primary" />
       <AppText variant="footnote" weight="medium" align="center">
         {label}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { usePrefetchChanges } from '../../hooks/useRepositoryChanges';
 import { pickSessionTarget } from '../../services/sessions/sessionTarget';
 import type { OpenSession } from '../../types/session.types';
 import type { MenuTileProps } from './MenuTile';
@@ -31,6 +32,7 @@ export function useMenuTiles({
   const { searchService } = useAppRuntime();
   const navigation = useAppNavigation();
   const target = pickSessionTarget(session);
+  const prefetchChanges = usePrefetchChanges(target);
   return [
     {
       label: t('chat:title'),
@@ -40,6 +42,7 @@ export function useMenuTiles({
     {
       label: t('files:changes.title'),
       icon: 'git-branch',
+      onPressIn: prefetchChanges,
       onPress: () => navigation.navigate('Changes', { target }),
     },
     {
