@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -19,6 +19,9 @@ export interface AppDependencies {
 interface AppProvidersProps extends AppDependencies {
   children: ReactNode;
 }
+
+// With the default timer, a partial result would render after the socket data queued behind it.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Services decide about retries and being offline, and results do not outlive their screen. */
 function createQueryClient(): QueryClient {
