@@ -2,39 +2,60 @@ import type { HostIndex, SearchEntry } from './searchIndex';
 
 const RANKS = { wholeName: 0, namePrefix: 1, insideName: 2, elsewhere: 3 };
 
-function rankEntry({ foldedName }: SearchEntry, terms: readonly string[]): number {
+/** Follows one term's occurrences through a table. */
+interface TermCursor {
+  term: string;
+  isInHostName: boolean;
+  /** -1 after the last occurrence. */
+  matchOffset: number;
+}
+
+function rankMatch(text: string, startOffset: number, { term, matchOffset }: TermCursor): number {
+  const nameEndOffset = text.indexOf('\n', startOffset);
+  if (matchOffset > startOffset) {
+    return matchOffset < nameEndOffset ? RANKS.insideName : RANKS.elsewhere;
+  }
+  return matchOffset + term.length === nameEndOffset ? RANKS.wholeName : RANKS.namePrefix;
+}
+
+/** Advances `cursors` to the entry at the offsets. Returns undefined if that entry lacks a term. */
+function rankEntry(text: string, startOffset: number, endOffset: number, cursors: TermCursor[]) {
   let rank = RANKS.elsewhere;
-  for (const term of terms) {
-    if (foldedName === term) {
-      return RANKS.wholeName;
+  for (const cursor of cursors) {
+    if (cursor.matchOffset >= 0 && cursor.matchOffset < startOffset) {
+      cursor.matchOffset = text.indexOf(cursor.term, startOffset);
     }
-    const index = foldedName.indexOf(term);
-    if (index >= 0) {
-      rank = Math.min(rank, index === 0 ? RANKS.namePrefix : RANKS.insideName);
+    if (cursor.matchOffset >= 0 && cursor.matchOffset < endOffset) {
+      rank = Math.min(rank, rankMatch(text, startOffset, cursor));
+    } else if (!cursor.isInHostName) {
+      return undefined;
     }
   }
   return rank;
 }
 
-function hasEveryTerm({ foldedText }: SearchEntry, terms: readonly string[]): boolean {
-  return terms.every((term) => foldedText.includes(term));
-}
-
 /** Returns the host's matches as lists indexed by rank. A rank without a match has no list. */
-function matchHost({ hostEntry, sessionEntries }: HostIndex, terms: readonly string[]) {
-  const sessionTerms = terms.filter((term) => !hostEntry.foldedName.includes(term));
+function matchHost({ foldedName, hostTable, sessionTables }: HostIndex, terms: readonly string[]) {
+  const canListHost =
+    terms.length > 0 || sessionTables.every(({ entries }) => entries.length === 0);
+  const tables = canListHost ? [...sessionTables, hostTable] : sessionTables;
   const matchesByRank: SearchEntry[][] = [];
-  const addMatch = (entry: SearchEntry) =>
-    (matchesByRank[rankEntry(entry, terms)] ??= []).push(entry);
 
-  for (const entry of sessionEntries) {
-    if (hasEveryTerm(entry, sessionTerms)) {
-      addMatch(entry);
-    }
-  }
-  const canListHost = terms.length > 0 || sessionEntries.length === 0;
-  if (canListHost && hasEveryTerm(hostEntry, terms)) {
-    addMatch(hostEntry);
+  for (const { entries, foldedText, endOffsets } of tables) {
+    const cursors = terms.map((term) => ({
+      term,
+      isInHostName: foldedName.includes(term),
+      matchOffset: foldedText.indexOf(term),
+    }));
+    let startOffset = 0;
+    entries.forEach((entry, index) => {
+      const endOffset = endOffsets[index] ?? foldedText.length;
+      const rank = rankEntry(foldedText, startOffset, endOffset, cursors);
+      if (rank !== undefined) {
+        (matchesByRank[rank] ??= []).push(entry);
+      }
+      startOffset = endOffset;
+    });
   }
   return matchesByRank;
 }

@@ -10,17 +10,20 @@ type SearchItem =
   | { kind: 'unlistedSession'; session: OpenSession }
   | { kind: 'host' };
 
-export type SearchEntry = SearchItem & {
-  key: string;
-  hostId: string;
-  foldedName: string;
-  /** The name and every detail, one a line. */
+export type SearchEntry = SearchItem & { key: string; hostId: string };
+
+/** Holds its entries' text in one string, which is scanned faster than a string for each entry. */
+interface EntryTable {
+  entries: readonly SearchEntry[];
+  /** Each entry's name and then its details, each followed by a newline. */
   foldedText: string;
-};
+  endOffsets: readonly number[];
+}
 
 export interface HostIndex {
-  hostEntry: SearchEntry;
-  sessionEntries: readonly SearchEntry[];
+  foldedName: string;
+  hostTable: EntryTable;
+  sessionTables: readonly EntryTable[];
 }
 
 interface SearchSources {
@@ -33,50 +36,58 @@ export function listSessionDetails({ directory, titles, currentCommand }: Remote
   return compact([directory, ...titles, currentCommand]);
 }
 
-function foldFields(name: string, details: readonly string[] = []) {
-  return { foldedName: foldText(name), foldedText: foldText([name, ...details].join('\n')) };
+/** A row is an entry followed by its name and details. */
+function createTable(rows: readonly [SearchEntry, ...string[]][]): EntryTable {
+  const texts = rows.map(([, ...fields]) => foldText(`${fields.join('\n')}\n`));
+  let endOffset = 0;
+  return {
+    entries: rows.map(([entry]) => entry),
+    foldedText: texts.join(''),
+    endOffsets: texts.map(({ length }) => (endOffset += length)),
+  };
 }
 
-function indexListing({ id: hostId, sessions }: SessionListing): SearchEntry[] {
-  return sessions.map((session) => ({
-    kind: 'listedSession',
-    session,
-    hostId,
-    key: `${hostId}/${session.multiplexerKind}/${session.name}`,
-    ...foldFields(session.name, listSessionDetails(session)),
-  }));
+function indexListing({ id: hostId, sessions }: SessionListing): EntryTable {
+  return createTable(
+    sessions.map((session) => {
+      const key = `${hostId}/${session.multiplexerKind}/${session.name}`;
+      const entry: SearchEntry = { kind: 'listedSession', session, hostId, key };
+      return [entry, session.name, ...listSessionDetails(session)];
+    }),
+  );
 }
 
-function indexOpenSession(session: OpenSession): SearchEntry {
+function indexOpenSession(session: OpenSession): EntryTable {
   const { id: key, hostId, title } = session;
-  return { kind: 'unlistedSession', session, hostId, key, ...foldFields(title) };
-}
-
-function indexHost({ id, name, hostname }: Host): SearchEntry {
-  return { kind: 'host', hostId: id, key: id, ...foldFields(name, [hostname]) };
+  return createTable([[{ kind: 'unlistedSession', session, hostId, key }, title]]);
 }
 
 /** Returns a function that builds the index, and folds each listing's text only once. */
 export function createSearchIndexer(): (sources: SearchSources) => HostIndex[] {
-  const entriesByListing = new WeakMap<SessionListing, SearchEntry[]>();
+  const tablesByListing = new WeakMap<SessionListing, EntryTable>();
 
-  function getListingEntries(listing: SessionListing): SearchEntry[] {
-    const entries = entriesByListing.get(listing) ?? indexListing(listing);
-    entriesByListing.set(listing, entries);
-    return entries;
+  function getListingTable(listing: SessionListing): EntryTable {
+    const table = tablesByListing.get(listing) ?? indexListing(listing);
+    tablesByListing.set(listing, table);
+    return table;
   }
 
   return ({ hosts, listingsByHostId, openSessions }) => {
-    const unlistedSessions = openSessions.filter(
-      (session) => !findRemoteSession(listingsByHostId.get(session.hostId), session),
+    const unlistedSessions = groupBy(
+      openSessions.filter(
+        (session) => !findRemoteSession(listingsByHostId.get(session.hostId), session),
+      ),
+      ({ hostId }) => hostId,
     );
-    const unlistedEntries = groupBy(unlistedSessions.map(indexOpenSession), ({ hostId }) => hostId);
 
-    return hosts.map((host) => {
-      const listing = listingsByHostId.get(host.id);
-      const listedEntries = listing ? getListingEntries(listing) : [];
-      const sessionEntries = listedEntries.concat(unlistedEntries[host.id] ?? []);
-      return { hostEntry: indexHost(host), sessionEntries };
+    return hosts.map(({ id, name, hostname }) => {
+      const listing = listingsByHostId.get(id);
+      const unlistedTables = (unlistedSessions[id] ?? []).map(indexOpenSession);
+      return {
+        foldedName: foldText(name),
+        hostTable: createTable([[{ kind: 'host', hostId: id, key: id }, name, hostname]]),
+        sessionTables: compact([listing && getListingTable(listing), ...unlistedTables]),
+      };
     });
   };
 }
