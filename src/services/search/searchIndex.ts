@@ -38,7 +38,7 @@ export function listSessionDetails({ directory, titles, currentCommand }: Remote
 
 /** A row is an entry followed by its name and details. */
 function createTable(rows: readonly [SearchEntry, ...string[]][]): EntryTable {
-  const texts = rows.map(([, ...fields]) => foldText(`${fields.join('\n')}\n`));
+  const texts = rows.map(([, ...fields]) => `${fields.map(foldText).join('\n')}\n`);
   let endOffset = 0;
   return {
     entries: rows.map(([entry]) => entry),
