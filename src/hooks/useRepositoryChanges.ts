@@ -28,6 +28,10 @@ function fetchChanges(
   return readChanges(runCommand, directory, { onPartialChanges, signal });
 }
 
+function createRetainedLocationQuery(connectionService: ConnectionService, target: SessionTarget) {
+  return { ...createLocationQuery(connectionService, target), ...RETENTION_OPTIONS };
+}
+
 function createChangesQuery(
   connectionService: ConnectionService,
   hostId: string,
@@ -50,12 +54,11 @@ export function usePrefetchChanges(target: SessionTarget): () => void {
   return () => {
     const status = connectionService.getStatusByHostId().get(target.hostId);
     if (directory && status?.state === 'connected') {
-      const locationQuery = createLocationQuery(connectionService, target);
       // The screen repeats a failed query when it mounts, and shows the error.
       queryClient
         .query(createChangesQuery(connectionService, target.hostId, directory))
         .catch(noop);
-      queryClient.query({ ...locationQuery, ...RETENTION_OPTIONS }).catch(noop);
+      queryClient.query(createRetainedLocationQuery(connectionService, target)).catch(noop);
     }
   };
 }
@@ -67,10 +70,9 @@ export function useRepositoryChanges(target: SessionTarget) {
   const filesQueryKey = getFilesQueryKey(target.hostId);
   const offlineError = useOfflineError();
   const listedDirectory = useListedDirectory(target);
-  const { data: location, error: locationError } = useQuery({
-    ...createLocationQuery(connectionService, target),
-    ...RETENTION_OPTIONS,
-  });
+  const { data: location, error: locationError } = useQuery(
+    createRetainedLocationQuery(connectionService, target),
+  );
   // git starts in the last known directory; its result is hidden until `location` confirms that.
   const directory = location
     ? abbreviatePath(location.directory, location.homeDirectory)
