@@ -4,7 +4,7 @@ import { STUDIO } from '../../dev/demo/demoHostDefinitions';
 import { createPairingSecret } from '../../src/protocols/envelope/pairingKeys';
 import { encodeFields } from '../../src/protocols/ssh/wire';
 import { encodeBase64 } from '../../src/utils/encoding';
-import { createScriptedComputer } from '../../test/support/inbox/pairRuntime';
+import { addActivePairing, createScriptedComputer } from '../../test/support/inbox/pairRuntime';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/hostSteps';
 import { openInbox, waitForItems } from '../support/inboxSteps';
@@ -50,12 +50,7 @@ test('500 downloads', async ({ app, page, t, captureScreen }) => {
 test('500 requests', async ({ app, page, t, relay, captureScreen }) => {
   const pairing = { secret: createPairingSecret(), hostId: STUDIO.id, computerName: STUDIO.name };
   await app.openDemo();
-  await app.runInPage(async ({ runtime }, { secret, ...computer }) => {
-    await runtime.relayService.ensureRegistered();
-    const { id } = await runtime.pairingRegistry.addPairing(secret, computer);
-    await runtime.pairingRegistry.updatePairing(id, { state: 'active' });
-    await runtime.pairingService.refreshPairings();
-  }, pairing);
+  await app.runInPage(addActivePairing, pairing);
   const { postEvent } = createScriptedComputer(relay.url, pairing.secret);
   for (const rowNumber of range(1, ROW_COUNT + 1)) {
     await postEvent({ content: { type: 'command', text: `npm test -- --shard ${rowNumber}/500` } });

@@ -65,20 +65,27 @@ export function createScriptedComputer(relayUrl: string, pairingSecret: string) 
   };
 }
 
+/** Uses only its parameters, so that `app.runInPage` can run it too. Resolves with the `pairingId`. */
+export async function addActivePairing(
+  { runtime }: { runtime: AppRuntime },
+  { secret, ...computer }: { secret: string; hostId: string; computerName: string },
+) {
+  await runtime.relayService.ensureRegistered();
+  const { id } = await runtime.pairingRegistry.addPairing(secret, computer);
+  await runtime.pairingRegistry.updatePairing(id, { state: 'active' });
+  await runtime.pairingService.refreshPairings();
+  return id;
+}
+
 /** Saves the host "Studio" and pairs it without SSH: with `helper` if given, and with a script. */
 export async function pairRuntime(runtime: AppRuntime, helper?: HostHelper) {
-  const { hostRepository, relayService, pairingRegistry, pairingService } = runtime;
+  const { hostRepository, relayService } = runtime;
   const host = buildHost();
   const pairingSecret = createPairingSecret();
   const relayUrl = relayService.requireRelayUrl();
   await hostRepository.saveRecord(host);
-  await relayService.ensureRegistered();
-  const { id: pairingId } = await pairingRegistry.addPairing(pairingSecret, {
-    hostId: host.id,
-    computerName: host.name,
-  });
-  await pairingRegistry.updatePairing(pairingId, { state: 'active' });
-  await pairingService.refreshPairings();
+  const pairing = { secret: pairingSecret, hostId: host.id, computerName: host.name };
+  const pairingId = await addActivePairing({ runtime }, pairing);
   await helper?.callApi({
     method: 'pair',
     device: { pairingSecret, relayUrl, deviceName: 'iPhone' },
