@@ -1,10 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import type { Presentation } from './e2e/support/presentation';
 import { presentationSchema, VIEWPORTS } from './e2e/support/presentation';
-import { findProgram } from './test/support/findProgram';
-
-/** In order of preference: the headless shell needs half the CPU time of the full browser. */
-const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+import { findChromium } from './test/support/findChromium';
 
 /** Playwright copies the named group to E2E_EXPORT_URL before the workers load this file. */
 const exportServer = {
@@ -37,7 +34,7 @@ export default defineConfig<Presentation>({
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: CHROMIUM_NAMES.map(findProgram).find(Boolean),
+      executablePath: findChromium(),
       args: [
         '--font-render-hinting=none',
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
